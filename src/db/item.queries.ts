@@ -1,0 +1,49 @@
+import type { Database, Row } from '@/types/database.types';
+import type { Item, ItemActivity, ItemChanges } from '@/types/item.types';
+import type { TimeRange } from '@/types/time.types';
+import { insertRow, updateRow } from './sql';
+
+function toItem(row: Row<Item>): Item {
+  return { ...row, hidden: row.hidden === 1, askWhere: row.askWhere === 1 };
+}
+
+/** In the order they were created, which is their order on Today. */
+export function selectItems(db: Database): Item[] {
+  return db.getAllSync<Row<Item>>('SELECT * FROM items ORDER BY rowid').map(toItem);
+}
+
+export function selectItem(db: Database, id: string): Item | null {
+  const row = db.getFirstSync<Row<Item>>('SELECT * FROM items WHERE id = ?', id);
+  return row && toItem(row);
+}
+
+/** A few index lookups for each item, so the cost does not grow with the history. */
+export function selectItemActivity(db: Database, today: TimeRange): ItemActivity[] {
+  const rows = db.getAllSync<Row<Item> & Omit<ItemActivity, 'item'>>(
+    `SELECT *,
+       (SELECT max(at) FROM logs WHERE itemId = items.id) AS lastAt,
+       (SELECT count(*) FROM logs WHERE itemId = items.id AND at >= ? AND at < ?) AS todayCount,
+       (SELECT at FROM logs WHERE itemId = items.id AND state = 'running') AS runningSince
+     FROM items ORDER BY rowid`,
+    today.from,
+    today.to,
+  );
+  return rows.map(({ lastAt, todayCount, runningSince, ...item }) => ({
+    item: toItem(item),
+    lastAt,
+    todayCount,
+    runningSince,
+  }));
+}
+
+export function insertItem(db: Database, item: Item): void {
+  insertRow(db, 'items', item);
+}
+
+export function updateItem(db: Database, id: string, changes: ItemChanges): void {
+  updateRow(db, 'items', id, changes);
+}
+
+export function deleteItem(db: Database, id: string): void {
+  db.runSync('DELETE FROM items WHERE id = ?', id);
+}

@@ -1,0 +1,41 @@
+import type { Database, SqlValue } from '@/types/database.types';
+
+// Table and column names come from our own code. Values are always bound.
+
+type Columns<T> = { [Key in keyof T]: SqlValue | undefined };
+
+function definedColumns(record: object): [string, SqlValue][] {
+  return Object.entries(record).filter(([, value]) => value !== undefined);
+}
+
+export function insertRow<T extends object>(db: Database, table: string, record: Columns<T>): void {
+  const columns = definedColumns(record);
+  db.runSync(
+    `INSERT INTO ${table} (${columns.map(([name]) => name)}) VALUES (${columns.map(() => '?')})`,
+    ...columns.map(([, value]) => value),
+  );
+}
+
+export function updateRow<T extends object>(
+  db: Database,
+  table: string,
+  id: string,
+  changes: Columns<T>,
+): void {
+  const columns = definedColumns(changes);
+  if (columns.length === 0) return;
+  db.runSync(
+    `UPDATE ${table} SET ${columns.map(([name]) => `${name} = ?`)} WHERE id = ?`,
+    ...columns.map(([, value]) => value),
+    id,
+  );
+}
+
+/** The one number that a query selects, or null when it finds none. */
+export function getNumber(db: Database, sql: string, ...params: SqlValue[]): number | null {
+  const row = db.getFirstSync<Record<string, number | null>>(sql, ...params);
+  return Object.values(row ?? {})[0] ?? null;
+}
+
+/** Follows `IN`, and takes a JSON array as its one parameter, however long the list is. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';

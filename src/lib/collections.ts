@@ -1,0 +1,27 @@
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+/** The latest of some times, or null when none is known. */
+export function latest(times: (number | null)[]): number | null {
+  const known = times.filter((time) => time !== null);
+  return known.length > 0 ? Math.max(...known) : null;
+}
+
+/** A copy with the element at `index` moved later, or earlier for a negative `places`. */
+export function moveBy<T>(list: T[], index: number, places: number): T[] {
+  const copy = [...list];
+  copy.splice(Math.max(0, index + places), 0, ...copy.splice(index, 1));
+  return copy;
+}
+
+export function chunk<T>(list: T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
+    list.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** A copy with `value` removed if it was there, and added if not. */
+export function toggle<T>(list: T[], value: T): T[] {
+  return list.includes(value) ? list.filter((other) => other !== value) : [...list, value];
+}

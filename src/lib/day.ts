@@ -1,0 +1,39 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Day, TimeRange, Weekday } from '@/types/time.types';
+
+// What a local day is. `startHour` is the user's "My day starts at".
+
+export const LATEST_DAY_START_HOUR = 6;
+
+/** Before `startHour`, it is still the day before. */
+export function dayOf(at: number, startHour: number): Day {
+  const local = new Date(at);
+  const day = Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()) / millisecondsInDay;
+  return local.getHours() < startHour ? day - 1 : day;
+}
+
+export function dayStart(day: Day, startHour: number): number {
+  return new Date(1970, 0, 1 + day, startHour).getTime();
+}
+
+/** Where the clocks change, a day has 23 or 25 hours. */
+export function dayRange(day: Day, startHour: number): TimeRange {
+  return { from: dayStart(day, startHour), to: dayStart(day + 1, startHour) };
+}
+
+/** The day as a `Date`, for formatting and calendar arithmetic. */
+export function dateOf(day: Day): Date {
+  return new Date(dayStart(day, 0));
+}
+
+export function daysFrom(first: Day, count: number): Day[] {
+  return Array.from({ length: count }, (_, index) => first + index);
+}
+
+export function daysUpTo(last: Day, count: number): Day[] {
+  return daysFrom(last - count + 1, count);
+}
+
+export function weekStart(day: Day, firstWeekday: Weekday): Day {
+  return day - ((dateOf(day).getDay() - firstWeekday + 7) % 7);
+}

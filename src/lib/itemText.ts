@@ -1,0 +1,18 @@
+import type { ItemActivity } from '@/types/item.types';
+import { formatAgo } from './elapsed';
+import { ITEM_KINDS } from './itemKinds';
+import { joinParts } from './text';
+
+/** An item in a line, such as "List · 2h 15m ago · Hidden". */
+export function describeItem({ item, lastAt, runningSince }: ItemActivity, now: number): string {
+  const when = runningSince === null ? formatLastLog(lastAt, now) : 'running';
+  return joinParts([
+    item.kind !== 'item' && ITEM_KINDS[item.kind].label,
+    item.kind !== 'routine' && when,
+    item.hidden && 'Hidden',
+  ]);
+}
+
+export function formatLastLog(lastAt: number | null, now: number): string {
+  return lastAt === null ? 'no logs yet' : formatAgo(lastAt, now);
+}

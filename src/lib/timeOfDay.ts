@@ -1,0 +1,25 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import type { FireAt } from '@/types/scheduler.types';
+
+// A time of day is stored as "HH:mm", which sorts as text, and follows the phone's zone.
+
+export function timeOfDayAt(at: number): string {
+  return format(at, 'HH:mm');
+}
+
+export function splitTimeOfDay(timeOfDay: string): { hour: number; minute: number } {
+  return { hour: Number(timeOfDay.slice(0, 2)), minute: Number(timeOfDay.slice(3)) };
+}
+
+/** For a daily time, the first moment after `after` when the clock reads it. */
+export function nextFireTime(fireAt: FireAt, after: number): number {
+  if (typeof fireAt === 'number') return fireAt;
+  const daysLater = (days: number) =>
+    addDays(after, days).setHours(fireAt.hour, fireAt.minute, 0, 0);
+  return daysLater(0) > after ? daysLater(0) : daysLater(1);
+}
+
+export function nextTimeOfDay(timeOfDay: string, after: number): number {
+  return nextFireTime(splitTimeOfDay(timeOfDay), after);
+}

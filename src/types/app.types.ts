@@ -1,0 +1,30 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Database } from './database.types';
+import type { Device } from './device.types';
+import type { ReminderBlock } from './scheduler.types';
+import type { Settings } from './settings.types';
+import type { CalendarStyle } from './time.types';
+
+/** What is brought up to date after every change. */
+export type FollowUp = 'reminders' | 'widgets' | 'photos';
+
+/** What the phone last reported. None of it is stored. */
+export interface Status extends CalendarStyle {
+  reminderBlock: ReminderBlock | null;
+  failedFollowUps: FollowUp[];
+}
+
+/** The running app. Every service takes it as its first argument. */
+export interface AppRuntime {
+  device: Device;
+  db: Database;
+  now(): number;
+  settings: StoreApi<Settings>;
+  status: StoreApi<Status>;
+  /** Goes up whenever something that was read may be out of date. */
+  changes: StoreApi<number>;
+  /** The time that screens show. It moves each minute and with each change. */
+  clock: StoreApi<number>;
+  /** Resolves when the follow-ups have caught up with every change so far. */
+  settled(): Promise<void>;
+}

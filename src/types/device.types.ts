@@ -1,0 +1,33 @@
+import type { ComponentType } from 'react';
+import type { StateStorage } from 'zustand/middleware';
+import type { Billing } from './billing.types';
+import type { Database } from './database.types';
+import type { ReminderScheduler } from './scheduler.types';
+import type { CalendarStyle } from './time.types';
+
+export interface DatePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: Date;
+  maximum?: Date;
+  uses24h: boolean;
+  isDark: boolean;
+  onPick: (value: Date) => void;
+  /** Called when a picker that is a dialog has gone. An inline one stays until it is unmounted. */
+  onClose: () => void;
+}
+
+/** Everything that cannot run off a phone. Each entry point builds one and hands it in. */
+export interface Device {
+  platform: 'ios' | 'android';
+  openDatabase(): Database;
+  preferences: StateStorage;
+  now(): number;
+  newId(): string;
+  calendarStyle(): CalendarStyle;
+  /** The short buzz that confirms a log. */
+  haptic(): void;
+  scheduler: ReminderScheduler;
+  billing: Billing;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,38 @@
+export interface LogRecord {
+  id: string;
+  itemId: string;
+  memberId: string | null;
+  at: number;
+  endAt: number | null;
+  state: 'running' | 'done';
+  /** When "Still running?" was last answered with Keep. */
+  keptAt: number | null;
+  amount: number | null;
+  scale: number | null;
+  note: string | null;
+  placeId: string | null;
+  lat: number | null;
+  lng: number | null;
+  page: number | null;
+  /** Which read of its book a page belongs to, from 1. */
+  readNumber: number | null;
+  /** The item's cooldown when the log was made, so that a new cooldown leaves the past alone. */
+  cooldownMin: number | null;
+  createdAt: number;
+}
+
+export interface Log extends LogRecord {
+  /** Insertion order, which orders logs of equal time. */
+  seq: number;
+  /** The time of the same item's log before this one. */
+  previousAt: number | null;
+  /** Worked out on every read, so it stays true when the log before it moves or goes. */
+  early: boolean;
+}
+
+export type LogChanges = Partial<Omit<LogRecord, 'id' | 'itemId' | 'cooldownMin' | 'createdAt'>>;
+
+export interface MixPart {
+  memberId: string;
+  amount: number;
+}

@@ -1,0 +1,14 @@
+export type ThemeName = 'light' | 'dark' | 'paper' | 'forest' | 'dusk';
+
+/** What the user chose. These travel in backups. */
+export interface Preferences {
+  theme: ThemeName | 'system';
+  dayStartHour: number;
+  healthEnabled: boolean;
+  superFastLog: boolean;
+}
+
+export interface Settings extends Preferences {
+  onboarded: boolean;
+  isPro: boolean;
+}
