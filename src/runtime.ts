@@ -1,0 +1,37 @@
+import { createStore } from 'zustand/vanilla';
+import { migrate } from '@/db/migrate';
+import { oneAtATime } from '@/lib/oneAtATime';
+import { markChanged } from '@/services/commit';
+import { runFollowUps } from '@/services/followUp.service';
+import { createSettingsStore } from '@/stores/settings.store';
+import type { AppRuntime, Status } from '@/types/app.types';
+import type { Device } from '@/types/device.types';
+
+/** Opens the data and wires the stores. Throws when the database cannot open or migrate. */
+export function createRuntime(device: Device): AppRuntime {
+  const db = device.openDatabase();
+  migrate(db);
+
+  const followUps = oneAtATime(() => runFollowUps(app));
+  const app: AppRuntime = {
+    device,
+    db,
+    now: device.now,
+    settings: createSettingsStore(device.preferences),
+    status: createStore<Status>(() => ({
+      ...device.calendarStyle(),
+      reminderBlock: null,
+      failedFollowUps: [],
+    })),
+    changes: createStore(() => 0),
+    clock: createStore(() => device.now()),
+    settled: followUps.settled,
+  };
+
+  app.settings.subscribe(() => markChanged(app));
+  app.changes.subscribe(() => {
+    app.clock.setState(app.now());
+    followUps.request();
+  });
+  return app;
+}

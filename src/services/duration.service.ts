@@ -1,0 +1,30 @@
+import { selectRunningLogs, updateLog } from '@/db/log.queries';
+import { Refusal } from '@/lib/errors';
+import type { AppRuntime } from '@/types/app.types';
+import type { Log, LogRecord } from '@/types/log.types';
+import { commit } from './commit';
+import { changeLog, getLog, logItem } from './logging.service';
+
+export function findRunningLog(app: AppRuntime, itemId: string): LogRecord | undefined {
+  return selectRunningLogs(app.db).find((log) => log.itemId === itemId);
+}
+
+/** What a tap does: starts the duration, or stops it if it is running. */
+export function toggleDuration(app: AppRuntime, itemId: string): Log {
+  const running = findRunningLog(app, itemId);
+  return running ? stopDuration(app, running) : logItem(app, itemId);
+}
+
+export function stopDuration(app: AppRuntime, running: LogRecord): Log {
+  // Stop has to work even if the phone's clock was set back since the start.
+  const endAt = Math.max(app.now(), running.at);
+  commit(app, () => updateLog(app.db, running.id, { state: 'done', endAt }));
+  return getLog(app, running.id);
+}
+
+export function resumeDuration(app: AppRuntime, logId: string): Log {
+  if (findRunningLog(app, getLog(app, logId).itemId)) {
+    throw new Refusal('It has been started again since. Stop that one first.');
+  }
+  return changeLog(app, logId, { state: 'running', endAt: null });
+}

@@ -1,0 +1,19 @@
+import type { AppRuntime, FollowUp } from '@/types/app.types';
+
+const FOLLOW_UPS: [FollowUp, (app: AppRuntime) => Promise<void> | void][] = [];
+
+/**
+ * Brings everything outside the database up to date with it. The change is already saved, so a
+ * failure loses nothing: Today reports it, and the next change tries again.
+ */
+export async function runFollowUps(app: AppRuntime): Promise<void> {
+  const failedFollowUps: FollowUp[] = [];
+  for (const [name, run] of FOLLOW_UPS) {
+    try {
+      await run(app);
+    } catch {
+      failedFollowUps.push(name);
+    }
+  }
+  app.status.setState({ failedFollowUps });
+}

@@ -1,0 +1,15 @@
+import type { AppRuntime } from '@/types/app.types';
+import { markChanged } from './commit';
+import { currentDay, dayAt } from './day.service';
+
+/** The minute's tick. It runs no query unless the day has turned. */
+export function tick(app: AppRuntime): void {
+  if (dayAt(app, app.clock.getState()) === currentDay(app)) app.clock.setState(app.now());
+  else markChanged(app);
+}
+
+/** Catches up with what happened while the app was away. Runs on launch and on every resume. */
+export async function wake(app: AppRuntime): Promise<void> {
+  app.status.setState(app.device.calendarStyle());
+  markChanged(app);
+}

@@ -1,0 +1,52 @@
+import { deleteLogs, insertLog, selectLog, updateLog } from '@/db/log.queries';
+import { Refusal } from '@/lib/errors';
+import { checkEndsAfterStart, checkNotInFuture } from '@/lib/logTimes';
+import type { AppRuntime } from '@/types/app.types';
+import type { Log, LogChanges } from '@/types/log.types';
+import { commit } from './commit';
+import { getItem } from './item.service';
+
+export function getLog(app: AppRuntime, id: string): Log {
+  const log = selectLog(app.db, id);
+  if (!log) throw new Refusal('That log has been deleted.');
+  return log;
+}
+
+/** Every log is made here, whatever was pressed. Logging a duration without an end starts it. */
+export function logItem(app: AppRuntime, itemId: string, details: LogChanges = {}): Log {
+  const item = getItem(app, itemId);
+  const id = app.device.newId();
+  const now = app.now();
+  checkNotInFuture(details, now);
+
+  return commit(app, () => {
+    insertLog(app.db, {
+      id,
+      itemId,
+      state: item.kind === 'duration' && !details.endAt ? 'running' : 'done',
+      cooldownMin: item.cooldownMin,
+      createdAt: now,
+      ...details,
+      at: details.at ?? now,
+    });
+    return getLog(app, id);
+  });
+}
+
+export function changeLog(app: AppRuntime, id: string, changes: LogChanges): Log {
+  checkNotInFuture(changes, app.now());
+  checkEndsAfterStart({ ...getLog(app, id), ...changes });
+
+  return commit(app, () => {
+    updateLog(app.db, id, changes);
+    return getLog(app, id);
+  });
+}
+
+export function moveLogs(app: AppRuntime, ids: string[], at: number): Log[] {
+  return commit(app, () => ids.map((id) => changeLog(app, id, { at })));
+}
+
+export function removeLogs(app: AppRuntime, ids: string[]): void {
+  commit(app, () => deleteLogs(app.db, ids));
+}

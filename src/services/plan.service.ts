@@ -1,0 +1,18 @@
+import { selectItems } from '@/db/item.queries';
+import { ProRequired } from '@/lib/errors';
+import type { ProFeature } from '@/lib/plan';
+import { usesSlot } from '@/lib/slots';
+import type { AppRuntime } from '@/types/app.types';
+
+export function isPro(app: AppRuntime): boolean {
+  return app.settings.getState().isPro;
+}
+
+export function requirePro(app: AppRuntime, feature: ProFeature): void {
+  if (!isPro(app)) throw new ProRequired(feature);
+}
+
+/** Hidden items keep their slot. */
+export function countUsedSlots(app: AppRuntime): number {
+  return selectItems(app.db).filter((item) => usesSlot(item.kind)).length;
+}

@@ -1,0 +1,13 @@
+import { THEMES } from '@/lib/themes';
+import type { AppRuntime } from '@/types/app.types';
+import type { Preferences } from '@/types/settings.types';
+import { requirePro } from './plan.service';
+
+export function chooseTheme(app: AppRuntime, theme: Preferences['theme']): void {
+  if (theme !== 'system' && THEMES[theme].isPro) requirePro(app, 'themes');
+  app.settings.setState({ theme });
+}
+
+export function finishOnboarding(app: AppRuntime): void {
+  app.settings.setState({ onboarded: true });
+}

@@ -1,0 +1,22 @@
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Settings } from '@/types/settings.types';
+
+const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  dayStartHour: 0,
+  healthEnabled: false,
+  superFastLog: false,
+  onboarded: false,
+  isPro: false,
+};
+
+export function createSettingsStore(storage: StateStorage): StoreApi<Settings> {
+  return createStore<Settings>()(
+    persist(() => DEFAULT_SETTINGS, {
+      name: 'settings',
+      version: 1,
+      storage: createJSONStorage(() => storage),
+    }),
+  );
+}

@@ -1,0 +1,25 @@
+import { addItem } from '@/services/item.service';
+import { logItem } from '@/services/logging.service';
+import { createTestApp } from '../support/testApp';
+
+test('an item cannot have two running logs', () => {
+  const app = createTestApp();
+  const nap = addItem(app, { name: 'Nap', kind: 'duration' });
+  logItem(app, nap.id);
+
+  expect(() => logItem(app, nap.id)).toThrow('UNIQUE constraint failed');
+});
+
+test.each([0, 11])('a scale of %i is refused', (scale) => {
+  const app = createTestApp();
+  const mood = addItem(app, { name: 'Mood' });
+
+  expect(() => logItem(app, mood.id, { scale })).toThrow('CHECK constraint failed');
+});
+
+test('a log cannot point at a place that does not exist', () => {
+  const app = createTestApp();
+  const coffee = addItem(app, { name: 'Coffee' });
+
+  expect(() => logItem(app, coffee.id, { placeId: 'nowhere' })).toThrow('FOREIGN KEY');
+});

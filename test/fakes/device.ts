@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { createElement } from 'react';
+import type { Database } from '@/types/database.types';
+import type { DatePickerProps, Device } from '@/types/device.types';
+import type { CalendarStyle } from '@/types/time.types';
+import { createFakeBilling } from './billing';
+import { createFakeClock } from './clock';
+import { createFakeScheduler } from './scheduler';
+
+/** A whole phone in memory. Its views draw nothing, and keep their props for tests to use. */
+export function createFakeDevice(db: Database, now: number, platform: Device['platform']) {
+  const clock = createFakeClock(now);
+  const stored = new Map<string, string>();
+
+  return {
+    platform,
+    openDatabase: () => db,
+    preferences: {
+      getItem: (key) => stored.get(key) ?? null,
+      setItem: (key, value) => stored.set(key, value),
+      removeItem: (key) => stored.delete(key),
+    },
+    now: clock.now,
+    newId: (): string => randomUUID(),
+    calendarStyle: (): CalendarStyle => ({ uses24h: true, firstWeekday: 1 }),
+    haptic: () => {},
+    scheduler: createFakeScheduler(clock),
+    billing: createFakeBilling('free'),
+    DatePicker: (props: DatePickerProps) =>
+      createElement('DatePicker', { testID: 'date-picker', ...props }),
+  } satisfies Device;
+}
