@@ -1,0 +1,24 @@
+import { cn } from 'heroui-native/utils';
+import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+interface DividedProps extends PropsWithChildren {
+  isRow?: boolean;
+  className?: string;
+}
+
+/** Its children with a thin line between each two. */
+export function Divided({ isRow = false, className, children }: DividedProps) {
+  return (
+    <View className={cn(isRow && 'flex-row', className)}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <View className={cn('bg-border', isRow ? 'my-1 w-px' : 'h-px')} />}
+            {child}
+          </Fragment>
+        ))}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useThemeColor } from 'heroui-native/hooks';
+import { cn } from 'heroui-native/utils';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { withUniwind } from 'uniwind';
+import { IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { useIsInSheet } from '../overlays/sheets';
+import { Field, type FieldText } from './Field';
+
+/** A sheet rises above the keyboard only for its own kind of input. */
+const SheetTextInput = withUniwind(BottomSheetTextInput);
+
+interface InputProps extends Omit<TextInputProps, 'onChange'> {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+function Input({ label, onChange, className, ...props }: InputProps) {
+  const [muted, accent] = useThemeColor(['muted', 'accent']);
+  const NativeInput = useIsInSheet() ? SheetTextInput : TextInput;
+  return (
+    <NativeInput
+      aria-label={label}
+      placeholderTextColor={muted}
+      cursorColor={accent}
+      maxFontSizeMultiplier={2}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      className={cn(
+        'min-h-12 rounded-2xl border-2 border-transparent bg-default px-3.5 py-2.5 font-normal text-[16px] text-foreground focus:border-accent',
+        props.multiline && 'min-h-24',
+        className,
+      )}
+      onChangeText={onChange}
+      {...props}
+    />
+  );
+}
+
+export function TextField({ hint, error, ...props }: InputProps & FieldText) {
+  return (
+    <Field label={props.label} hint={hint} error={error}>
+      <Input {...props} className={cn(error && 'border-danger focus:border-danger')} />
+    </Field>
+  );
+}
+
+export function SearchField(props: InputProps) {
+  return (
+    <View className="justify-center">
+      <Input
+        role="searchbox"
+        placeholder={props.label}
+        autoCorrect={false}
+        returnKeyType="search"
+        className="px-11"
+        {...props}
+      />
+      <View className="pointer-events-none absolute left-4">
+        <Icon icon={Search} size={18} tone="muted" />
+      </View>
+      {props.value !== '' && (
+        <View className="absolute right-0.5">
+          <IconButton isPlain icon={X} label="Clear" onPress={() => props.onChange('')} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { use, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { joinParts } from '@/lib/text';
+import { useIsAnySheetOpen } from './sheets';
+import { ToastCard } from './ToastCard';
+import { ShownToastContext, type Toast, useToasts } from './toasts';
+
+const SHOWN_FOR_MS = 5000;
+
+/** Clears the tab bar with its plus, and a page's footer. */
+const BOTTOM_CLEARANCE = 92;
+
+export function ToastHost() {
+  const { toast, lift } = use(ShownToastContext);
+  const isSheetOpen = useIsAnySheetOpen();
+  const isKeyboardUp = useKeyboardState((keyboard) => keyboard.isVisible);
+  const insets = useSafeAreaInsets();
+
+  // Good news waits for a sheet to close, so that its Undo is still there afterwards.
+  const shown = isSheetOpen && !toast?.isError ? null : toast;
+  useTimedShowing(shown);
+  if (!shown) return null;
+
+  const position =
+    isSheetOpen || isKeyboardUp
+      ? { top: insets.top + 8 }
+      : { bottom: insets.bottom + BOTTOM_CLEARANCE + lift };
+  return (
+    <View className="absolute inset-x-3" style={position}>
+      <ToastCard toast={shown} />
+    </View>
+  );
+}
+
+/** Speaks the toast, and hides it after 5 s or as long as the accessibility settings ask. */
+function useTimedShowing(toast: Toast | null) {
+  const { hide } = useToasts();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(
+      joinParts([toast.title, toast.mark, toast.detail], ', '),
+    );
+
+    const timer = AccessibilityInfo.getRecommendedTimeoutMillis(SHOWN_FOR_MS).then((ms) =>
+      setTimeout(hide, ms),
+    );
+    return () => void timer.then(clearTimeout);
+  }, [toast, hide]);
+}
