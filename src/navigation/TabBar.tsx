@@ -1,0 +1,55 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MapIcon from 'lucide-react-native/icons/map';
+import Plus from 'lucide-react-native/icons/plus';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+
+const TABS = [
+  { name: 'Today', icon: LayoutGrid },
+  { name: 'Timeline', icon: Hourglass },
+  { name: 'History', icon: CalendarDays },
+  { name: 'Map', icon: MapIcon },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const tabs = TABS.map(({ name, icon }) => {
+    const isSelected = state.routes[state.index]?.name === name;
+    const tone = isSelected ? 'foreground' : 'muted';
+    return (
+      <Pressable
+        key={name}
+        role="tab"
+        aria-label={name}
+        aria-selected={isSelected}
+        className="flex-1 items-center justify-center gap-0.5 self-stretch active:opacity-60"
+        onPress={() => navigation.navigate(name)}
+      >
+        <Icon icon={icon} size={28} tone={tone} strokeWidth={isSelected ? 2.4 : 1.7} />
+        <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {name}
+        </Text>
+      </Pressable>
+    );
+  });
+
+  return (
+    <View className="rounded-t-3xl bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="h-20 flex-row items-center px-2">
+        {tabs.slice(0, 2)}
+        <Pressable
+          role="button"
+          aria-label="Quick Log"
+          className="mx-1.5 size-16 items-center justify-center rounded-full bg-accent active:opacity-70"
+          onPress={() => navigation.navigate('QuickLog')}
+        >
+          <Icon icon={Plus} size={34} tone="accent-foreground" />
+        </Pressable>
+        {tabs.slice(2)}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TodayScreen } from '@/screens/app/today/Today.screen';
+import type { TabParams } from '@/types/navigation.types';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => (
+        <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
+      )}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+    </Tab.Navigator>
+  );
+}

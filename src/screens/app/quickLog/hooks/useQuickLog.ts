@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useAnnounceLogs } from '@/screens/shared/hooks/useAnnounceLogs';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
+import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
+import { useItemActions } from '@/screens/shared/hooks/useItemActions';
+import { addAndLog, findMatches, undoAddAndLog } from '@/services/quickLog.service';
+import { useApp } from '@/stores/useApp';
+import { useRead } from '@/stores/useRead';
+import type { CatalogEntry, Item } from '@/types/item.types';
+
+export function useQuickLog() {
+  const app = useApp();
+  const attempt = useAttempt();
+  const announce = useAnnounceLogs();
+  const goToToday = useGoToToday();
+  const unlessBounce = useBounceGuard();
+  const { tap } = useItemActions();
+  const [text, setText] = useState('');
+  const matches = useRead(findMatches, text);
+
+  function logOwn(item: Item) {
+    goToToday();
+    void tap(item);
+  }
+
+  function logNew(entry: CatalogEntry) {
+    const first = addAndLog(app, entry);
+    goToToday();
+    announce([first.log], {
+      title: `${entry.kind === 'duration' ? 'Started' : 'Logged'} ${entry.name}`,
+      undo: () => undoAddAndLog(app, first),
+    });
+  }
+
+  return {
+    text,
+    setText,
+    matches,
+    pickOwn: (item: Item) => unlessBounce(() => logOwn(item)),
+    pickNew: (entry: CatalogEntry) => unlessBounce(() => attempt(() => logNew(entry))),
+  };
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Action } from '@/components/Button';
+import { useToasts } from '@/components/overlays/toasts';
+import { BACKDATES } from '@/lib/backdating';
+import { formatClock } from '@/lib/dateText';
+import { describeGap } from '@/lib/logText';
+import { joinParts } from '@/lib/text';
+import { moveLogs, removeLogs } from '@/services/logging.service';
+import { useApp } from '@/stores/useApp';
+import type { Log } from '@/types/log.types';
+import { useAttempt } from './useAttempt';
+
+interface Announcement {
+  title: string;
+  /** By default, the time since the log before. */
+  detail?: string;
+  /** Each of these three has a default that suits plain logs. */
+  undo?: () => void;
+  edit?: () => void;
+  moveTo?: (at: number) => Log[];
+  extras?: Action[];
+}
+
+/** Confirms logs that were just saved: a haptic, and a toast with Undo, Edit and the time chips. */
+export function useAnnounceLogs() {
+  const app = useApp();
+  const navigation = useNavigation();
+  const toasts = useToasts();
+  const attempt = useAttempt();
+
+  function showToast(logs: Log[], announcement: Announcement, movedTo?: number) {
+    const [first] = logs;
+    if (!first) return;
+
+    const ids = logs.map((log) => log.id);
+    const undo = announcement.undo ?? (() => removeLogs(app, ids));
+    const edit = announcement.edit ?? (() => navigation.navigate('LogEditor', { logId: first.id }));
+    const moveTo = announcement.moveTo ?? ((at: number) => moveLogs(app, ids, at));
+    const backdate = (at: number) => attempt(() => showToast(moveTo(at), announcement, at));
+    const backdates = BACKDATES.map(({ label, ms }) => ({
+      label,
+      onPress: () => backdate(app.now() - ms),
+    }));
+
+    toasts.show({
+      title: announcement.title,
+      detail: joinParts([
+        movedTo !== undefined && `Moved to ${formatClock(movedTo, app.status.getState().uses24h)}`,
+        announcement.detail ?? describeGap(first),
+      ]),
+      mark: logs.some((log) => log.early) ? 'early' : undefined,
+      actions: [
+        { label: 'Undo', onPress: () => attempt(undo) },
+        { label: 'Edit', onPress: edit },
+      ],
+      chipRows: announcement.extras ? [announcement.extras, backdates] : [backdates],
+    });
+  }
+
+  return (logs: Log[], announcement: Announcement) => {
+    app.device.haptic();
+    showToast(logs, announcement);
+  };
+}

@@ -1,0 +1,21 @@
+import { reloadAppAsync } from 'expo';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Text } from '@/components/Text';
+import { BarePage } from '@/layouts/Bare.layout';
+
+export function DataErrorScreen({ error }: { error: unknown }) {
+  return (
+    <BarePage footer={<Button label="Try again" onPress={reloadAppAsync} />}>
+      <EmptyState
+        icon={TriangleAlert}
+        title="Awhile can’t open your data"
+        message="Nothing has been deleted. Free up some space or restart your phone, then try again. Don’t uninstall the app: that would remove your logs."
+      />
+      <Text selectable variant="detail" tone="muted" className="text-center">
+        {error instanceof Error ? error.message : String(error)}
+      </Text>
+    </BarePage>
+  );
+}

@@ -1,0 +1,37 @@
+import 'react-native-gesture-handler/jestSetup';
+import { AccessibilityInfo, Dimensions } from 'react-native';
+import { Uniwind } from 'uniwind';
+import { THEME_NAMES } from '@/lib/themes';
+import { readThemeColors } from './themeColors';
+
+// Each library's own stand-in for its native part.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phone, screen: phone });
+
+// Jest compiles no CSS, so the themes and their colours are registered by hand.
+Uniwind.themes.push(...THEME_NAMES);
+for (const theme of THEME_NAMES) {
+  const colors = readThemeColors(theme);
+  const mixed = ['accent-hover', 'default-hover', 'danger-hover', 'danger-soft-hover'];
+  const entries = [...Object.entries(colors), ...mixed.map((name) => [name, colors.default])];
+  Uniwind.updateCSSVariables(theme, {
+    '--theme': 'default',
+    ...Object.fromEntries(entries.map(([name, color]) => [`--color-${name}`, color])),
+  });
+}
+
+beforeEach(() => {
+  jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockImplementation(async (ms) => ms);
+});

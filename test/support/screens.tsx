@@ -1,0 +1,67 @@
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '@/App';
+import { at } from './time';
+
+// What a user does, in the words that a test would use for it.
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(AppState.addEventListener).mockClear();
+});
+
+const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+
+/** Lets promises and short timers run out. */
+const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
+
+export async function openApp(app) {
+  render(<App app={app} />);
+  await settle();
+}
+
+export async function press(name, role = 'button') {
+  await user.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+export async function hold(name) {
+  await user.longPress(screen.getByRole('button', { name }));
+  await settle();
+}
+
+export const openTab = (name) => press(name, 'tab');
+
+export async function openFromMenu(name) {
+  await press('Menu');
+  await press(new RegExp(`^${name}`));
+}
+
+export async function fill(label, text) {
+  await user.paste(screen.getByLabelText(label), text);
+  await settle();
+}
+
+/** Presses a date or time button, and picks `time` in the phone's picker. */
+export async function pick(name, time) {
+  await press(name);
+  fireEvent(screen.getByTestId('date-picker'), 'pick', new Date(at(time)));
+  fireEvent(screen.getByTestId('date-picker'), 'close');
+  await settle();
+}
+
+export async function wait(app, ms) {
+  app.advance(ms);
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+export async function returnToApp() {
+  await act(async () => {
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'));
+  });
+  await settle();
+}
+
+export const button = (name) => screen.queryByRole('button', { name });
+export const heading = (name) => screen.queryByRole('heading', { name });
+export const text = (content) => screen.queryAllByText(content)[0] ?? null;
