@@ -1,0 +1,42 @@
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getCalendars } from 'expo-localization';
+import { openDatabaseSync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+import type { Device } from '@/types/device.types';
+import type { CalendarStyle, Weekday } from '@/types/time.types';
+import { storeBilling } from './billing';
+import { PhoneDatePicker } from './DatePicker';
+import { createNotificationScheduler } from './scheduler';
+
+export function createPhoneDevice(): Device {
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    // Android closes a shared connection as soon as any one of its users is garbage collected.
+    openDatabase: () => openDatabaseSync('awhile.db', { useNewConnection: true }),
+    preferences: createPreferences(),
+    now: () => Date.now(),
+    newId: randomUUID,
+    calendarStyle,
+    haptic: () => void impactAsync(ImpactFeedbackStyle.Medium),
+    scheduler: createNotificationScheduler(),
+    billing: storeBilling,
+    DatePicker: PhoneDatePicker,
+  };
+}
+
+function createPreferences(): Device['preferences'] {
+  const mmkv = createMMKV();
+  return {
+    getItem: (key) => mmkv.getString(key) ?? null,
+    setItem: (key, value) => mmkv.set(key, value),
+    removeItem: (key) => mmkv.remove(key),
+  };
+}
+
+function calendarStyle(): CalendarStyle {
+  const [{ uses24hourClock, firstWeekday }] = getCalendars();
+  // expo-localization numbers Sunday 1.
+  return { uses24h: uses24hourClock ?? false, firstWeekday: ((firstWeekday ?? 1) - 1) as Weekday };
+}

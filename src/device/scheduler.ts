@@ -1,0 +1,86 @@
+import { openSettings as openAppSettings } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
+import type { FireAt, ReminderScheduler } from '@/types/scheduler.types';
+import { listenForResponses, registerButtons, shownAt } from './notificationButtons';
+
+const CHANNEL_ID = 'reminders';
+
+export function createNotificationScheduler(): ReminderScheduler {
+  // Without a handler, an alert that falls due while the app is open is dropped.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  const ready = Promise.all([createChannel(), registerButtons()]);
+
+  const permissionState: ReminderScheduler['permissionState'] = async () => {
+    await ready;
+    const { granted, ios } = await Notifications.getPermissionsAsync();
+    const isProvisional = ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+    if (!granted && !isProvisional) return 'notifications';
+    if (Platform.OS === 'ios') return 'granted';
+
+    const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+    if (channel?.importance === Notifications.AndroidImportance.NONE) return 'channel';
+    return (await canScheduleExactAlarms()) ? 'granted' : 'exactAlarms';
+  };
+
+  return {
+    permissionState,
+    async schedule(id, fireAt, { title, body }, actions) {
+      await ready;
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: {
+          title,
+          body,
+          sound: true,
+          ...(actions !== 'none' && { categoryIdentifier: actions }),
+        },
+        trigger: triggerFor(fireAt),
+      }).catch(async (error: unknown) => {
+        // iOS may refuse requests while notifications are off. That is a block, not a failure.
+        if ((await permissionState()) !== 'notifications') throw error;
+      });
+      return (await permissionState()) === 'granted' ? 'scheduled' : 'blocked';
+    },
+    cancel: Notifications.cancelScheduledNotificationAsync,
+    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    async listShown() {
+      const shown = await Notifications.getPresentedNotificationsAsync();
+      return shown.map((alert) => ({ id: alert.request.identifier, shownAt: shownAt(alert) }));
+    },
+    dismiss: Notifications.dismissNotificationAsync,
+    async requestPermission() {
+      // Android shows its prompt only once a channel exists.
+      await ready;
+      await Notifications.requestPermissionsAsync();
+    },
+    openSettings: (block) =>
+      Platform.OS === 'ios'
+        ? openAppSettings()
+        : openSettings(block === 'exactAlarms' ? 'alarms' : 'notifications'),
+    onResponse: listenForResponses,
+  };
+}
+
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function triggerFor(fireAt: FireAt): Notifications.NotificationTriggerInput {
+  const { DATE, DAILY } = Notifications.SchedulableTriggerInputTypes;
+  return typeof fireAt === 'number'
+    ? { type: DATE, channelId: CHANNEL_ID, date: fireAt }
+    : { type: DAILY, channelId: CHANNEL_ID, ...fireAt };
+}
