@@ -1,11 +1,13 @@
 import '../global.css';
 import './browserQuirks';
+import { createPictures } from '@/device/pictures';
 import { startApp } from '@/start';
 import { createFakeClock } from '../test/fakes/clock';
 import { createFakeScheduler } from '../test/fakes/scheduler';
 import { createDevBilling } from './standIns/billing';
 import { openBrowserDatabase } from './standIns/database';
 import { BrowserDatePicker } from './standIns/DatePicker';
+import { openBrowserFiles } from './standIns/files';
 
 async function startPreview() {
   const db = await openBrowserDatabase();
@@ -19,6 +21,9 @@ async function startPreview() {
     haptic: () => {},
     scheduler: createFakeScheduler(createFakeClock(Date.now())),
     billing: createDevBilling(localStorage),
+    files: await openBrowserFiles(),
+    pictures: createPictures(async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer())),
+    openAppSettings: async () => {},
     DatePicker: BrowserDatePicker,
   });
 }

@@ -1,3 +1,4 @@
+import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
 import { type Action, Button } from './Button';
 import { Icon, type IconSource } from './Icon';
@@ -24,5 +25,16 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       </Text>
       {action && <Button {...action} className="mt-4 px-6" />}
     </View>
+  );
+}
+
+export function NothingFound({ onClear }: { onClear: () => void }) {
+  return (
+    <EmptyState
+      icon={Search}
+      title="Nothing found"
+      message="Try another word."
+      action={{ label: 'Show everything', onPress: onClear }}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { cn } from 'heroui-native/utils';
+import type { PropsWithChildren } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const VARIANTS = {
@@ -38,5 +39,14 @@ export function Text({ variant = 'body', tone = 'foreground', className, ...prop
       className={cn(VARIANTS[variant], TONES[tone], className)}
       {...props}
     />
+  );
+}
+
+/** A quiet sentence between cards. */
+export function Hint({ children }: PropsWithChildren) {
+  return (
+    <Text variant="detail" tone="muted" className="px-2">
+      {children}
+    </Text>
   );
 }

@@ -8,7 +8,7 @@ function definedColumns(record: object): [string, SqlValue][] {
   return Object.entries(record).filter(([, value]) => value !== undefined);
 }
 
-export function insertRow<T extends object>(db: Database, table: string, record: Columns<T>): void {
+export function insertRow<T extends Columns<T>>(db: Database, table: string, record: T): void {
   const columns = definedColumns(record);
   db.runSync(
     `INSERT INTO ${table} (${columns.map(([name]) => name)}) VALUES (${columns.map(() => '?')})`,
@@ -16,11 +16,11 @@ export function insertRow<T extends object>(db: Database, table: string, record:
   );
 }
 
-export function updateRow<T extends object>(
+export function updateRow<T extends Columns<T>>(
   db: Database,
   table: string,
   id: string,
-  changes: Columns<T>,
+  changes: T,
 ): void {
   const columns = definedColumns(changes);
   if (columns.length === 0) return;

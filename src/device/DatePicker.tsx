@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps } from '@/types/device.types';
 
-function InlinePicker({ mode, label, value, maximum, isDark, onPick }: DatePickerProps) {
+function InlinePicker({ mode, label, value, isDark, onPick }: DatePickerProps) {
   return (
     <DateTimePicker
       accessibilityLabel={label}
@@ -11,19 +11,17 @@ function InlinePicker({ mode, label, value, maximum, isDark, onPick }: DatePicke
       display={mode === 'date' ? 'inline' : 'spinner'}
       themeVariant={isDark ? 'dark' : 'light'}
       value={value}
-      maximumDate={maximum}
       style={{ alignSelf: 'center' }}
       onValueChange={(_, picked) => onPick(picked)}
     />
   );
 }
 
-function DialogPicker({ mode, value, maximum, uses24h, onPick, onClose }: DatePickerProps) {
+function DialogPicker({ mode, value, uses24h, onPick, onClose }: DatePickerProps) {
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
       value,
-      maximumDate: maximum,
       is24Hour: uses24h,
       onDismiss: onClose,
       onValueChange(_, picked) {

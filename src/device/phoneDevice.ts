@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { openSettings } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
 import { Platform } from 'react-native';
@@ -8,6 +9,8 @@ import type { Device } from '@/types/device.types';
 import type { CalendarStyle, Weekday } from '@/types/time.types';
 import { storeBilling } from './billing';
 import { PhoneDatePicker } from './DatePicker';
+import { phoneFiles, takeBytes } from './files';
+import { createPictures } from './pictures';
 import { createNotificationScheduler } from './scheduler';
 
 export function createPhoneDevice(): Device {
@@ -22,6 +25,9 @@ export function createPhoneDevice(): Device {
     haptic: () => void impactAsync(ImpactFeedbackStyle.Medium),
     scheduler: createNotificationScheduler(),
     billing: storeBilling,
+    files: phoneFiles,
+    pictures: createPictures(takeBytes),
+    openAppSettings: openSettings,
     DatePicker: PhoneDatePicker,
   };
 }

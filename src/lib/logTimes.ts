@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import type { LogRecord } from '@/types/log.types';
 import { Refusal } from './errors';
 
@@ -14,4 +15,16 @@ export function checkNotInFuture(times: Partial<Times>, now: number): void {
 export function checkEndsAfterStart({ at, endAt }: Times): void {
   if (endAt !== null && endAt < at)
     throw new Refusal('The end can’t be before the start.', 'endAt');
+}
+
+/**
+ * `at` with the picked date or time. Picking what was already shown changes nothing, which keeps the
+ * seconds, and keeps a time in the hour that repeats when the clocks go back.
+ */
+export function withPicked(at: number, part: 'date' | 'time', picked: Date): number {
+  const shown = part === 'date' ? 'yyyy-MM-dd' : 'HH:mm';
+  if (format(at, shown) === format(picked, shown)) return at;
+  return part === 'date'
+    ? new Date(at).setFullYear(picked.getFullYear(), picked.getMonth(), picked.getDate())
+    : new Date(at).setHours(picked.getHours(), picked.getMinutes(), 0, 0);
 }

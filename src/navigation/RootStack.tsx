@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { LogEditorScreen } from '@/screens/app/logEditor/LogEditor.screen';
+import { PhotoScreen } from '@/screens/app/photos/Photo.screen';
 import { QuickLogScreen } from '@/screens/app/quickLog/QuickLog.screen';
 import { AllowRemindersScreen } from '@/screens/onboarding/AllowReminders.screen';
 import { PickLookScreen } from '@/screens/onboarding/PickLook.screen';
@@ -23,6 +25,8 @@ export function RootStack() {
             component={QuickLogScreen}
             options={{ animation: 'none' }}
           />
+          <Stack.Screen name="LogEditor" component={LogEditorScreen} />
+          <Stack.Screen name="Photo" component={PhotoScreen} />
         </>
       ) : (
         <>

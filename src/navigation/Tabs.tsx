@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HistoryScreen } from '@/screens/app/history/History.screen';
+import { TimelineScreen } from '@/screens/app/timeline/Timeline.screen';
 import { TodayScreen } from '@/screens/app/today/Today.screen';
 import type { TabParams } from '@/types/navigation.types';
 import { TabBar } from './TabBar';
@@ -17,6 +19,8 @@ export function Tabs() {
       )}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Timeline" component={TimelineScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,9 @@
 import type { AppRuntime, FollowUp } from '@/types/app.types';
+import { deleteDiscardedPhotos } from './photo.service';
 
-const FOLLOW_UPS: [FollowUp, (app: AppRuntime) => Promise<void> | void][] = [];
+const FOLLOW_UPS: [FollowUp, (app: AppRuntime) => Promise<void> | void][] = [
+  ['photos', deleteDiscardedPhotos],
+];
 
 /**
  * Brings everything outside the database up to date with it. The change is already saved, so a

@@ -9,6 +9,7 @@ import {
 import { countLogs } from '@/db/log.queries';
 import { Refusal } from '@/lib/errors';
 import { ITEM_KINDS } from '@/lib/itemKinds';
+import { search } from '@/lib/search';
 import { FREE_SLOTS, usesSlot } from '@/lib/slots';
 import { findByName, parseName } from '@/lib/text';
 import type { AppRuntime } from '@/types/app.types';
@@ -31,6 +32,12 @@ export function getItem(app: AppRuntime, id: string): Item {
 /** Every item, hidden ones too. */
 export function listActivity(app: AppRuntime): ItemActivity[] {
   return selectItemActivity(app.db, rangeOfDay(app, currentDay(app)));
+}
+
+/** By name, so that with nothing typed the list is alphabetical. */
+export function searchItems(app: AppRuntime, text: string): ItemActivity[] {
+  const all = listActivity(app).sort((a, b) => a.item.name.localeCompare(b.item.name));
+  return search(all, text, ({ item }) => item.name);
 }
 
 export function countItemLogs(app: AppRuntime, ...ids: string[]): number {

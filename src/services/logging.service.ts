@@ -17,17 +17,19 @@ export function logItem(app: AppRuntime, itemId: string, details: LogChanges = {
   const item = getItem(app, itemId);
   const id = app.device.newId();
   const now = app.now();
-  checkNotInFuture(details, now);
+  const { at = now, endAt = null } = details;
+  checkNotInFuture({ at, endAt }, now);
+  checkEndsAfterStart({ at, endAt });
 
   return commit(app, () => {
     insertLog(app.db, {
+      ...details,
       id,
       itemId,
-      state: item.kind === 'duration' && !details.endAt ? 'running' : 'done',
+      at,
+      state: item.kind === 'duration' && endAt === null ? 'running' : 'done',
       cooldownMin: item.cooldownMin,
       createdAt: now,
-      ...details,
-      at: details.at ?? now,
     });
     return getLog(app, id);
   });

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import type { StateStorage } from 'zustand/middleware';
 import type { Billing } from './billing.types';
 import type { Database } from './database.types';
+import type { Files } from './files.types';
+import type { Pictures } from './photo.types';
 import type { ReminderScheduler } from './scheduler.types';
 import type { CalendarStyle } from './time.types';
 
@@ -9,7 +11,6 @@ export interface DatePickerProps {
   mode: 'date' | 'time';
   label: string;
   value: Date;
-  maximum?: Date;
   uses24h: boolean;
   isDark: boolean;
   onPick: (value: Date) => void;
@@ -29,5 +30,9 @@ export interface Device {
   haptic(): void;
   scheduler: ReminderScheduler;
   billing: Billing;
+  files: Files;
+  pictures: Pictures;
+  /** Opens the app's page in the system's settings, where permissions are. */
+  openAppSettings(): Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
 }

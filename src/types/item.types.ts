@@ -35,6 +35,10 @@ export interface ListMember {
   removed: boolean;
 }
 
+export interface MemberActivity extends ListMember {
+  lastAt: number | null;
+}
+
 /** An item with what its logs say about today. */
 export interface ItemActivity {
   item: Item;

@@ -1,3 +1,6 @@
+import type { ItemKind } from './item.types';
+import type { TimeRange } from './time.types';
+
 export interface LogRecord {
   id: string;
   itemId: string;
@@ -36,3 +39,31 @@ export interface MixPart {
   memberId: string;
   amount: number;
 }
+
+/** A log with all that its row shows. */
+export interface LogEntry extends Log {
+  itemName: string;
+  icon: string;
+  kind: ItemKind;
+  unit: string | null;
+  memberName: string | null;
+  mix: (MixPart & { name: string })[];
+  placeName: string | null;
+  photoCount: number;
+  previousPage: number | null;
+}
+
+/** Which logs to list. Every part that is given has to hold. */
+export interface LogFilter {
+  ids?: string[];
+  itemId?: string;
+  groupId?: string;
+  placeId?: string;
+  /** Logs at these coordinates whose place has been deleted. */
+  spot?: { lat: number; lng: number };
+  range?: TimeRange;
+  text?: string;
+}
+
+/** The last log of a page. Time alone would not do, because a routine's logs share theirs. */
+export type LogCursor = Pick<Log, 'at' | 'seq'>;

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParams = {
   Today: undefined;
   Timeline: undefined;
+  History: undefined;
 };
 
 export type StackParams = {
@@ -11,7 +12,8 @@ export type StackParams = {
   AllowReminders: undefined;
   Tabs: NavigatorScreenParams<TabParams>;
   QuickLog: undefined;
-  LogEditor: { logId: string };
+  LogEditor: { logId: string } | { itemId: string; at: number };
+  Photo: { uri: string };
   Menu: undefined;
 };
 

@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 import type { Database } from '@/types/database.types';
@@ -5,6 +6,7 @@ import type { DatePickerProps, Device } from '@/types/device.types';
 import type { CalendarStyle } from '@/types/time.types';
 import { createFakeBilling } from './billing';
 import { createFakeClock } from './clock';
+import { createFakeFiles } from './files';
 import { createFakeScheduler } from './scheduler';
 
 /** A whole phone in memory. Its views draw nothing, and keep their props for tests to use. */
@@ -26,6 +28,12 @@ export function createFakeDevice(db: Database, now: number, platform: Device['pl
     haptic: () => {},
     scheduler: createFakeScheduler(clock),
     billing: createFakeBilling('free'),
+    files: createFakeFiles(),
+    pictures: {
+      pickFromGallery: async () => ['file:///gallery/rash.jpg'],
+      shrink: async (uri) => strToU8(`shrunk ${uri}`),
+    },
+    openAppSettings: async () => {},
     DatePicker: (props: DatePickerProps) =>
       createElement('DatePicker', { testID: 'date-picker', ...props }),
   } satisfies Device;

@@ -19,7 +19,7 @@ interface InputProps extends Omit<TextInputProps, 'onChange'> {
   onChange: (text: string) => void;
 }
 
-function Input({ label, onChange, className, ...props }: InputProps) {
+export function Input({ label, onChange, className, ...props }: InputProps) {
   const [muted, accent] = useThemeColor(['muted', 'accent']);
   const NativeInput = useIsInSheet() ? SheetTextInput : TextInput;
   return (

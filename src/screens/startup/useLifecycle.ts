@@ -1,18 +1,18 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
+import { useOnResume } from '@/screens/shared/hooks/useOnResume';
 import { tick, wake } from '@/services/lifecycle.service';
 import { useApp } from '@/stores/useApp';
 
 /** Wakes the app once it has drawn and on every resume, and ticks its clock on the minute. */
 export function useLifecycle(): void {
   const app = useApp();
+  const [resumes, setResumes] = useState(0);
+  useOnResume(() => setResumes(resumes + 1));
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
-
     function scheduleTick() {
-      clearTimeout(timer);
       const untilNextMinute = millisecondsInMinute - (app.now() % millisecondsInMinute);
       timer = setTimeout(() => {
         tick(app);
@@ -20,18 +20,8 @@ export function useLifecycle(): void {
       }, untilNextMinute);
     }
 
-    function resume() {
-      scheduleTick();
-      void wake(app);
-    }
-
-    resume();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') resume();
-    });
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [app]);
+    scheduleTick();
+    void wake(app);
+    return () => clearTimeout(timer);
+  }, [app, resumes]);
 }

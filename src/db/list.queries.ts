@@ -1,0 +1,36 @@
+import type { Database, Row } from '@/types/database.types';
+import type { ListMember, MemberActivity } from '@/types/item.types';
+import type { Log, MixPart } from '@/types/log.types';
+import { insertRow, updateRow } from './sql';
+
+/** A member's latest log can be a pick or a mix. */
+export function selectMembers(db: Database, listId: string): MemberActivity[] {
+  const rows = db.getAllSync<Row<MemberActivity>>(
+    `SELECT *, (SELECT max(at) FROM (
+       SELECT max(at) AS at FROM logs WHERE memberId = listMembers.id
+       UNION ALL
+       SELECT max(at) FROM mixParts WHERE memberId = listMembers.id)) AS lastAt
+     FROM listMembers WHERE listId = ? ORDER BY sortOrder`,
+    listId,
+  );
+  return rows.map((row) => ({ ...row, removed: row.removed === 1 }));
+}
+
+export function selectMemberNames(db: Database): Pick<ListMember, 'id' | 'name'>[] {
+  return db.getAllSync('SELECT id, name FROM listMembers');
+}
+
+export function insertMember(db: Database, member: ListMember): void {
+  insertRow(db, 'listMembers', member);
+}
+
+export function updateMember(db: Database, id: string, changes: Partial<ListMember>): void {
+  updateRow(db, 'listMembers', id, changes);
+}
+
+export function replaceMixParts(db: Database, log: Log, parts: MixPart[]): void {
+  db.runSync('DELETE FROM mixParts WHERE logId = ?', log.id);
+  for (const { memberId, amount } of parts) {
+    insertRow(db, 'mixParts', { logId: log.id, memberId, amount, at: log.at });
+  }
+}

@@ -1,0 +1,92 @@
+import type { Database, SqlValue } from '@/types/database.types';
+import type { LogCursor, LogEntry, LogFilter } from '@/types/log.types';
+import { LOG_COLUMNS, toLog } from './log.queries';
+import { getNumber, JSON_LIST } from './sql';
+
+/** A search, as what it matches. A log has to match any one part. */
+export interface TextMatch {
+  foldedText: string;
+  itemIds: string[];
+  memberIds: string[];
+}
+
+type Condition = [sql: string, ...params: SqlValue[]];
+type EntryRow = Omit<LogEntry, 'early' | 'mix'> & { mix: string | null };
+
+const NEWEST_FIRST = 'ORDER BY logs.at DESC, logs.seq DESC';
+
+const SELECT_ENTRIES = `
+  SELECT ${LOG_COLUMNS},
+    items.name AS itemName, items.kind, items.unit,
+    coalesce(listMembers.icon, items.icon) AS icon,
+    listMembers.name AS memberName,
+    (SELECT name FROM places WHERE id = logs.placeId) AS placeName,
+    (SELECT count(*) FROM photos WHERE logId = logs.id) AS photoCount,
+    (SELECT max(page) FROM logs AS earlier
+     WHERE earlier.itemId = logs.itemId AND earlier.readNumber = logs.readNumber
+       AND earlier.page < logs.page) AS previousPage,
+    iif(items.kind = 'list', (
+      SELECT json_group_array(
+        json_object('memberId', member.id, 'name', member.name, 'amount', mixParts.amount)
+        ORDER BY member.sortOrder)
+      FROM mixParts JOIN listMembers AS member ON member.id = mixParts.memberId
+      WHERE logId = logs.id), NULL) AS mix
+  FROM logs
+  JOIN items ON items.id = logs.itemId
+  LEFT JOIN listMembers ON listMembers.id = logs.memberId`;
+
+function filterConditions({ ids, itemId, groupId, placeId, spot, range }: LogFilter): Condition[] {
+  const all: Condition[] = [];
+  if (ids) all.push([`id IN ${JSON_LIST}`, JSON.stringify(ids)]);
+  if (itemId) all.push(['itemId = ?', itemId]);
+  if (groupId) all.push(['itemId IN (SELECT id FROM items WHERE groupId = ?)', groupId]);
+  if (placeId) all.push(['placeId = ?', placeId]);
+  if (spot) all.push(['placeId IS NULL AND lat = ? AND lng = ?', spot.lat, spot.lng]);
+  if (range) all.push(['at >= ? AND at < ?', range.from, range.to]);
+  return all;
+}
+
+function matchConditions({ foldedText, itemIds, memberIds }: TextMatch): Condition[] {
+  const members = JSON.stringify(memberIds);
+  return [
+    ['foldedNote IS NOT NULL AND instr(foldedNote, ?)', foldedText],
+    [`itemId IN ${JSON_LIST}`, JSON.stringify(itemIds)],
+    [`memberId IN ${JSON_LIST}`, members],
+    [`id IN (SELECT logId FROM mixParts WHERE memberId IN ${JSON_LIST})`, members],
+  ];
+}
+
+interface PageQuery {
+  filter: LogFilter;
+  match: TextMatch | null;
+  after: LogCursor | undefined;
+  limit: number;
+}
+
+/** One page, newest first. Each way of matching is a query of its own, so each can use its index. */
+export function selectEntries(
+  db: Database,
+  { filter, match, after, limit }: PageQuery,
+): LogEntry[] {
+  const shared = filterConditions(filter);
+  if (after) shared.unshift(['(at, seq) < (?, ?)', after.at, after.seq]);
+  const ways: Condition[] = match ? matchConditions(match) : [['TRUE']];
+  const alternatives = ways.map((way) => [...shared, way]);
+
+  const candidates = alternatives.map((conditions) => {
+    const where = conditions.map(([sql]) => sql).join(' AND ');
+    return `SELECT * FROM (SELECT seq FROM logs WHERE ${where} ${NEWEST_FIRST} LIMIT ${limit})`;
+  });
+  const rows = db.getAllSync<EntryRow>(
+    `${SELECT_ENTRIES} WHERE logs.seq IN (${candidates.join(' UNION ALL ')})
+     ${NEWEST_FIRST} LIMIT ${limit}`,
+    ...alternatives.flat().flatMap(([, ...params]) => params),
+  );
+  return rows.map((row) => toLog({ ...row, mix: JSON.parse(row.mix ?? '[]') as LogEntry['mix'] }));
+}
+
+export function hasNoteWith(db: Database, foldedText: string): boolean {
+  const sql = `SELECT 1 FROM logs INDEXED BY logsWithNotes
+               WHERE foldedNote IS NOT NULL AND instr(foldedNote, ?) LIMIT 1`;
+  return getNumber(db, sql, foldedText) !== null;
+}

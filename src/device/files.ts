@@ -1,0 +1,63 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FilePath, Files, Folder } from '@/types/files.types';
+
+function directoryOf(folder: Folder): Directory {
+  const isKept = folder === 'photos' || folder === 'safety';
+  const directory = new Directory(isKept ? Paths.document : Paths.cache, folder);
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+export function fileAt(path: FilePath): File {
+  const [folder, name] = path.split('/') as [Folder, string];
+  return new File(directoryOf(folder), name);
+}
+
+export const phoneFiles: Files = {
+  list: (folder) =>
+    directoryOf(folder)
+      .list()
+      .map((file) => file.name),
+  size(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+  read(path, offset = 0, length = Infinity) {
+    const file = fileAt(path);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(Math.max(0, Math.min(length, file.size - offset)));
+    } finally {
+      handle.close();
+    }
+  },
+  append(path, bytes) {
+    const file = fileAt(path);
+    if (!file.exists) file.create();
+    file.write(bytes, { append: true });
+  },
+  copy: (from, to) => fileAt(from).copy(fileAt(to), { overwrite: true }),
+  move: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
+  remove(path) {
+    const file = fileAt(path);
+    if (file.exists) file.delete();
+  },
+  uri: (path) => fileAt(path).uri,
+  async pick(to) {
+    // No type filter, so that a file can be picked whatever it was renamed to.
+    const { result } = await File.pickFileAsync({ mimeTypes: '*/*' });
+    await result?.copy(fileAt(to), { overwrite: true });
+    return result !== null;
+  },
+  share: (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),
+};
+
+/** Reads a temporary file, and deletes it. */
+export async function takeBytes(uri: string): Promise<Uint8Array> {
+  const file = new File(uri);
+  const bytes = await file.bytes();
+  file.delete();
+  return bytes;
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { useSheets } from '@/components/overlays/sheets';
+import { Text } from '@/components/Text';
+import { formatDay } from '@/lib/dateText';
+import { dayStart } from '@/lib/day';
+import { ItemPickerSheet } from '@/screens/shared/components/ItemPicker.sheet';
+import { useApp } from '@/stores/useApp';
+import type { Item } from '@/types/item.types';
+import type { Day } from '@/types/time.types';
+
+export function DayBar({ day, today }: { day: Day; today: Day }) {
+  const app = useApp();
+  const navigation = useNavigation();
+  const sheets = useSheets();
+
+  function addLog(item: Item) {
+    const noon = dayStart(day, 12);
+    navigation.navigate('LogEditor', { itemId: item.id, at: day === today ? app.now() : noon });
+  }
+
+  return (
+    <View className="flex-row items-center gap-2 pl-2">
+      <Text role="heading" variant="heading" className="flex-1">
+        {formatDay(day, today)}
+      </Text>
+      <Chip
+        icon={Plus}
+        label="Add a log"
+        onPress={() => sheets.open(<ItemPickerSheet title="Add a log" onPick={addLog} />)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { format } from 'date-fns/format';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { Calendar } from '@/components/Calendar';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { dateOf } from '@/lib/day';
+import { firstOfMonth, shiftByMonths, weeksOfMonth } from '@/lib/month';
+import { getMonthCounts } from '@/services/timeline.service';
+import { useStatus } from '@/stores/useApp';
+import { useRead } from '@/stores/useRead';
+import type { Day } from '@/types/time.types';
+import { DayCell } from './DayCell';
+
+interface MonthCardProps {
+  selected: Day;
+  today: Day;
+  onSelect: (day: Day) => void;
+}
+
+export function MonthCard({ selected, today, onSelect }: MonthCardProps) {
+  const month = firstOfMonth(selected);
+  const isThisMonth = month === firstOfMonth(today);
+  const counts = useRead(getMonthCounts, month);
+  const weeks = weeksOfMonth(month, useStatus('firstWeekday'));
+  const turn = (months: number) => onSelect(shiftByMonths(selected, months));
+
+  return (
+    <Card className="gap-2 px-1.5 py-2">
+      <View className="flex-row items-center">
+        <IconButton isPlain icon={ChevronLeft} label="Previous month" onPress={() => turn(-1)} />
+        <Text role="heading" variant="heading" className="flex-1 text-center">
+          {format(dateOf(month), 'MMMM yyyy')}
+        </Text>
+        <IconButton
+          isPlain
+          icon={ChevronRight}
+          label="Next month"
+          isDisabled={isThisMonth}
+          onPress={() => turn(1)}
+        />
+      </View>
+      <Calendar
+        weeks={weeks}
+        renderDay={(day) =>
+          counts.has(day) && (
+            <DayCell
+              day={day}
+              today={today}
+              count={counts.get(day) ?? 0}
+              isSelected={day === selected}
+              onPress={() => onSelect(day)}
+            />
+          )
+        }
+      />
+      {!isThisMonth && (
+        <Button variant="ghost" label="Back to today" onPress={() => onSelect(today)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { FieldError } from '@/components/fields/Field';
+import { Stepper } from '@/components/fields/Stepper';
+import { RowGroup } from '@/components/Section';
+import { Text } from '@/components/Text';
+import type { Binding } from '@/screens/shared/hooks/useDraft';
+import type { MixDraft } from '@/services/list.service';
+import type { ListMember } from '@/types/item.types';
+
+export function MixSteppers({
+  members,
+  value,
+  onChange,
+  error,
+}: Binding<MixDraft> & { members: ListMember[] }) {
+  return (
+    <>
+      <RowGroup>
+        {members.map(({ id, name }) => (
+          <View key={id} className="flex-row items-center gap-2 py-2 pr-2 pl-4">
+            <Text variant="label" className="flex-1">
+              {name}
+            </Text>
+            <Stepper
+              name={name}
+              value={value[id] ?? ''}
+              onChange={(amount) => onChange({ ...value, [id]: amount })}
+            />
+          </View>
+        ))}
+      </RowGroup>
+      <FieldError error={error} />
+    </>
+  );
+}

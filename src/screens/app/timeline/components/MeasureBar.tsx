@@ -1,0 +1,43 @@
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { IconButton } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Text } from '@/components/Text';
+import { formatMoment } from '@/lib/dateText';
+import { formatGap } from '@/lib/elapsed';
+import { useLogActions } from '@/screens/shared/hooks/useLogActions';
+import { useStatus } from '@/stores/useApp';
+import { useClock } from '@/stores/useClock';
+import type { LogEntry } from '@/types/log.types';
+
+interface MeasureBarProps {
+  /** Up to two logs, newest first. */
+  selected: LogEntry[];
+  onClose: () => void;
+}
+
+export function MeasureBar({ selected, onClose }: MeasureBarProps) {
+  const { edit } = useLogActions();
+  const uses24h = useStatus('uses24h');
+  const names = useClock((now) =>
+    selected.map((log) => `${log.itemName}, ${formatMoment(log.at, now, uses24h)}`).reverse(),
+  );
+  const [later, earlier] = selected;
+
+  return (
+    <View className="mx-3 my-2 flex-row items-center gap-2 rounded-3xl border-2 border-accent/30 bg-accent/10 py-3 pr-2 pl-4">
+      <View accessible role="status" aria-live="polite" className="flex-1">
+        {later && earlier ? (
+          <Text variant="figure">{formatGap(earlier.at, later.at)}</Text>
+        ) : (
+          <Text className="font-semibold">{later ? 'Tap a second log' : 'Tap two logs'}</Text>
+        )}
+        <Text variant="detail" numberOfLines={2}>
+          {earlier ? names.join(' to ') : 'to see the time between them'}
+        </Text>
+      </View>
+      {later && !earlier && <Chip label="Edit" onPress={() => edit(later.id)} />}
+      <IconButton isPlain icon={X} label="Stop measuring" onPress={onClose} />
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import { type PropsWithChildren, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Field, type FieldText } from '@/components/fields/Field';
+import { formatClock, formatDay } from '@/lib/dateText';
+import { dayOf } from '@/lib/day';
+import { withPicked } from '@/lib/logTimes';
+import { useApp, useStatus } from '@/stores/useApp';
+import { useClock } from '@/stores/useClock';
+import { useTheme } from '@/stores/useTheme';
+import type { DatePickerProps } from '@/types/device.types';
+import type { Binding } from '../hooks/useDraft';
+
+type Part = DatePickerProps['mode'];
+
+interface DateTimeFieldProps extends PropsWithChildren<FieldText>, Binding<number> {
+  only?: Part;
+}
+
+export function DateTimeField({ value, onChange, only, children, ...field }: DateTimeFieldProps) {
+  const { DatePicker } = useApp().device;
+  const { isDark } = useTheme();
+  const uses24h = useStatus('uses24h');
+  const today = useClock((now) => dayOf(now, 0));
+  const [open, setOpen] = useState<Part | null>(null);
+
+  const parts: Part[] = only ? [only] : ['date', 'time'];
+  const texts = { date: formatDay(dayOf(value, 0), today), time: formatClock(value, uses24h) };
+
+  function toggle(part: Part) {
+    Keyboard.dismiss();
+    setOpen(open === part ? null : part);
+  }
+
+  return (
+    <Field {...field}>
+      <View className="flex-row flex-wrap gap-2">
+        {parts.map((part) => (
+          <Button
+            key={part}
+            variant={open === part ? 'primary' : 'secondary'}
+            icon={part === 'date' ? CalendarIcon : Clock}
+            label={texts[part]}
+            spokenLabel={`${field.label} ${part}, ${texts[part]}`}
+            className="grow rounded-2xl"
+            onPress={() => toggle(part)}
+          />
+        ))}
+      </View>
+      {open && (
+        <DatePicker
+          key={open}
+          mode={open}
+          label={`Pick a ${open}`}
+          value={new Date(value)}
+          uses24h={uses24h}
+          isDark={isDark}
+          onPick={(picked) => onChange(withPicked(value, open, picked))}
+          onClose={() => setOpen(null)}
+        />
+      )}
+      {children}
+    </Field>
+  );
+}

@@ -1,0 +1,40 @@
+import { type PropsWithChildren, useState } from 'react';
+import { SearchField } from '@/components/fields/TextField';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useCloseSheet } from '@/components/overlays/sheets';
+import { RowGroup } from '@/components/Section';
+import { Hint } from '@/components/Text';
+import { searchItems } from '@/services/item.service';
+import { useRead } from '@/stores/useRead';
+import type { Item } from '@/types/item.types';
+import { ItemRow } from './ItemRow';
+
+interface ItemPickerProps extends PropsWithChildren {
+  title: string;
+  onPick: (item: Item) => void;
+}
+
+/** Offers every item that can have logs, which a routine cannot. */
+export function ItemPickerSheet({ title, onPick, children }: ItemPickerProps) {
+  const close = useCloseSheet();
+  const [text, setText] = useState('');
+  const matches = useRead(searchItems, text).filter(({ item }) => item.kind !== 'routine');
+
+  function pick(item: Item) {
+    close();
+    onPick(item);
+  }
+
+  return (
+    <Sheet title={title}>
+      {children}
+      <SearchField label="Search items" value={text} onChange={setText} />
+      <RowGroup>
+        {matches.map((activity) => (
+          <ItemRow key={activity.item.id} activity={activity} onPress={() => pick(activity.item)} />
+        ))}
+      </RowGroup>
+      {matches.length === 0 && <Hint>No items found. Create one with the plus button.</Hint>}
+    </Sheet>
+  );
+}

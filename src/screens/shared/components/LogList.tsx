@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { formatDay } from '@/lib/dateText';
+import { dayOf } from '@/lib/day';
+import { useSetting } from '@/stores/useApp';
+import { useCurrentDay } from '@/stores/useClock';
+import type { LogEntry, LogFilter } from '@/types/log.types';
+import { usePagedEntries } from '../hooks/usePagedEntries';
+import { LogRow } from './LogRow';
+
+interface LogListProps {
+  filter: LogFilter;
+  header?: ReactElement;
+  empty: ReactElement;
+  hasDayHeadings?: boolean;
+  renderRow?: (entry: LogEntry) => ReactElement;
+}
+
+/** Logs, newest first: virtualized, and read a page at a time. */
+export function LogList({ filter, header, empty, hasDayHeadings = true, renderRow }: LogListProps) {
+  const { entries, loadMore } = usePagedEntries(filter);
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // Otherwise a new log would arrive out of sight, above the row that was first.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      renderItem={({ item: entry, index }) => (
+        <View className="pb-2">
+          {hasDayHeadings && <DayHeading at={entry.at} above={entries[index - 1]?.at} />}
+          {renderRow ? renderRow(entry) : <LogRow entry={entry} />}
+        </View>
+      )}
+    />
+  );
+}
+
+/** Names the day of `at`, unless the row above is of the same day. */
+export function DayHeading({ at, above }: { at: number; above: number | undefined }) {
+  const startHour = useSetting('dayStartHour');
+  const today = useCurrentDay();
+  const day = dayOf(at, startHour);
+  if (above !== undefined && dayOf(above, startHour) === day) return null;
+
+  return (
+    <Text role="heading" variant="strong" tone="muted" className="px-2 pt-3 pb-2">
+      {formatDay(day, today)}
+    </Text>
+  );
+}

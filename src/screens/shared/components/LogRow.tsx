@@ -1,0 +1,73 @@
+import { cn } from 'heroui-native/utils';
+import Check from 'lucide-react-native/icons/check';
+import { Pressable, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { IconChip } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { formatClock } from '@/lib/dateText';
+import { describeDetails, describeGap } from '@/lib/logText';
+import { countOf, joinParts } from '@/lib/text';
+import { useStatus } from '@/stores/useApp';
+import { useAgo } from '@/stores/useClock';
+import type { LogEntry } from '@/types/log.types';
+import { useLogActions } from '../hooks/useLogActions';
+
+interface LogRowProps {
+  entry: LogEntry;
+  isSelected?: boolean;
+  /** By default a tap edits the log, as holding always does. */
+  onPress?: () => void;
+}
+
+export function LogRow({ entry, isSelected = false, onPress }: LogRowProps) {
+  const { edit } = useLogActions();
+  const clock = formatClock(entry.at, useStatus('uses24h'));
+  const ago = useAgo(entry.at);
+  const gap = describeGap(entry);
+  const photos = entry.photoCount > 0 && countOf(entry.photoCount, 'photo');
+  const details = joinParts([describeDetails(entry), photos]);
+  const spoken = [entry.itemName, clock, ago, gap, entry.early && 'early', details, entry.note];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinParts(spoken, ', ')}
+      aria-selected={isSelected}
+      className={cn(
+        'flex-row gap-3 rounded-3xl border-2 bg-surface p-3 active:bg-default',
+        isSelected ? 'border-accent' : 'border-transparent',
+      )}
+      onPress={onPress ?? (() => edit(entry.id))}
+      onLongPress={() => edit(entry.id)}
+    >
+      <IconChip icon={isSelected ? Check : entry.icon} isSolid={isSelected} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text numberOfLines={2} className="shrink font-semibold">
+            {entry.itemName}
+          </Text>
+          {entry.early && <Badge label="early" tone="warning" />}
+          <Text variant="detail" tone="muted" className="ml-auto tabular-nums">
+            {clock}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="strong" tone="accent">
+            {ago}
+          </Text>
+          {gap !== null && (
+            <Text variant="detail" tone="muted">
+              {gap}
+            </Text>
+          )}
+        </View>
+        {details !== '' && <Text variant="detail">{details}</Text>}
+        {entry.note !== null && (
+          <Text variant="detail" tone="muted" numberOfLines={3}>
+            {entry.note}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}

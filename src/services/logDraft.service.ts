@@ -1,0 +1,79 @@
+import { replaceMixParts } from '@/db/list.queries';
+import { decimalToText, parseDecimal } from '@/lib/numbers';
+import { parseNote } from '@/lib/text';
+import type { AppRuntime } from '@/types/app.types';
+import type { LogChanges } from '@/types/log.types';
+import type { PhotoDraft } from '@/types/photo.types';
+import { getItem } from './item.service';
+import { type MixDraft, parseMix } from './list.service';
+import { changeLog, getLog, logItem } from './logging.service';
+import { commitWithPhotos, listPhotos } from './photo.service';
+import { findEntry } from './timeline.service';
+
+/** A log as the editor holds it. One that is being added has no id. */
+export interface LogDraft {
+  logId: string | null;
+  itemId: string;
+  at: number;
+  endAt: number | null;
+  memberId: string | null;
+  /** Null unless the log is a mix. */
+  mix: MixDraft | null;
+  amount: string;
+  scale: number | null;
+  note: string;
+  photos: PhotoDraft[];
+}
+
+export function newLogDraft(app: AppRuntime, itemId: string, at: number): LogDraft {
+  return {
+    logId: null,
+    itemId,
+    at,
+    endAt: getItem(app, itemId).kind === 'duration' ? at : null,
+    memberId: null,
+    mix: null,
+    amount: '',
+    scale: null,
+    note: '',
+    photos: [],
+  };
+}
+
+export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
+  const log = getLog(app, logId);
+  const parts = findEntry(app, logId)?.mix ?? [];
+  const mix = parts.map(({ memberId, amount }) => [memberId, decimalToText(amount)] as const);
+  return {
+    logId,
+    itemId: log.itemId,
+    at: log.at,
+    endAt: log.endAt,
+    memberId: log.memberId,
+    mix: mix.length > 0 ? Object.fromEntries(mix) : null,
+    amount: decimalToText(log.amount),
+    scale: log.scale,
+    note: log.note ?? '',
+    photos: listPhotos(app, { logId }),
+  };
+}
+
+export async function saveLogDraft(app: AppRuntime, draft: LogDraft): Promise<void> {
+  const { logId, itemId, endAt } = draft;
+  const parts = draft.mix ? parseMix(draft.mix) : [];
+  const changes: LogChanges = {
+    at: draft.at,
+    // With no end given, a duration that was stopped from its notification meanwhile stays stopped.
+    ...(endAt !== null && { endAt, state: 'done' }),
+    memberId: draft.mix ? null : draft.memberId,
+    amount: parseDecimal(draft.amount, 'amount'),
+    scale: draft.scale,
+    note: parseNote(draft.note),
+  };
+
+  await commitWithPhotos(app, draft.photos, () => {
+    const log = logId ? changeLog(app, logId, changes) : logItem(app, itemId, changes);
+    replaceMixParts(app.db, log, parts);
+    return { logId: log.id };
+  });
+}

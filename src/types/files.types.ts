@@ -1,0 +1,25 @@
+/**
+ * The app's private folders. The system may empty `scratch` and `cache` while the app is shut, and
+ * leaves them out of the phone's own backups.
+ */
+export type Folder = 'photos' | 'safety' | 'scratch' | 'cache';
+
+export type FilePath = `${Folder}/${string}`;
+
+export interface Files {
+  list(folder: Folder): string[];
+  /** Null when there is no such file. */
+  size(path: FilePath): number | null;
+  /** Fewer bytes come back when the file ends first. */
+  read(path: FilePath, offset?: number, length?: number): Uint8Array;
+  /** Creates the file if need be. */
+  append(path: FilePath, bytes: Uint8Array): void;
+  copy(from: FilePath, to: FilePath): Promise<void>;
+  move(from: FilePath, to: FilePath): Promise<void>;
+  /** Does nothing when there is no such file. */
+  remove(path: FilePath): void;
+  uri(path: FilePath): string;
+  /** Lets the user choose any file, and copies it to `to`. False when they chose none. */
+  pick(to: FilePath): Promise<boolean>;
+  share(path: FilePath, mimeType: string): Promise<void>;
+}

@@ -1,0 +1,29 @@
+import { addItem } from '@/services/item.service';
+import { listMembers, setMembers } from '@/services/list.service';
+import { getLogDraft, saveLogDraft } from '@/services/logDraft.service';
+import { logItem } from '@/services/logging.service';
+import { at } from './time';
+
+// Shorthands over the real services.
+
+export function logAt(app, item, time, details = {}) {
+  return logItem(app, item.id, { at: at(time), ...details });
+}
+
+export function editLog(app, log, changes) {
+  return saveLogDraft(app, { ...getLogDraft(app, log.id), ...changes });
+}
+
+export const newPhoto = (name = 'rash') => ({ photoId: null, uri: `file:///gallery/${name}.jpg` });
+
+/** The list, with its members' ids by name in `ids`. */
+export function addList(app, name, memberNames) {
+  const list = addItem(app, { name, kind: 'list' });
+  setMembers(
+    app,
+    list.id,
+    memberNames.map((member) => ({ memberId: null, name: member })),
+  );
+  const ids = listMembers(app, list.id).map((member) => [member.name, member.id]);
+  return { ...list, ids: Object.fromEntries(ids) };
+}
