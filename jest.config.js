@@ -25,7 +25,13 @@ function phoneProject(platform) {
     testMatch: ['<rootDir>/test/{acceptance,screens,device}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // From its source, as Metro loads it. In the compiled copy, Babel misses the worklets.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: {
       'node_modules.+\\.m?[jt]sx?$': ['babel-jest', { caller: { ...caller, isNodeModule: true } }],
       '\\.[jt]sx?$': ['babel-jest', { caller }],

@@ -14,9 +14,13 @@ interface BadgeProps {
   label: string;
   icon?: IconSource;
   tone?: keyof typeof GROUNDS;
+  /** Keeps to one low line, for a space of fixed height. */
+  isCompact?: boolean;
 }
 
-export function Badge({ label, icon, tone = 'muted' }: BadgeProps) {
+const COMPACT = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.25 };
+
+export function Badge({ label, icon, tone = 'muted', isCompact }: BadgeProps) {
   return (
     <View
       className={cn(
@@ -25,7 +29,7 @@ export function Badge({ label, icon, tone = 'muted' }: BadgeProps) {
       )}
     >
       {icon && <Icon icon={icon} size={12} tone={tone} strokeWidth={2.5} />}
-      <Text variant="caption" tone={tone} className="shrink">
+      <Text variant="caption" tone={tone} className="shrink" {...(isCompact && COMPACT)}>
         {label}
       </Text>
     </View>

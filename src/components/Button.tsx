@@ -1,6 +1,7 @@
 import { Button as HeroButton } from 'heroui-native/button';
 import { cn } from 'heroui-native/utils';
-import { Pressable } from 'react-native';
+import { Children, type PropsWithChildren } from 'react';
+import { Pressable, View } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 import { Text, type Tone } from './Text';
 
@@ -50,6 +51,15 @@ export function Button({
         {label}
       </Text>
     </HeroButton>
+  );
+}
+
+/** Buttons that share a line, and wrap when they must. */
+export function ButtonRow({ children }: PropsWithChildren) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {Children.map(children, (button) => button && <View className="grow">{button}</View>)}
+    </View>
   );
 }
 

@@ -36,3 +36,17 @@ export function Figures({ figures }: { figures: Figure[] }) {
     </Divided>
   );
 }
+
+/** A card's one big figure. */
+export function Headline({ label, value }: Omit<Figure, 'icon'>) {
+  return (
+    <View accessible className="px-1">
+      <Text variant="detail" tone="muted">
+        {label}
+      </Text>
+      <Text variant="title" maxFontSizeMultiplier={1.5}>
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import type { ItemActivity } from '@/types/item.types';
 import type { TimeRange } from '@/types/time.types';
 import { dayOf, dayStart, daysUpTo } from './day';
 
@@ -20,18 +21,18 @@ export function scoringWindows(now: number): TimeRange[] {
  * Ranks items by their logs in the scoring windows: a point for each, and another when it fell on
  * this weekday. Ties go to the item that was logged last.
  */
-export function rankByScore<T extends { id: string; lastAt: number | null }>(
-  items: T[],
+export function rankByScore(
+  candidates: ItemActivity[],
   logs: { itemId: string; at: number }[],
   now: number,
-): T[] {
+): ItemActivity[] {
   const weekday = new Date(now).getDay();
   const scores = new Map<string, number>();
   for (const { itemId, at } of logs) {
     scores.set(itemId, (scores.get(itemId) ?? 0) + (new Date(at).getDay() === weekday ? 2 : 1));
   }
-  const scoreOf = (item: T) => scores.get(item.id) ?? 0;
-  return items
-    .filter((item) => scoreOf(item) >= MIN_SCORE)
+  const scoreOf = ({ item }: ItemActivity) => scores.get(item.id) ?? 0;
+  return candidates
+    .filter((candidate) => scoreOf(candidate) >= MIN_SCORE)
     .sort((a, b) => scoreOf(b) - scoreOf(a) || (b.lastAt ?? 0) - (a.lastAt ?? 0));
 }

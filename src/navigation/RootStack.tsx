@@ -1,8 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { GroupScreen } from '@/screens/app/groups/Group.screen';
+import { ItemDetailScreen } from '@/screens/app/items/ItemDetail.screen';
+import { MyItemsScreen } from '@/screens/app/items/MyItems.screen';
+import { NewItemScreen } from '@/screens/app/items/NewItem.screen';
 import { LogEditorScreen } from '@/screens/app/logEditor/LogEditor.screen';
+import { MenuScreen } from '@/screens/app/menu/Menu.screen';
 import { PhotoScreen } from '@/screens/app/photos/Photo.screen';
 import { QuickLogScreen } from '@/screens/app/quickLog/QuickLog.screen';
+import { LogsScreen } from '@/screens/app/timeline/Logs.screen';
 import { AllowRemindersScreen } from '@/screens/onboarding/AllowReminders.screen';
 import { PickLookScreen } from '@/screens/onboarding/PickLook.screen';
 import { useSetting } from '@/stores/useApp';
@@ -27,6 +33,12 @@ export function RootStack() {
           />
           <Stack.Screen name="LogEditor" component={LogEditorScreen} />
           <Stack.Screen name="Photo" component={PhotoScreen} />
+          <Stack.Screen name="Logs" component={LogsScreen} />
+          <Stack.Screen name="Menu" component={MenuScreen} />
+          <Stack.Screen name="MyItems" component={MyItemsScreen} />
+          <Stack.Screen name="NewItem" component={NewItemScreen} />
+          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+          <Stack.Screen name="Group" component={GroupScreen} />
         </>
       ) : (
         <>

@@ -2,9 +2,10 @@ import { replaceMixParts } from '@/db/list.queries';
 import { decimalToText, parseDecimal } from '@/lib/numbers';
 import { parseNote } from '@/lib/text';
 import type { AppRuntime } from '@/types/app.types';
-import type { LogChanges } from '@/types/log.types';
+import type { Item } from '@/types/item.types';
+import type { LogChanges, LogTarget } from '@/types/log.types';
 import type { PhotoDraft } from '@/types/photo.types';
-import { getItem } from './item.service';
+import { findItem, getItem } from './item.service';
 import { type MixDraft, parseMix } from './list.service';
 import { changeLog, getLog, logItem } from './logging.service';
 import { commitWithPhotos, listPhotos } from './photo.service';
@@ -23,6 +24,12 @@ export interface LogDraft {
   scale: number | null;
   note: string;
   photos: PhotoDraft[];
+}
+
+/** Null once the log or its item has been deleted. */
+export function findItemOf(app: AppRuntime, target: LogTarget): Item | null {
+  const owner = 'logId' in target ? findEntry(app, target.logId) : target;
+  return owner ? findItem(app, owner.itemId) : null;
 }
 
 export function newLogDraft(app: AppRuntime, itemId: string, at: number): LogDraft {

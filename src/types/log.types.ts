@@ -67,3 +67,6 @@ export interface LogFilter {
 
 /** The last log of a page. Time alone would not do, because a routine's logs share theirs. */
 export type LogCursor = Pick<Log, 'at' | 'seq'>;
+
+/** What the log editor opens on: a log, or the item and time of one to add. */
+export type LogTarget = { logId: string } | { itemId: string; at: number };

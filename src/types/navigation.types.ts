@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ItemKind } from './item.types';
+import type { LogFilter, LogTarget } from './log.types';
 
 export type TabParams = {
   Today: undefined;
@@ -12,8 +14,13 @@ export type StackParams = {
   AllowReminders: undefined;
   Tabs: NavigatorScreenParams<TabParams>;
   QuickLog: undefined;
-  LogEditor: { logId: string } | { itemId: string; at: number };
+  LogEditor: LogTarget;
   Photo: { uri: string };
+  Logs: { title: string; filter: LogFilter };
+  MyItems: undefined;
+  NewItem: { kind: ItemKind; name: string };
+  ItemDetail: { itemId: string };
+  Group: { groupId: string };
   Menu: undefined;
 };
 

@@ -46,3 +46,10 @@ for (const theme of THEME_NAMES) {
 beforeEach(() => {
   jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockImplementation(async (ms) => ms);
 });
+
+const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+afterEach(() => {
+  const printed = complaints.flatMap((spy) => spy.mock.calls.splice(0));
+  expect(printed).toEqual([]);
+});

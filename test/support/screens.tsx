@@ -20,13 +20,16 @@ export async function openApp(app) {
   await settle();
 }
 
+/** Of several with one name, the last is on top: a dialog's button, or a tile below its suggestion. */
+const control = (name, role) => screen.getAllByRole(role, { name }).at(-1);
+
 export async function press(name, role = 'button') {
-  await user.press(screen.getByRole(role, { name }));
+  await user.press(control(name, role));
   await settle();
 }
 
 export async function hold(name) {
-  await user.longPress(screen.getByRole('button', { name }));
+  await user.longPress(control(name, 'button'));
   await settle();
 }
 

@@ -1,8 +1,9 @@
 import { use, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinParts } from '@/lib/text';
+import { BounceShield } from '../BounceShield';
 import { useIsAnySheetOpen } from './sheets';
 import { ToastCard } from './ToastCard';
 import { ShownToastContext, type Toast, useToasts } from './toasts';
@@ -28,9 +29,9 @@ export function ToastHost() {
       ? { top: insets.top + 8 }
       : { bottom: insets.bottom + BOTTOM_CLEARANCE + lift };
   return (
-    <View className="absolute inset-x-3" style={position}>
+    <BounceShield className="absolute inset-x-3" style={position}>
       <ToastCard toast={shown} />
-    </View>
+    </BounceShield>
   );
 }
 

@@ -6,15 +6,45 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
 import { PhotoField } from '@/screens/app/photos/components/PhotoField';
+import { Deleted } from '@/screens/shared/components/Deleted';
+import { useDraft } from '@/screens/shared/hooks/useDraft';
+import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
+import { useLogActions } from '@/screens/shared/hooks/useLogActions';
+import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import { findItemOf, getLogDraft, newLogDraft, saveLogDraft } from '@/services/logDraft.service';
+import { useApp } from '@/stores/useApp';
+import { useRead } from '@/stores/useRead';
+import type { Item } from '@/types/item.types';
+import type { LogTarget } from '@/types/log.types';
 import type { ScreenProps } from '@/types/navigation.types';
 import { ListChoice } from './components/ListChoice';
 import { OptionalScale } from './components/OptionalScale';
 import { TimesCard } from './components/TimesCard';
-import { useLogEditor } from './hooks/useLogEditor';
 
 export function LogEditorScreen({ route }: ScreenProps<'LogEditor'>) {
-  const { item, form, save, remove } = useLogEditor(route.params);
+  const item = useRead(findItemOf, route.params);
+  return item ? (
+    <LogEditor key={JSON.stringify(route.params)} item={item} target={route.params} />
+  ) : (
+    <Deleted />
+  );
+}
+
+function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
+  const app = useApp();
+  const openItem = useOpenItem();
+  const { remove } = useLogActions();
+  const form = useDraft(() =>
+    'logId' in target ? getLogDraft(app, target.logId) : newLogDraft(app, item.id, target.at),
+  );
+  const leave = useLeaveGuard(form.isDirty);
   const { logId } = form.values;
+
+  const save = () =>
+    form.submit(async (draft) => {
+      await saveLogDraft(app, draft);
+      leave();
+    });
 
   return (
     <Page
@@ -22,7 +52,12 @@ export function LogEditorScreen({ route }: ScreenProps<'LogEditor'>) {
       footer={<Button label="Save" isDisabled={form.isSubmitting} onPress={save} />}
     >
       <RowGroup>
-        <Row chip={item.icon} title={item.name} />
+        <Row
+          chip={item.icon}
+          title={item.name}
+          detail="Details and settings"
+          onPress={() => openItem(item)}
+        />
       </RowGroup>
       <TimesCard form={form} isDuration={item.kind === 'duration'} />
       {item.kind === 'list' && <ListChoice form={form} />}

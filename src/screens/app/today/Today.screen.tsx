@@ -1,28 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import { EmptyState } from '@/components/EmptyState';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Page } from '@/layouts/Page.layout';
 import { getToday } from '@/services/today.service';
 import { useRead } from '@/stores/useRead';
 import { GroupSection } from './components/GroupSection';
+import { NoTiles } from './components/NoTiles';
+import { NowCard } from './components/NowCard';
+import { RunningDock } from './components/RunningDock';
+
+/** Lets the last tiles scroll clear of a toast. */
+const MIN_END_SPACE = 104;
 
 export function TodayScreen() {
-  const navigation = useNavigation();
   const { sections, hasItems } = useRead(getToday);
+  const [dockHeight, setDockHeight] = useState(0);
+  const tiles = sections.flatMap((section) => section.tiles);
 
   return (
-    <Page title="Today">
-      {sections.map((section) => (
-        <GroupSection key={section.group?.id ?? 'other'} section={section} />
-      ))}
-      {!hasItems && (
-        <EmptyState
-          icon={Hourglass}
-          title="When did you last…?"
-          message="Log a coffee, a pill or a walk. It becomes a tile here, and shows how long it has been."
-          action={{ label: 'Log your first thing', onPress: () => navigation.navigate('QuickLog') }}
-        />
-      )}
-    </Page>
+    <>
+      <Page title="Today">
+        <NowCard tiles={tiles} />
+        {sections.map((section) => (
+          <GroupSection key={section.group?.id ?? 'other'} section={section} />
+        ))}
+        {tiles.length === 0 ? (
+          <NoTiles hasItems={hasItems} />
+        ) : (
+          <View style={{ height: Math.max(dockHeight, MIN_END_SPACE) }} />
+        )}
+      </Page>
+      <RunningDock tiles={tiles} height={dockHeight} onHeight={setDockHeight} />
+    </>
   );
 }

@@ -12,9 +12,8 @@ import { useAttempt } from './useAttempt';
 
 interface Announcement {
   title: string;
-  /** By default, the time since the log before. */
-  detail?: string;
-  /** Each of these three has a default that suits plain logs. */
+  /** Each of these four has a default that suits a plain log. */
+  describe?: (log: Log) => string;
   undo?: () => void;
   edit?: () => void;
   moveTo?: (at: number) => Log[];
@@ -46,7 +45,7 @@ export function useAnnounceLogs() {
       title: announcement.title,
       detail: joinParts([
         movedTo !== undefined && `Moved to ${formatClock(movedTo, app.status.getState().uses24h)}`,
-        announcement.detail ?? describeGap(first),
+        (announcement.describe ?? describeGap)(first),
       ]),
       mark: logs.some((log) => log.early) ? 'early' : undefined,
       actions: [

@@ -1,7 +1,6 @@
 import { useRef } from 'react';
+import { BOUNCE_MS } from '@/components/BounceShield';
 import { useApp } from '@/stores/useApp';
-
-const BOUNCE_MS = 500;
 
 /** Runs an action, unless the control was tapped less than half a second ago. */
 export function useBounceGuard() {

@@ -1,17 +1,49 @@
-import { logItem } from '@/services/logging.service';
+import { useSheets } from '@/components/overlays/sheets';
+import { formatGap } from '@/lib/elapsed';
+import { MixSheet } from '@/screens/app/lists/components/Mix.sheet';
+import { PickSheet } from '@/screens/app/lists/components/Pick.sheet';
+import { resumeDuration, toggleDuration } from '@/services/duration.service';
+import { changeLog, logItem } from '@/services/logging.service';
 import { useApp } from '@/stores/useApp';
 import type { Item } from '@/types/item.types';
 import { useAnnounceLogs } from './useAnnounceLogs';
 import { useAttempt } from './useAttempt';
+import { useOpenItem } from './useOpenItem';
 
-/** What tapping an item does, wherever it is shown. */
+/** What tapping and holding an item do, wherever it is shown. */
 export function useItemActions() {
   const app = useApp();
+  const sheets = useSheets();
   const attempt = useAttempt();
   const announce = useAnnounceLogs();
+  const openItem = useOpenItem();
 
-  return {
-    tap: (item: Item) =>
-      attempt(() => announce([logItem(app, item.id)], { title: `Logged ${item.name}` })),
-  };
+  function startOrStop(item: Item) {
+    const log = toggleDuration(app, item.id);
+    if (log.state === 'running') return announce([log], { title: `Started ${item.name}` });
+    announce([log], {
+      title: `Stopped ${item.name}`,
+      describe: ({ at, endAt }) => `Lasted ${formatGap(at, endAt ?? at)}`,
+      undo: () => resumeDuration(app, log.id),
+      moveTo: (endAt) => [changeLog(app, log.id, { endAt })],
+    });
+  }
+
+  function tap(item: Item) {
+    switch (item.kind) {
+      case 'item':
+        return announce([logItem(app, item.id)], { title: `Logged ${item.name}` });
+      case 'duration':
+        return startOrStop(item);
+      case 'list':
+        return sheets.open(<PickSheet list={item} />);
+    }
+  }
+
+  function hold(item: Item) {
+    if (item.kind === 'list') sheets.open(<MixSheet list={item} />);
+    else openItem(item);
+  }
+
+  return { tap: (item: Item) => attempt(() => tap(item)), hold };
 }

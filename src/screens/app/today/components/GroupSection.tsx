@@ -1,16 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Pressable, View } from 'react-native';
 import { Grid } from '@/components/Grid';
-import { Section } from '@/components/Section';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { joinParts } from '@/lib/text';
+import { useAgo } from '@/stores/useClock';
 import type { TodaySection } from '@/types/today.types';
 import { ItemTile } from './ItemTile';
 
 export function GroupSection({ section }: { section: TodaySection }) {
   return (
-    <Section caption={section.group?.name ?? 'Other'}>
+    <View className="-mt-2">
+      <GroupHeader section={section} />
       <Grid>
         {section.tiles.map((tile) => (
           <ItemTile key={tile.item.id} tile={tile} />
         ))}
       </Grid>
-    </Section>
+    </View>
+  );
+}
+
+function GroupHeader({ section: { group, lastAt } }: { section: TodaySection }) {
+  const navigation = useNavigation();
+  const name = group?.name ?? 'Other';
+  const ago = useAgo(lastAt);
+  const silence = lastAt !== null && `last ${ago}`;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinParts([`Group ${name}`, silence], ', ')}
+      className="min-h-11 flex-row items-center gap-1.5 px-2 active:opacity-60"
+      onPress={() =>
+        group ? navigation.navigate('Group', { groupId: group.id }) : navigation.navigate('MyItems')
+      }
+    >
+      <Text variant="heading" numberOfLines={1} className="min-w-20 flex-1">
+        {name}
+      </Text>
+      <Text
+        variant="detail"
+        tone="muted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.25}
+        className="shrink"
+      >
+        {silence}
+      </Text>
+      <Icon icon={ChevronRight} size={16} tone="muted" />
+    </Pressable>
   );
 }

@@ -1,44 +1,40 @@
 import { dequal } from 'dequal';
-import { cn } from 'heroui-native/utils';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
-import { Badge } from '@/components/Badge';
-import { IconChip } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { describeTile } from '@/lib/tileText';
 import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
 import { useItemActions } from '@/screens/shared/hooks/useItemActions';
-import { useAgo } from '@/stores/useClock';
+import { useClock } from '@/stores/useClock';
 import type { Tile } from '@/types/today.types';
+import { TileFace } from './TileFace';
 
-export const ItemTile = memo(function ItemTile({ tile }: { tile: Tile }) {
-  const { item } = tile;
-  const { tap } = useItemActions();
+interface ItemTileProps {
+  tile: Tile;
+  isSuggestion?: boolean;
+}
+
+/** Every read makes new objects, so tiles compare by content: a tap redraws only what it changed. */
+export const ItemTile = memo(function ItemTile({ tile, isSuggestion = false }: ItemTileProps) {
+  const actions = useItemActions();
   const unlessBounce = useBounceGuard();
-  const ago = useAgo(tile.lastAt);
+  const text = useClock((now) => describeTile(tile, now));
+
+  const tap = () => unlessBounce(() => actions.tap(tile.item));
+  const hold = () => actions.hold(tile.item);
 
   return (
     <Pressable
       accessibilityRole="button"
-      accessibilityLabel={`${item.name}, ${ago}, ${tile.todayCount} today`}
+      accessibilityLabel={isSuggestion ? `${text.label}, suggested` : text.label}
+      accessibilityActions={[{ name: 'activate' }, { name: 'longpress', label: 'More' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === 'activate' ? tap() : hold()
+      }
       style={{ flexGrow: 1 }}
-      onPress={() => unlessBounce(() => tap(item))}
+      onPress={tap}
+      onLongPress={hold}
     >
-      {({ pressed }) => (
-        <View
-          className={cn(
-            'grow items-center gap-1 rounded-3xl px-2 py-3',
-            pressed ? 'bg-default' : 'bg-surface',
-          )}
-        >
-          <IconChip icon={item.icon} />
-          <Text variant="strong">{item.name}</Text>
-          <Text variant="caption" tone="muted">
-            {ago}
-          </Text>
-          <Badge label={`${tile.todayCount} today`} />
-        </View>
-      )}
+      {({ pressed }) => <TileFace tile={tile} text={text} isPressed={pressed} />}
     </Pressable>
   );
 }, dequal);

@@ -1,0 +1,32 @@
+import type { Tile } from '@/types/today.types';
+import { cooldownMinutesLeft } from './cooldown';
+import { formatMinutes } from './elapsed';
+import { formatLastLog } from './itemText';
+import { joinParts } from './text';
+
+/** "1h 30m left", or null outside a cooldown. */
+export function describeCooldown({ item, lastAt }: Pick<Tile, 'item' | 'lastAt'>, now: number) {
+  const minutes = cooldownMinutesLeft(now, lastAt, item.cooldownMin);
+  return minutes > 0 ? `${formatMinutes(minutes)} left` : null;
+}
+
+/** All the text on a tile. */
+export function describeTile(tile: Tile, now: number) {
+  const { item, todayCount } = tile;
+  const target = item.goalPerDay;
+  const isMet = target !== null && target > 0 && todayCount >= target;
+  const elapsed = tile.runningSince === null ? formatLastLog(tile.lastAt, now) : 'running';
+  const count = target === null ? String(todayCount) : `${todayCount}/${target}`;
+  const cooldown = describeCooldown(tile, now);
+
+  const spoken = [
+    item.name,
+    elapsed,
+    `${count} today`,
+    isMet && 'done',
+    cooldown && `cooldown ${cooldown}`,
+  ];
+  return { elapsed, count, isMet, cooldown, label: joinParts(spoken, ', ') };
+}
+
+export type TileText = ReturnType<typeof describeTile>;

@@ -1,0 +1,63 @@
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { NameField } from '@/components/fields/NameField';
+import { RowGroup } from '@/components/Section';
+import { Hint } from '@/components/Text';
+import { Page } from '@/layouts/Page.layout';
+import { DeleteButton } from '@/screens/shared/components/DeleteButton';
+import { Deleted } from '@/screens/shared/components/Deleted';
+import { ItemRow } from '@/screens/shared/components/ItemRow';
+import { useDraft } from '@/screens/shared/hooks/useDraft';
+import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
+import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import { changeGroup, listGroups, removeGroup } from '@/services/group.service';
+import { listActivity } from '@/services/item.service';
+import { useApp } from '@/stores/useApp';
+import { useRead } from '@/stores/useRead';
+import type { Group } from '@/types/item.types';
+import type { ScreenProps } from '@/types/navigation.types';
+import { GroupOrder } from './components/GroupOrder';
+
+export function GroupScreen({ route }: ScreenProps<'Group'>) {
+  const group = useRead(listGroups).find(({ id }) => id === route.params.groupId);
+  return group ? <GroupPage key={group.id} group={group} /> : <Deleted />;
+}
+
+function GroupPage({ group }: { group: Group }) {
+  const app = useApp();
+  const openItem = useOpenItem();
+  const members = useRead(listActivity).filter(({ item }) => item.groupId === group.id);
+  const form = useDraft(() => ({ name: group.name, icon: group.icon }));
+  useLeaveGuard(form.isDirty);
+
+  const save = () =>
+    form.submit((draft) => {
+      changeGroup(app, group.id, draft);
+      form.reset(draft);
+    });
+
+  return (
+    <Page title={group.name} footer={form.isDirty && <Button label="Save" onPress={save} />}>
+      <RowGroup caption="Items">
+        {members.map((activity) => (
+          <ItemRow
+            key={activity.item.id}
+            activity={activity}
+            onPress={() => openItem(activity.item)}
+          />
+        ))}
+      </RowGroup>
+      {members.length === 0 && <Hint>This group is empty. Move items into it from My items.</Hint>}
+      <Card>
+        <NameField name={form.bind('name')} icon={form.bind('icon')} />
+      </Card>
+      <GroupOrder groupId={group.id} />
+      <DeleteButton
+        label="Delete group"
+        name={group.name}
+        consequence="Its items and their logs stay. The group’s own reminders go."
+        onDelete={() => removeGroup(app, group.id)}
+      />
+    </Page>
+  );
+}

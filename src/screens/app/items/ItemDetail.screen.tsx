@@ -1,0 +1,43 @@
+import { Button } from '@/components/Button';
+import { Page } from '@/layouts/Page.layout';
+import { SummaryCard } from '@/screens/app/stats/components/SummaryCard';
+import { Deleted } from '@/screens/shared/components/Deleted';
+import { useDraft } from '@/screens/shared/hooks/useDraft';
+import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
+import { findItem } from '@/services/item.service';
+import { getItemDraft, saveItemDraft } from '@/services/itemDraft.service';
+import { useApp } from '@/stores/useApp';
+import { useRead } from '@/stores/useRead';
+import type { Item } from '@/types/item.types';
+import type { ScreenProps } from '@/types/navigation.types';
+import { DeleteItemButton } from './components/DeleteItemButton';
+import { ItemFields } from './components/ItemFields';
+import { ItemSwitches } from './components/ItemSwitches';
+import { RecentLogs } from './components/RecentLogs';
+
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
+  const item = useRead(findItem, route.params.itemId);
+  return item ? <ItemPage key={item.id} item={item} /> : <Deleted />;
+}
+
+function ItemPage({ item }: { item: Item }) {
+  const app = useApp();
+  const form = useDraft(() => getItemDraft(app, item.id));
+  useLeaveGuard(form.isDirty);
+
+  const save = () =>
+    form.submit((draft) => {
+      saveItemDraft(app, draft);
+      form.reset(getItemDraft(app, item.id));
+    });
+
+  return (
+    <Page title={item.name} footer={form.isDirty && <Button label="Save" onPress={save} />}>
+      <SummaryCard itemId={item.id} />
+      <ItemFields form={form} />
+      <ItemSwitches item={item} />
+      <RecentLogs item={item} />
+      <DeleteItemButton item={item} />
+    </Page>
+  );
+}

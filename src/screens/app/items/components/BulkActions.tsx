@@ -1,0 +1,74 @@
+import { Button, ButtonRow } from '@/components/Button';
+import { ChoiceSheet } from '@/components/overlays/Choice.sheet';
+import { useConfirm } from '@/components/overlays/confirm';
+import { useSheets } from '@/components/overlays/sheets';
+import { useToasts } from '@/components/overlays/toasts';
+import { countOf } from '@/lib/text';
+import { GroupPickerSheet } from '@/screens/app/groups/components/GroupPicker.sheet';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import { changeItems, countItemLogs } from '@/services/item.service';
+import { checkMergeable, mergeItems } from '@/services/merge.service';
+import { useApp } from '@/stores/useApp';
+import type { Item, ItemChanges } from '@/types/item.types';
+
+export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => void }) {
+  const app = useApp();
+  const sheets = useSheets();
+  const toasts = useToasts();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+  const ids = items.map((item) => item.id);
+  const areHidden = items.every((item) => item.hidden);
+
+  const run = (title: string, action: () => void) =>
+    attempt(() => {
+      action();
+      onDone();
+      toasts.show({ title });
+    });
+
+  const change = (verb: string, changes: ItemChanges) =>
+    run(`${countOf(items.length, 'item')} ${verb}`, () => changeItems(app, ids, changes));
+
+  async function mergeInto(target: Item) {
+    const sourceIds = ids.filter((id) => id !== target.id);
+    const logs = countOf(countItemLogs(app, ...sourceIds), 'log');
+    const isSure = await confirm({
+      title: `Merge into ${target.name}?`,
+      message: `${logs} will move to ${target.name}, and ${countOf(sourceIds.length, 'other item')} will be deleted, with any reminders. This can’t be undone.`,
+      confirmLabel: 'Merge items',
+    });
+    if (isSure)
+      await run(`Merged into ${target.name}`, () => mergeItems(app, target.id, sourceIds));
+  }
+
+  function chooseTarget() {
+    checkMergeable(app, ids);
+    sheets.open(
+      <ChoiceSheet
+        title="Which one stays?"
+        detail="It keeps its settings and takes the others’ logs."
+        choices={items.map((item) => ({ value: item, title: item.name, chip: item.icon }))}
+        onChoose={mergeInto}
+      />,
+    );
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={areHidden ? 'Show' : 'Hide'}
+        onPress={() => change(areHidden ? 'shown' : 'hidden', { hidden: !areHidden })}
+      />
+      <Button
+        variant="secondary"
+        label="Move to group"
+        onPress={() =>
+          sheets.open(<GroupPickerSheet onPick={(groupId) => change('moved', { groupId })} />)
+        }
+      />
+      <Button variant="secondary" label="Merge" onPress={() => attempt(chooseTarget)} />
+    </ButtonRow>
+  );
+}

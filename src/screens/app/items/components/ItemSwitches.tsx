@@ -1,0 +1,26 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { SwitchRow } from '@/components/Row';
+import { RowGroup } from '@/components/Section';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import { changeItem } from '@/services/item.service';
+import { useApp } from '@/stores/useApp';
+import type { Item, ItemChanges } from '@/types/item.types';
+
+/** Like any switch, these take effect at once. */
+export function ItemSwitches({ item }: { item: Item }) {
+  const app = useApp();
+  const attempt = useAttempt();
+  const change = (changes: ItemChanges) => attempt(() => changeItem(app, item.id, changes));
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={EyeOff}
+        title="Hidden"
+        detail="Off Today, with its logs kept"
+        value={item.hidden}
+        onChange={(hidden) => change({ hidden })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,44 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { Field } from '@/components/fields/Field';
+import { Input } from '@/components/fields/TextField';
+import { FREE_LIST_MEMBERS } from '@/lib/slots';
+import { useProGate } from '@/screens/app/pro/hooks/usePaywall';
+import type { Binding } from '@/screens/shared/hooks/useDraft';
+import type { MemberDraft } from '@/services/list.service';
+
+export function MembersField({ value: members, onChange, error }: Binding<MemberDraft[]>) {
+  const withPro = useProGate();
+  const add = () => onChange([...members, { memberId: null, name: '' }]);
+  const rename = (renamed: number, name: string) =>
+    onChange(members.map((member, index) => (index === renamed ? { ...member, name } : member)));
+
+  return (
+    <Field label="Members" error={error}>
+      {members.map(({ name }, index) => (
+        <View key={index} className="flex-row items-center">
+          <Input
+            label={`Member ${index + 1}`}
+            className="min-w-0 flex-1"
+            value={name}
+            onChange={(typed) => rename(index, typed)}
+          />
+          <IconButton
+            isPlain
+            icon={X}
+            label={`Remove ${name || `member ${index + 1}`}`}
+            onPress={() => onChange(members.filter((_, other) => other !== index))}
+          />
+        </View>
+      ))}
+      <Button
+        variant="ghost"
+        icon={Plus}
+        label="Add a member"
+        onPress={members.length < FREE_LIST_MEMBERS ? add : () => withPro('listMembers', add)}
+      />
+    </Field>
+  );
+}

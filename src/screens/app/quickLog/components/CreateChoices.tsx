@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { Chip, ChipRow } from '@/components/Chip';
+import { ITEM_KINDS } from '@/lib/itemKinds';
+import type { ItemKind } from '@/types/item.types';
+
+const KINDS = ['item', 'list', 'duration'] as const;
+
+/** Opens the form for each kind of thing, with what has been typed as its name. */
+export function CreateChoices({ name }: { name: string }) {
+  const navigation = useNavigation();
+
+  function create(kind: ItemKind) {
+    navigation.navigate('NewItem', { kind, name });
+  }
+
+  return (
+    <ChipRow>
+      {KINDS.map((kind) => (
+        <Chip
+          key={kind}
+          icon={ITEM_KINDS[kind].icon}
+          label={`New ${ITEM_KINDS[kind].label.toLowerCase()}`}
+          className="grow px-2.5"
+          onPress={() => create(kind)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,66 @@
+import { cn } from 'heroui-native/utils';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Icon, IconChip } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { TileText } from '@/lib/tileText';
+import type { Tile } from '@/types/today.types';
+
+interface TileFaceProps {
+  tile: Tile;
+  text: TileText;
+  isPressed: boolean;
+}
+
+/** Its height depends on the item's settings, never on its logs, so a tap moves nothing. */
+export function TileFace({ tile, text, isPressed }: TileFaceProps) {
+  const { item } = tile;
+  return (
+    <View
+      className={cn(
+        'grow items-center rounded-3xl px-1 py-3',
+        isPressed ? 'bg-default' : 'bg-surface',
+      )}
+    >
+      <View className="mt-2 mb-1.5">
+        <IconChip icon={item.icon} isSolid={tile.runningSince !== null} />
+        {text.isMet && (
+          <View className="absolute -right-1.5 -bottom-1 rounded-full border-2 border-surface bg-accent p-0.5">
+            <Icon icon={Check} size={11} tone="accent-foreground" strokeWidth={4} />
+          </View>
+        )}
+      </View>
+      <Text variant="strong" numberOfLines={2} className="max-w-full px-1 text-center">
+        {item.name}
+      </Text>
+      <Text
+        variant="detail"
+        tone={tile.lastAt === null ? 'muted' : 'accent'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="font-medium"
+      >
+        {text.elapsed}
+      </Text>
+      {item.cooldownMin !== null && (
+        <View className="h-6 max-w-full justify-end">
+          {text.cooldown && (
+            <Badge isCompact icon={Hourglass} tone="warning" label={text.cooldown} />
+          )}
+        </View>
+      )}
+      {text.count !== '0' && (
+        <Text
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={1.5}
+          className="absolute top-2 right-3 font-bold"
+        >
+          {text.count}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSheets } from '@/components/overlays/sheets';
+import type { Item } from '@/types/item.types';
+
+/** Opens the screen that an item of this kind has, closing any sheet in the way. */
+export function useOpenItem() {
+  const navigation = useNavigation();
+  const sheets = useSheets();
+
+  return ({ id }: Item) => {
+    sheets.closeAll();
+    navigation.navigate('ItemDetail', { itemId: id });
+  };
+}

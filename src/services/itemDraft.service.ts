@@ -1,0 +1,71 @@
+import { type IntervalDraft, parseOptionalInterval, toIntervalDraft } from '@/lib/interval';
+import { ITEM_KINDS } from '@/lib/itemKinds';
+import { parseWholeNumber } from '@/lib/numbers';
+import { parseOptionalText, tidy } from '@/lib/text';
+import type { AppRuntime } from '@/types/app.types';
+import type { Item, ItemKind } from '@/types/item.types';
+import { commit } from './commit';
+import { addItem, changeItem, getItem } from './item.service';
+import { listMembers, type MemberDraft, setMembers } from './list.service';
+
+const MAX_GOAL = 99;
+const MAX_UNIT_LENGTH = 20;
+
+/** An item as its form holds it. A new one has no id. */
+export interface ItemDraft extends Pick<Item, 'kind' | 'name' | 'icon' | 'groupId'> {
+  itemId: string | null;
+  unit: string;
+  goal: string;
+  cooldown: IntervalDraft;
+  members: MemberDraft[];
+}
+
+export function newItemDraft(kind: ItemKind, name: string): ItemDraft {
+  return {
+    itemId: null,
+    kind,
+    name: tidy(name),
+    icon: ITEM_KINDS[kind].icon,
+    groupId: null,
+    unit: '',
+    goal: '',
+    cooldown: toIntervalDraft(null),
+    members: [
+      { memberId: null, name: '' },
+      { memberId: null, name: '' },
+    ],
+  };
+}
+
+export function getItemDraft(app: AppRuntime, itemId: string): ItemDraft {
+  const { kind, name, icon, groupId, unit, goalPerDay, cooldownMin } = getItem(app, itemId);
+  return {
+    itemId,
+    kind,
+    name,
+    icon,
+    groupId,
+    unit: unit ?? '',
+    goal: String(goalPerDay ?? ''),
+    cooldown: toIntervalDraft(cooldownMin),
+    members: listMembers(app, itemId).map((member) => ({ memberId: member.id, name: member.name })),
+  };
+}
+
+export function saveItemDraft(app: AppRuntime, draft: ItemDraft): void {
+  const { itemId, kind, name, icon, groupId, goal } = draft;
+  const fields = {
+    name,
+    icon,
+    groupId,
+    unit: parseOptionalText(draft.unit, MAX_UNIT_LENGTH, 'unit'),
+    goalPerDay: goal.trim() === '' ? null : parseWholeNumber(goal, 1, MAX_GOAL, 'goal'),
+    cooldownMin: parseOptionalInterval(draft.cooldown, 'cooldown'),
+  };
+
+  commit(app, () => {
+    if (itemId) changeItem(app, itemId, fields);
+    const id = itemId ?? addItem(app, { kind, ...fields }).id;
+    if (kind === 'list') setMembers(app, id, draft.members);
+  });
+}
