@@ -14,6 +14,7 @@ const UNCOMPILED_PACKAGES = [
   '@shopify/flash-list',
   'heroui-native',
   'uniwind',
+  'gifted-charts-core',
   'lucide-react-native',
 ];
 

@@ -35,10 +35,12 @@ const SELECT_ENTRIES = `
   JOIN items ON items.id = logs.itemId
   LEFT JOIN listMembers ON listMembers.id = logs.memberId`;
 
-function filterConditions({ ids, itemId, groupId, placeId, spot, range }: LogFilter): Condition[] {
+function filterConditions(filter: LogFilter): Condition[] {
+  const { ids, itemId, readNumber, groupId, placeId, spot, range } = filter;
   const all: Condition[] = [];
   if (ids) all.push([`id IN ${JSON_LIST}`, JSON.stringify(ids)]);
   if (itemId) all.push(['itemId = ?', itemId]);
+  if (readNumber) all.push(['readNumber = ?', readNumber]);
   if (groupId) all.push(['itemId IN (SELECT id FROM items WHERE groupId = ?)', groupId]);
   if (placeId) all.push(['placeId = ?', placeId]);
   if (spot) all.push(['placeId IS NULL AND lat = ? AND lng = ?', spot.lat, spot.lng]);

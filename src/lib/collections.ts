@@ -2,6 +2,10 @@ export function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+export function average(values: number[]): number {
+  return sum(values) / (values.length || 1);
+}
+
 /** The latest of some times, or null when none is known. */
 export function latest(times: (number | null)[]): number | null {
   const known = times.filter((time) => time !== null);

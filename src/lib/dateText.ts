@@ -6,6 +6,10 @@ export function formatClock(at: number, uses24h: boolean): string {
   return format(at, uses24h ? 'HH:mm' : 'h:mm a');
 }
 
+export function formatHour(hour: number, uses24h: boolean): string {
+  return formatClock(new Date(2000, 0, 1, hour).getTime(), uses24h);
+}
+
 /** "Mar 9", with the year when it is not this one. */
 export function formatDate(day: Day, today: Day): string {
   const date = dateOf(day);

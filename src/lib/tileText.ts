@@ -1,7 +1,9 @@
 import type { Tile } from '@/types/today.types';
+import { formatPages } from './bookText';
 import { cooldownMinutesLeft } from './cooldown';
 import { formatMinutes } from './elapsed';
 import { formatLastLog } from './itemText';
+import { finishedAt } from './pace';
 import { joinParts } from './text';
 
 /** "1h 30m left", or null outside a cooldown. */
@@ -12,9 +14,11 @@ export function describeCooldown({ item, lastAt }: Pick<Tile, 'item' | 'lastAt'>
 
 /** All the text on a tile. */
 export function describeTile(tile: Tile, now: number) {
-  const { item, todayCount } = tile;
+  const { item, todayCount, reading } = tile;
   const target = item.goalPerDay;
-  const isMet = target !== null && target > 0 && todayCount >= target;
+  const isMet = reading
+    ? finishedAt(reading) !== null
+    : target !== null && target > 0 && todayCount >= target;
   const elapsed = tile.runningSince === null ? formatLastLog(tile.lastAt, now) : 'running';
   const count = target === null ? String(todayCount) : `${todayCount}/${target}`;
   const cooldown = describeCooldown(tile, now);
@@ -22,7 +26,7 @@ export function describeTile(tile: Tile, now: number) {
   const spoken = [
     item.name,
     elapsed,
-    `${count} today`,
+    reading ? `page ${formatPages(reading)}` : `${count} today`,
     isMet && 'done',
     cooldown && `cooldown ${cooldown}`,
   ];

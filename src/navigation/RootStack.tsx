@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { BookDetailScreen } from '@/screens/app/books/BookDetail.screen';
+import { BooksScreen } from '@/screens/app/books/Books.screen';
+import { NewBookScreen } from '@/screens/app/books/NewBook.screen';
 import { GroupScreen } from '@/screens/app/groups/Group.screen';
 import { ItemDetailScreen } from '@/screens/app/items/ItemDetail.screen';
 import { MyItemsScreen } from '@/screens/app/items/MyItems.screen';
@@ -8,6 +11,7 @@ import { LogEditorScreen } from '@/screens/app/logEditor/LogEditor.screen';
 import { MenuScreen } from '@/screens/app/menu/Menu.screen';
 import { PhotoScreen } from '@/screens/app/photos/Photo.screen';
 import { QuickLogScreen } from '@/screens/app/quickLog/QuickLog.screen';
+import { StatsScreen } from '@/screens/app/stats/Stats.screen';
 import { LogsScreen } from '@/screens/app/timeline/Logs.screen';
 import { AllowRemindersScreen } from '@/screens/onboarding/AllowReminders.screen';
 import { PickLookScreen } from '@/screens/onboarding/PickLook.screen';
@@ -39,6 +43,10 @@ export function RootStack() {
           <Stack.Screen name="NewItem" component={NewItemScreen} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="Group" component={GroupScreen} />
+          <Stack.Screen name="Books" component={BooksScreen} />
+          <Stack.Screen name="NewBook" component={NewBookScreen} />
+          <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+          <Stack.Screen name="Stats" component={StatsScreen} />
         </>
       ) : (
         <>

@@ -4,8 +4,12 @@ import type { Day, TimeRange } from '@/types/time.types';
 
 // lib/day, with the user's "My day starts at" filled in.
 
+export function dayStartHour(app: AppRuntime): number {
+  return app.settings.getState().dayStartHour;
+}
+
 export function dayAt(app: AppRuntime, at: number): Day {
-  return dayOf(at, app.settings.getState().dayStartHour);
+  return dayOf(at, dayStartHour(app));
 }
 
 export function currentDay(app: AppRuntime): Day {
@@ -13,5 +17,5 @@ export function currentDay(app: AppRuntime): Day {
 }
 
 export function rangeOfDay(app: AppRuntime, day: Day): TimeRange {
-  return dayRange(day, app.settings.getState().dayStartHour);
+  return dayRange(day, dayStartHour(app));
 }

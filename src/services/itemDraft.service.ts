@@ -4,9 +4,11 @@ import { parseWholeNumber } from '@/lib/numbers';
 import { parseOptionalText, tidy } from '@/lib/text';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item, ItemKind } from '@/types/item.types';
+import { changeTotalPages } from './book.service';
 import { commit } from './commit';
 import { addItem, changeItem, getItem } from './item.service';
 import { listMembers, type MemberDraft, setMembers } from './list.service';
+import { findReading } from './reading.service';
 
 const MAX_GOAL = 99;
 const MAX_UNIT_LENGTH = 20;
@@ -18,6 +20,8 @@ export interface ItemDraft extends Pick<Item, 'kind' | 'name' | 'icon' | 'groupI
   goal: string;
   cooldown: IntervalDraft;
   members: MemberDraft[];
+  /** Null unless the item is a paper book. */
+  totalPages: string | null;
 }
 
 export function newItemDraft(kind: ItemKind, name: string): ItemDraft {
@@ -30,6 +34,7 @@ export function newItemDraft(kind: ItemKind, name: string): ItemDraft {
     unit: '',
     goal: '',
     cooldown: toIntervalDraft(null),
+    totalPages: null,
     members: [
       { memberId: null, name: '' },
       { memberId: null, name: '' },
@@ -48,6 +53,7 @@ export function getItemDraft(app: AppRuntime, itemId: string): ItemDraft {
     unit: unit ?? '',
     goal: String(goalPerDay ?? ''),
     cooldown: toIntervalDraft(cooldownMin),
+    totalPages: findReading(app, itemId)?.totalPages.toString() ?? null,
     members: listMembers(app, itemId).map((member) => ({ memberId: member.id, name: member.name })),
   };
 }
@@ -67,5 +73,6 @@ export function saveItemDraft(app: AppRuntime, draft: ItemDraft): void {
     if (itemId) changeItem(app, itemId, fields);
     const id = itemId ?? addItem(app, { kind, ...fields }).id;
     if (kind === 'list') setMembers(app, id, draft.members);
+    if (draft.totalPages !== null) changeTotalPages(app, id, draft.totalPages);
   });
 }

@@ -1,5 +1,6 @@
 import { replaceMixParts } from '@/db/list.queries';
 import { decimalToText, parseDecimal } from '@/lib/numbers';
+import { parsePage } from '@/lib/pages';
 import { parseNote } from '@/lib/text';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
@@ -9,6 +10,7 @@ import { findItem, getItem } from './item.service';
 import { type MixDraft, parseMix } from './list.service';
 import { changeLog, getLog, logItem } from './logging.service';
 import { commitWithPhotos, listPhotos } from './photo.service';
+import { allowedPages, findReading } from './reading.service';
 import { findEntry } from './timeline.service';
 
 /** A log as the editor holds it. One that is being added has no id. */
@@ -20,6 +22,8 @@ export interface LogDraft {
   memberId: string | null;
   /** Null unless the log is a mix. */
   mix: MixDraft | null;
+  /** Null unless the item is a paper book. */
+  page: string | null;
   amount: string;
   scale: number | null;
   note: string;
@@ -40,6 +44,7 @@ export function newLogDraft(app: AppRuntime, itemId: string, at: number): LogDra
     endAt: getItem(app, itemId).kind === 'duration' ? at : null,
     memberId: null,
     mix: null,
+    page: findReading(app, itemId) ? '' : null,
     amount: '',
     scale: null,
     note: '',
@@ -58,6 +63,7 @@ export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
     endAt: log.endAt,
     memberId: log.memberId,
     mix: mix.length > 0 ? Object.fromEntries(mix) : null,
+    page: log.page === null ? null : String(log.page),
     amount: decimalToText(log.amount),
     scale: log.scale,
     note: log.note ?? '',
@@ -73,6 +79,7 @@ export async function saveLogDraft(app: AppRuntime, draft: LogDraft): Promise<vo
     // With no end given, a duration that was stopped from its notification meanwhile stays stopped.
     ...(endAt !== null && { endAt, state: 'done' }),
     memberId: draft.mix ? null : draft.memberId,
+    ...parsePageOf(app, draft),
     amount: parseDecimal(draft.amount, 'amount'),
     scale: draft.scale,
     note: parseNote(draft.note),
@@ -83,4 +90,12 @@ export async function saveLogDraft(app: AppRuntime, draft: LogDraft): Promise<vo
     replaceMixParts(app.db, log, parts);
     return { logId: log.id };
   });
+}
+
+function parsePageOf(app: AppRuntime, { logId, itemId, at, page }: LogDraft): LogChanges {
+  const saved = logId ? getLog(app, logId) : undefined;
+  const reading = findReading(app, itemId, saved?.readNumber);
+  if (page === null || !reading) return {};
+  const range = allowedPages(app, reading, at, saved?.seq);
+  return { page: parsePage(page, range), readNumber: reading.readNumber };
 }

@@ -5,6 +5,7 @@ import type { AppRuntime } from '@/types/app.types';
 import type { Log, LogChanges } from '@/types/log.types';
 import { commit } from './commit';
 import { getItem } from './item.service';
+import { checkPageOrder } from './reading.service';
 
 export function getLog(app: AppRuntime, id: string): Log {
   const log = selectLog(app.db, id);
@@ -36,8 +37,10 @@ export function logItem(app: AppRuntime, itemId: string, details: LogChanges = {
 }
 
 export function changeLog(app: AppRuntime, id: string, changes: LogChanges): Log {
+  const changed = { ...getLog(app, id), ...changes };
   checkNotInFuture(changes, app.now());
-  checkEndsAfterStart({ ...getLog(app, id), ...changes });
+  checkEndsAfterStart(changed);
+  checkPageOrder(app, changed);
 
   return commit(app, () => {
     updateLog(app.db, id, changes);

@@ -3,7 +3,7 @@ import { daysUpTo, weekStart } from '@/lib/day';
 import { averageGapMinutes, countByHour, streakDays } from '@/lib/stats';
 import type { AppRuntime } from '@/types/app.types';
 import type { Day } from '@/types/time.types';
-import { currentDay, rangeOfDay } from './day.service';
+import { currentDay, dayStartHour, rangeOfDay } from './day.service';
 
 const DAYS_SHOWN = 14;
 const WEEKS_SHOWN = 12;
@@ -20,7 +20,7 @@ export function getSummary(app: AppRuntime, itemId: string) {
     total: times.length,
     lastAt: times.at(-1) ?? null,
     averageGapMin: averageGapMinutes(times),
-    streak: streakDays(times, currentDay(app), app.settings.getState().dayStartHour),
+    streak: streakDays(times, currentDay(app), dayStartHour(app)),
   };
 }
 

@@ -2,7 +2,7 @@ import { latest } from '@/lib/collections';
 import type { AppRuntime } from '@/types/app.types';
 import type { TodaySection } from '@/types/today.types';
 import { listGroups } from './group.service';
-import { listActivity } from './item.service';
+import { isOnToday, listWithReadings } from './reading.service';
 
 export interface Today {
   sections: TodaySection[];
@@ -12,12 +12,12 @@ export interface Today {
 
 /** The order depends on groups and creation alone, so logging never moves a tile. */
 export function getToday(app: AppRuntime): Today {
-  const activity = listActivity(app);
+  const activity = listWithReadings(app);
   const sections = [...listGroups(app), null].map((group) => {
     const members = activity.filter(({ item }) => item.groupId === (group?.id ?? null));
     return {
       group,
-      tiles: members.filter(({ item }) => !item.hidden),
+      tiles: members.filter((member) => isOnToday(app, member)),
       lastAt: latest(members.map((member) => member.lastAt)),
     };
   });

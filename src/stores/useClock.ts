@@ -1,9 +1,10 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { dayOf } from '@/lib/day';
+import { formatMoment } from '@/lib/dateText';
+import { dayOf, dayStart } from '@/lib/day';
 import { formatLastLog } from '@/lib/itemText';
 import type { Day } from '@/types/time.types';
-import { useApp, useSetting } from './useApp';
+import { useApp, useSetting, useStatus } from './useApp';
 
 /** Something worked out from the time. The component redraws only when the result changes. */
 export function useClock<T>(select: (now: number) => T): T {
@@ -17,4 +18,11 @@ export function useAgo(at: number | null): string {
 export function useCurrentDay(): Day {
   const startHour = useSetting('dayStartHour');
   return useClock((now) => dayOf(now, startHour));
+}
+
+/** Writes a time as "Tue 14:05" or "Mar 9, 14:05", as seen from today and by the phone's setting. */
+export function useMomentFormat(): (at: number) => string {
+  const uses24h = useStatus('uses24h');
+  const midnight = useClock((now) => dayStart(dayOf(now, 0), 0));
+  return (at) => formatMoment(at, midnight, uses24h);
 }

@@ -57,6 +57,7 @@ export interface LogEntry extends Log {
 export interface LogFilter {
   ids?: string[];
   itemId?: string;
+  readNumber?: number;
   groupId?: string;
   placeId?: string;
   /** Logs at these coordinates whose place has been deleted. */

@@ -21,6 +21,10 @@ export type StackParams = {
   NewItem: { kind: ItemKind; name: string };
   ItemDetail: { itemId: string };
   Group: { groupId: string };
+  Books: undefined;
+  NewBook: { name: string };
+  BookDetail: { itemId: string };
+  Stats: { itemId: string } | undefined;
   Menu: undefined;
 };
 

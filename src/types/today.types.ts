@@ -1,7 +1,11 @@
+import type { Reading } from './book.types';
 import type { Group, ItemActivity } from './item.types';
 
 /** All that a tile on Today shows. */
-export type Tile = ItemActivity;
+export interface Tile extends ItemActivity {
+  /** Set for a paper book. */
+  reading: Reading | null;
+}
 
 export interface TodaySection {
   /** Null for the items that have no group. */

@@ -1,3 +1,4 @@
+import { addBook } from '@/services/book.service';
 import { addItem } from '@/services/item.service';
 import { listMembers, setMembers } from '@/services/list.service';
 import { getLogDraft, saveLogDraft } from '@/services/logDraft.service';
@@ -27,3 +28,10 @@ export function addList(app, name, memberNames) {
   const ids = listMembers(app, list.id).map((member) => [member.name, member.id]);
   return { ...list, ids: Object.fromEntries(ids) };
 }
+
+export function addPaperBook(app, name, totalPages, page = '') {
+  return addBook(app, { name, isAudio: false, totalPages: String(totalPages), page });
+}
+
+export const addAudiobook = (app, name) =>
+  addBook(app, { name, isAudio: true, totalPages: '', page: '' });

@@ -38,7 +38,7 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
     'logId' in target ? getLogDraft(app, target.logId) : newLogDraft(app, item.id, target.at),
   );
   const leave = useLeaveGuard(form.isDirty);
-  const { logId } = form.values;
+  const { logId, page } = form.values;
 
   const save = () =>
     form.submit(async (draft) => {
@@ -62,11 +62,15 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
       <TimesCard form={form} isDuration={item.kind === 'duration'} />
       {item.kind === 'list' && <ListChoice form={form} />}
       <Card>
-        <TextField
-          label={item.unit ? `Amount (${item.unit})` : 'Amount'}
-          inputMode="decimal"
-          {...form.bind('amount')}
-        />
+        {page === null ? (
+          <TextField
+            label={item.unit ? `Amount (${item.unit})` : 'Amount'}
+            inputMode="decimal"
+            {...form.bind('amount')}
+          />
+        ) : (
+          <TextField label="Page" inputMode="numeric" {...form.bind('page')} value={page} />
+        )}
         <TextField multiline label="Note" {...form.bind('note')} />
         <OptionalScale {...form.bind('scale')} />
         <PhotoField {...form.bind('photos')} />

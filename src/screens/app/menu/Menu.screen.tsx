@@ -1,7 +1,9 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
+import { ProRow } from '@/screens/app/pro/components/ProRow';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function MenuScreen({ navigation: { navigate } }: ScreenProps<'Menu'>) {
@@ -13,6 +15,21 @@ export function MenuScreen({ navigation: { navigate } }: ScreenProps<'Menu'>) {
           title="My items"
           detail="Find, hide, move or merge"
           onPress={() => navigate('MyItems')}
+        />
+        <Row
+          icon="book-open"
+          title="Books"
+          detail="Pace and finish dates"
+          onPress={() => navigate('Books')}
+        />
+      </RowGroup>
+      <RowGroup caption="Look closer">
+        <ProRow
+          feature="stats"
+          icon={ChartColumn}
+          title="Stats"
+          detail="Counts, gaps and streaks"
+          onPress={() => navigate('Stats')}
         />
       </RowGroup>
     </Page>

@@ -1,9 +1,12 @@
 import { useSheets } from '@/components/overlays/sheets';
 import { formatGap } from '@/lib/elapsed';
+import { finishedAt } from '@/lib/pace';
+import { PageSheet } from '@/screens/app/books/components/Page.sheet';
 import { MixSheet } from '@/screens/app/lists/components/Mix.sheet';
 import { PickSheet } from '@/screens/app/lists/components/Pick.sheet';
 import { resumeDuration, toggleDuration } from '@/services/duration.service';
 import { changeLog, logItem } from '@/services/logging.service';
+import { findReading } from '@/services/reading.service';
 import { useApp } from '@/stores/useApp';
 import type { Item } from '@/types/item.types';
 import { useAnnounceLogs } from './useAnnounceLogs';
@@ -29,12 +32,21 @@ export function useItemActions() {
     });
   }
 
+  function tapBook(book: Item) {
+    const reading = findReading(app, book.id);
+    if (!reading) announce([logItem(app, book.id)], { title: `Listened to ${book.name}` });
+    else if (finishedAt(reading) === null) sheets.open(<PageSheet book={book} />);
+    else openItem(book);
+  }
+
   function tap(item: Item) {
     switch (item.kind) {
       case 'item':
         return announce([logItem(app, item.id)], { title: `Logged ${item.name}` });
       case 'duration':
         return startOrStop(item);
+      case 'book':
+        return tapBook(item);
       case 'list':
         return sheets.open(<PickSheet list={item} />);
     }

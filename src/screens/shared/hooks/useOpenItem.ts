@@ -7,8 +7,9 @@ export function useOpenItem() {
   const navigation = useNavigation();
   const sheets = useSheets();
 
-  return ({ id }: Item) => {
+  return ({ id, kind }: Item) => {
     sheets.closeAll();
-    navigation.navigate('ItemDetail', { itemId: id });
+    if (kind === 'book') navigation.navigate('BookDetail', { itemId: id });
+    else navigation.navigate('ItemDetail', { itemId: id });
   };
 }

@@ -8,13 +8,21 @@ import type { ItemDraft } from '@/services/itemDraft.service';
 import { MembersField } from './MembersField';
 
 export function ItemFields({ form }: { form: DraftForm<ItemDraft> }) {
-  const { kind } = form.values;
+  const { kind, totalPages } = form.values;
   return (
     <>
       <Card>
         <NameField name={form.bind('name')} icon={form.bind('icon')} />
         <GroupField {...form.bind('groupId')} />
         {kind === 'list' && <MembersField {...form.bind('members')} />}
+        {totalPages !== null && (
+          <TextField
+            label="Total pages"
+            inputMode="numeric"
+            {...form.bind('totalPages')}
+            value={totalPages}
+          />
+        )}
       </Card>
       {kind !== 'book' && (
         <Card>

@@ -3,14 +3,15 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { ITEM_KINDS } from '@/lib/itemKinds';
 import type { ItemKind } from '@/types/item.types';
 
-const KINDS = ['item', 'list', 'duration'] as const;
+const KINDS = ['item', 'list', 'duration', 'book'] as const;
 
 /** Opens the form for each kind of thing, with what has been typed as its name. */
 export function CreateChoices({ name }: { name: string }) {
   const navigation = useNavigation();
 
   function create(kind: ItemKind) {
-    navigation.navigate('NewItem', { kind, name });
+    if (kind === 'book') navigation.navigate('NewBook', { name });
+    else navigation.navigate('NewItem', { kind, name });
   }
 
   return (

@@ -3,11 +3,9 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { formatMoment } from '@/lib/dateText';
 import { formatGap } from '@/lib/elapsed';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
-import { useStatus } from '@/stores/useApp';
-import { useClock } from '@/stores/useClock';
+import { useMomentFormat } from '@/stores/useClock';
 import type { LogEntry } from '@/types/log.types';
 
 interface MeasureBarProps {
@@ -18,10 +16,8 @@ interface MeasureBarProps {
 
 export function MeasureBar({ selected, onClose }: MeasureBarProps) {
   const { edit } = useLogActions();
-  const uses24h = useStatus('uses24h');
-  const names = useClock((now) =>
-    selected.map((log) => `${log.itemName}, ${formatMoment(log.at, now, uses24h)}`).reverse(),
-  );
+  const formatWhen = useMomentFormat();
+  const names = selected.map((log) => `${log.itemName}, ${formatWhen(log.at)}`).reverse();
   const [later, earlier] = selected;
 
   return (

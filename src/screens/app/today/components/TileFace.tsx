@@ -4,7 +4,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Icon, IconChip } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { formatPages } from '@/lib/bookText';
+import { currentPage } from '@/lib/pace';
 import type { TileText } from '@/lib/tileText';
 import type { Tile } from '@/types/today.types';
 
@@ -16,7 +19,7 @@ interface TileFaceProps {
 
 /** Its height depends on the item's settings, never on its logs, so a tap moves nothing. */
 export function TileFace({ tile, text, isPressed }: TileFaceProps) {
-  const { item } = tile;
+  const { item, reading } = tile;
   return (
     <View
       className={cn(
@@ -44,6 +47,14 @@ export function TileFace({ tile, text, isPressed }: TileFaceProps) {
       >
         {text.elapsed}
       </Text>
+      {reading && (
+        <View className="items-center gap-0.5 self-stretch px-3 pt-1">
+          <ProgressBar fraction={currentPage(reading) / reading.totalPages} />
+          <Text variant="caption" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+            {formatPages(reading)}
+          </Text>
+        </View>
+      )}
       {item.cooldownMin !== null && (
         <View className="h-6 max-w-full justify-end">
           {text.cooldown && (
@@ -51,7 +62,7 @@ export function TileFace({ tile, text, isPressed }: TileFaceProps) {
           )}
         </View>
       )}
-      {text.count !== '0' && (
+      {!reading && text.count !== '0' && (
         <Text
           variant="caption"
           tone="muted"

@@ -1,0 +1,23 @@
+import { useThemeColor } from 'heroui-native/hooks';
+import { PLOT_HEIGHT } from './ChartCard';
+
+/** The chart library's settings for a plot with a baseline, a dashed reference line and no grid. */
+export function usePlainPlot(max: number, reference?: number) {
+  const [accent, muted, border] = useThemeColor(['accent', 'muted', 'border']);
+  return {
+    color: accent,
+    height: PLOT_HEIGHT,
+    maxValue: max,
+    yAxisExtraHeight: 0,
+    yAxisLabelWidth: 0,
+    yAxisThickness: 0,
+    xAxisColor: border,
+    endSpacing: 0,
+    hideRules: true,
+    hideYAxisText: true,
+    disableScroll: true,
+    showReferenceLine1: reference !== undefined,
+    referenceLine1Position: reference,
+    referenceLine1Config: { color: muted, dashWidth: 3, dashGap: 4, thickness: 1 },
+  };
+}

@@ -1,0 +1,44 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Page } from '@/layouts/Page.layout';
+import { finishedAt } from '@/lib/pace';
+import { Deleted } from '@/screens/shared/components/Deleted';
+import { findItem } from '@/services/item.service';
+import { getReadingDetail } from '@/services/reading.service';
+import { useRead } from '@/stores/useRead';
+import type { ScreenProps } from '@/types/navigation.types';
+import { BookCharts } from './components/BookCharts';
+import { BookEntries } from './components/BookEntries';
+import { ListeningCard } from './components/ListeningCard';
+import { PageForm } from './components/PageForm';
+import { ReadingCard } from './components/ReadingCard';
+
+export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'>) {
+  const { itemId } = route.params;
+  const book = useRead(findItem, itemId);
+  const detail = useRead(getReadingDetail, itemId);
+  if (!book) return <Deleted />;
+
+  return (
+    <Page
+      title={book.name}
+      headerAction={
+        <IconButton
+          icon={Pencil}
+          label="Edit book"
+          onPress={() => navigation.navigate('ItemDetail', { itemId })}
+        />
+      }
+    >
+      {detail ? <ReadingCard {...detail} /> : <ListeningCard book={book} />}
+      {detail && finishedAt(detail.reading) === null && (
+        <Card>
+          <PageForm book={book} reading={detail.reading} />
+        </Card>
+      )}
+      {detail && <BookCharts {...detail} />}
+      {detail && <BookEntries book={book} {...detail} />}
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { BarCard } from '@/components/charts/BarCard';
+import { LineCard } from '@/components/charts/LineCard';
+import { describeOutlook } from '@/lib/bookText';
+import { formatDate } from '@/lib/dateText';
+import { dayOf, dayStart } from '@/lib/day';
+import { countOf } from '@/lib/text';
+import type { ReadingDetail } from '@/services/reading.service';
+import { useSetting } from '@/stores/useApp';
+import { useCurrentDay } from '@/stores/useClock';
+
+export function BookCharts({ reading, pace, entries, pagesByDay }: ReadingDetail) {
+  const today = useCurrentDay();
+  const startHour = useSetting('dayStartHour');
+  const { first, latest, totalPages } = reading;
+  if (!pace || !first || !latest) return null;
+
+  const isUnderWay = pace.daysLeft > 0;
+  const firstDate = formatDate(dayOf(first.at, startHour), today);
+  const lastDate = formatDate(isUnderWay ? pace.finishDay : dayOf(latest.at, startHour), today);
+  const bestDay = Math.max(...pagesByDay.map(({ count }) => count));
+
+  return (
+    <>
+      <BarCard
+        title="Pages per day"
+        detail="Two weeks"
+        figure={{ label: 'Best day', value: countOf(bestDay, 'page') }}
+        bars={pagesByDay.map(({ day, count }) => ({ label: formatDate(day, today), value: count }))}
+        reference={pace.pagesPerDay}
+      />
+      <LineCard
+        title="Progress"
+        detail={isUnderWay ? 'And what’s ahead' : 'Start to finish'}
+        figure={{ label: 'To go', value: countOf(totalPages - latest.page, 'page') }}
+        summary={`From page ${first.page} on ${firstDate} to page ${latest.page}. ${describeOutlook(reading, today, startHour)}.`}
+        axisLabels={[firstDate, lastDate]}
+        points={entries.map(({ at, page }) => ({ at, value: page ?? 0 })).reverse()}
+        projection={
+          isUnderWay ? { at: dayStart(pace.finishDay, 12), value: totalPages } : undefined
+        }
+        max={totalPages}
+        reference={totalPages}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Headline } from '@/components/Figures';
+import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
+import { useItemActions } from '@/screens/shared/hooks/useItemActions';
+import { getListening } from '@/services/reading.service';
+import { useAgo } from '@/stores/useClock';
+import { useRead } from '@/stores/useRead';
+import type { Item } from '@/types/item.types';
+
+export function ListeningCard({ book }: { book: Item }) {
+  const { tap } = useItemActions();
+  const unlessBounce = useBounceGuard();
+  const { lastAt, days } = useRead(getListening, book.id);
+
+  return (
+    <Card>
+      <Headline label="Last listened" value={useAgo(lastAt)} />
+      <Headline label="Days listened" value={String(days)} />
+      <Button icon="headphones" label="Listened" onPress={() => unlessBounce(() => tap(book))} />
+    </Card>
+  );
+}

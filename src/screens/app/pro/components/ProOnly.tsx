@@ -1,0 +1,26 @@
+import type { PropsWithChildren } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import type { IconSource } from '@/components/Icon';
+import { PRO_FEATURES, type ProFeature } from '@/lib/plan';
+import { useSetting } from '@/stores/useApp';
+import { usePaywall } from '../hooks/usePaywall';
+
+interface ProOnlyProps extends PropsWithChildren {
+  feature: ProFeature;
+  icon: IconSource;
+}
+
+/** A Pro screen's content. On the free plan it is locked, also when Pro ends while it is open. */
+export function ProOnly({ feature, icon, children }: ProOnlyProps) {
+  const openPaywall = usePaywall();
+  if (useSetting('isPro')) return children;
+
+  return (
+    <EmptyState
+      icon={icon}
+      title="Comes with Pro"
+      message={`${PRO_FEATURES[feature].reason} Everything you have logged is kept.`}
+      action={{ label: 'See what Pro adds', onPress: () => openPaywall(feature) }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { EmptyState } from '@/components/EmptyState';
+import { useSheets } from '@/components/overlays/sheets';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/Section';
+import { Page } from '@/layouts/Page.layout';
+import { ProOnly } from '@/screens/app/pro/components/ProOnly';
+import { ItemPickerSheet } from '@/screens/shared/components/ItemPicker.sheet';
+import { findItem } from '@/services/item.service';
+import { listEntries } from '@/services/timeline.service';
+import { useRead } from '@/stores/useRead';
+import type { ScreenProps } from '@/types/navigation.types';
+import { CountCharts } from './components/CountCharts';
+import { SummaryCard } from './components/SummaryCard';
+
+export function StatsScreen({ route, navigation }: ScreenProps<'Stats'>) {
+  const sheets = useSheets();
+  const [latestLog] = useRead(listEntries, {}, 1);
+  const item = useRead(findItem, route.params?.itemId ?? latestLog?.itemId ?? '');
+
+  const chooseItem = () =>
+    sheets.open(
+      <ItemPickerSheet
+        title="Stats for"
+        onPick={({ id }) => navigation.setParams({ itemId: id })}
+      />,
+    );
+
+  return (
+    <Page title="Stats">
+      <ProOnly feature="stats" icon={ChartColumn}>
+        {item ? (
+          <>
+            <RowGroup>
+              <Row
+                chip={item.icon}
+                title={item.name}
+                detail="Choose another item"
+                onPress={chooseItem}
+              />
+            </RowGroup>
+            <SummaryCard itemId={item.id} />
+            <CountCharts itemId={item.id} />
+          </>
+        ) : (
+          <EmptyState
+            icon={ChartColumn}
+            title="Nothing to count yet"
+            message="Log a few things, and their patterns show here."
+            action={{ label: 'Log something', onPress: () => navigation.navigate('QuickLog') }}
+          />
+        )}
+      </ProOnly>
+    </Page>
+  );
+}
