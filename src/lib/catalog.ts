@@ -207,3 +207,11 @@ const POPULAR_NAMES = [
 export const POPULAR = POPULAR_NAMES.flatMap((name) =>
   CATALOG.filter((entry) => entry.name === name),
 );
+
+export const ROUTINE_STARTERS = [
+  { name: 'Morning', icon: 'sunrise', stepNames: ['Water', 'Vitamins', 'Brush teeth'] },
+  { name: 'Bedtime', icon: 'moon-star', stepNames: ['Evening meds', 'Floss', 'Went to bed'] },
+  { name: 'Leaving home', icon: 'key-round', stepNames: ['Stove off', 'Locked the door'] },
+];
+
+export type RoutineStarter = (typeof ROUTINE_STARTERS)[number];

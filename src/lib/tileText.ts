@@ -15,7 +15,7 @@ export function describeCooldown({ item, lastAt }: Pick<Tile, 'item' | 'lastAt'>
 /** All the text on a tile. */
 export function describeTile(tile: Tile, now: number) {
   const { item, todayCount, reading } = tile;
-  const target = item.goalPerDay;
+  const target = tile.stepCount ?? item.goalPerDay;
   const isMet = reading
     ? finishedAt(reading) !== null
     : target !== null && target > 0 && todayCount >= target;

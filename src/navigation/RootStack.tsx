@@ -11,6 +11,8 @@ import { LogEditorScreen } from '@/screens/app/logEditor/LogEditor.screen';
 import { MenuScreen } from '@/screens/app/menu/Menu.screen';
 import { PhotoScreen } from '@/screens/app/photos/Photo.screen';
 import { QuickLogScreen } from '@/screens/app/quickLog/QuickLog.screen';
+import { RoutineScreen } from '@/screens/app/routines/Routine.screen';
+import { RoutineBuilderScreen } from '@/screens/app/routines/RoutineBuilder.screen';
 import { StatsScreen } from '@/screens/app/stats/Stats.screen';
 import { LogsScreen } from '@/screens/app/timeline/Logs.screen';
 import { AllowRemindersScreen } from '@/screens/onboarding/AllowReminders.screen';
@@ -47,6 +49,8 @@ export function RootStack() {
           <Stack.Screen name="NewBook" component={NewBookScreen} />
           <Stack.Screen name="BookDetail" component={BookDetailScreen} />
           <Stack.Screen name="Stats" component={StatsScreen} />
+          <Stack.Screen name="Routine" component={RoutineScreen} />
+          <Stack.Screen name="RoutineBuilder" component={RoutineBuilderScreen} />
         </>
       ) : (
         <>

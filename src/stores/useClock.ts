@@ -11,6 +11,10 @@ export function useClock<T>(select: (now: number) => T): T {
   return useStore(useApp().clock, useShallow(select));
 }
 
+export function useNow(): number {
+  return useStore(useApp().clock);
+}
+
 export function useAgo(at: number | null): string {
   return useClock((now) => formatLastLog(at, now));
 }

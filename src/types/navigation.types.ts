@@ -25,6 +25,8 @@ export type StackParams = {
   NewBook: { name: string };
   BookDetail: { itemId: string };
   Stats: { itemId: string } | undefined;
+  Routine: { routineId: string };
+  RoutineBuilder: { routineId: string } | { name: string };
   Menu: undefined;
 };
 

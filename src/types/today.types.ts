@@ -5,6 +5,8 @@ import type { Group, ItemActivity } from './item.types';
 export interface Tile extends ItemActivity {
   /** Set for a paper book. */
   reading: Reading | null;
+  /** Set for a routine, whose `todayCount` is the steps done and `lastAt` its steps' latest log. */
+  stepCount: number | null;
 }
 
 export interface TodaySection {

@@ -3,6 +3,7 @@ import { addItem } from '@/services/item.service';
 import { listMembers, setMembers } from '@/services/list.service';
 import { getLogDraft, saveLogDraft } from '@/services/logDraft.service';
 import { logItem } from '@/services/logging.service';
+import { newRoutineDraft, newStepDraft, saveRoutineDraft } from '@/services/routineDraft.service';
 import { at } from './time';
 
 // Shorthands over the real services.
@@ -35,3 +36,15 @@ export function addPaperBook(app, name, totalPages, page = '') {
 
 export const addAudiobook = (app, name) =>
   addBook(app, { name, isAudio: true, totalPages: '', page: '' });
+
+/** Returns the routine's id. */
+export function addRoutine(app, name, items) {
+  const steps = items.map((item) => newStepDraft(app, item));
+  return saveRoutineDraft(app, { ...newRoutineDraft(name), steps });
+}
+
+/** The routine "Morning", of three plain items. */
+export function addMorning(app) {
+  const [water, pill, teeth] = ['Water', 'Pill', 'Teeth'].map((name) => addItem(app, { name }));
+  return { morning: addRoutine(app, 'Morning', [water, pill, teeth]), water, pill, teeth };
+}

@@ -13,14 +13,14 @@ import { describeItem } from '@/lib/itemText';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
 import { listGroups } from '@/services/group.service';
 import { searchItems } from '@/services/item.service';
-import { useClock } from '@/stores/useClock';
+import { useNow } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 import { BulkActions } from './components/BulkActions';
 
 export function MyItemsScreen() {
   const navigation = useNavigation();
   const openItem = useOpenItem();
-  const now = useClock((time) => time);
+  const now = useNow();
   const [text, setText] = useState('');
   const [ids, setIds] = useState<string[]>([]);
   const groups = useRead(listGroups);

@@ -4,6 +4,7 @@ import { finishedAt } from '@/lib/pace';
 import { PageSheet } from '@/screens/app/books/components/Page.sheet';
 import { MixSheet } from '@/screens/app/lists/components/Mix.sheet';
 import { PickSheet } from '@/screens/app/lists/components/Pick.sheet';
+import { useRunRoutine } from '@/screens/app/routines/hooks/useRunRoutine';
 import { resumeDuration, toggleDuration } from '@/services/duration.service';
 import { changeLog, logItem } from '@/services/logging.service';
 import { findReading } from '@/services/reading.service';
@@ -20,6 +21,7 @@ export function useItemActions() {
   const attempt = useAttempt();
   const announce = useAnnounceLogs();
   const openItem = useOpenItem();
+  const routines = useRunRoutine();
 
   function startOrStop(item: Item) {
     const log = toggleDuration(app, item.id);
@@ -47,6 +49,8 @@ export function useItemActions() {
         return startOrStop(item);
       case 'book':
         return tapBook(item);
+      case 'routine':
+        return routines.run(item);
       case 'list':
         return sheets.open(<PickSheet list={item} />);
     }
@@ -54,6 +58,7 @@ export function useItemActions() {
 
   function hold(item: Item) {
     if (item.kind === 'list') sheets.open(<MixSheet list={item} />);
+    else if (item.kind === 'routine') routines.showSteps(item);
     else openItem(item);
   }
 

@@ -10,6 +10,7 @@ export function useOpenItem() {
   return ({ id, kind }: Item) => {
     sheets.closeAll();
     if (kind === 'book') navigation.navigate('BookDetail', { itemId: id });
+    else if (kind === 'routine') navigation.navigate('Routine', { routineId: id });
     else navigation.navigate('ItemDetail', { itemId: id });
   };
 }

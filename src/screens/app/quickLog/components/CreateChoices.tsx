@@ -3,7 +3,7 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { ITEM_KINDS } from '@/lib/itemKinds';
 import type { ItemKind } from '@/types/item.types';
 
-const KINDS = ['item', 'list', 'duration', 'book'] as const;
+const KINDS = Object.keys(ITEM_KINDS) as ItemKind[];
 
 /** Opens the form for each kind of thing, with what has been typed as its name. */
 export function CreateChoices({ name }: { name: string }) {
@@ -11,6 +11,7 @@ export function CreateChoices({ name }: { name: string }) {
 
   function create(kind: ItemKind) {
     if (kind === 'book') navigation.navigate('NewBook', { name });
+    else if (kind === 'routine') navigation.navigate('RoutineBuilder', { name });
     else navigation.navigate('NewItem', { kind, name });
   }
 

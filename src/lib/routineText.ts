@@ -1,0 +1,26 @@
+import type { RoutineRun, RoutineStep } from '@/types/routine.types';
+import { formatLastLog } from './itemText';
+import { joinParts } from './text';
+import { describeCooldown } from './tileText';
+
+/** What a run did besides logging, such as "Skipped Vitamins · Early: Ibuprofen". */
+export function describeRun({ skipped, early }: RoutineRun): string {
+  const names = (steps: RoutineStep[]) => steps.map(({ item }) => item.name).join(', ');
+  return joinParts([
+    skipped.length > 0 && `Skipped ${names(skipped)}`,
+    early.length > 0 && `Early: ${names(early)}`,
+  ]);
+}
+
+export function describeStep(step: RoutineStep, now: number) {
+  const cooldown = describeCooldown(step, now);
+  const state = step.runningSince === null ? 'Done today' : 'Running';
+  return {
+    title: joinParts([step.item.name, step.memberName], ': '),
+    detail: joinParts([
+      step.isDone && state,
+      formatLastLog(step.lastAt, now),
+      cooldown && `cooldown ${cooldown}`,
+    ]),
+  };
+}

@@ -1,0 +1,57 @@
+import Sortable from 'react-native-sortables';
+import { Button } from '@/components/Button';
+import { Section } from '@/components/Section';
+import { Page } from '@/layouts/Page.layout';
+import { useDraft } from '@/screens/shared/hooks/useDraft';
+import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
+import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
+import {
+  getRoutineDraft,
+  newRoutineDraft,
+  saveRoutineDraft,
+} from '@/services/routineDraft.service';
+import { useApp } from '@/stores/useApp';
+import type { ScreenProps } from '@/types/navigation.types';
+import { AddStep } from './components/AddStep';
+import { BuilderHead } from './components/BuilderHead';
+import { StepCard } from './components/StepCard';
+
+export function RoutineBuilderScreen({ route: { params } }: ScreenProps<'RoutineBuilder'>) {
+  const app = useApp();
+  const goToToday = useGoToToday();
+  const isNew = 'name' in params;
+  const form = useDraft(() =>
+    isNew ? newRoutineDraft(params.name) : getRoutineDraft(app, params.routineId),
+  );
+  const leave = useLeaveGuard(form.isDirty);
+  const steps = form.bind('steps');
+
+  const save = () =>
+    form.submit((draft) => {
+      saveRoutineDraft(app, draft);
+      leave(isNew ? () => goToToday(draft.name) : undefined);
+    });
+
+  return (
+    <Page
+      title={isNew ? 'New routine' : 'Edit routine'}
+
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <BuilderHead form={form} />
+      <Section caption="Steps">
+        <Sortable.Grid
+          customHandle
+          dragActivationDelay={0}
+          activeItemScale={1.02}
+          rowGap={8}
+          data={steps.value}
+          keyExtractor={(step) => step.source.name}
+          renderItem={({ item }) => <StepCard step={item} steps={steps} />}
+          onDragEnd={({ data }) => steps.onChange(data)}
+        />
+        <AddStep {...steps} />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,43 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/fields/Field';
+import { useSheets } from '@/components/overlays/sheets';
+import { Hint } from '@/components/Text';
+import { FREE_SLOTS } from '@/lib/slots';
+import { countOf } from '@/lib/text';
+import type { Binding } from '@/screens/shared/hooks/useDraft';
+import { countUsedSlots } from '@/services/plan.service';
+import { newStepDraft, type StepDraft } from '@/services/routineDraft.service';
+import { useApp, useSetting } from '@/stores/useApp';
+import { useRead } from '@/stores/useRead';
+import { AddStepSheet } from './AddStep.sheet';
+
+export function AddStep({ value: steps, onChange, error }: Binding<StepDraft[]>) {
+  const app = useApp();
+  const sheets = useSheets();
+  const isPro = useSetting('isPro');
+  const freeSlots = Math.max(0, FREE_SLOTS - useRead(countUsedSlots));
+  const newItemCount = steps.filter(({ source }) => !('id' in source)).length;
+
+  const openSheet = () =>
+    sheets.open(
+      <AddStepSheet
+        taken={steps.map((step) => step.source)}
+        onPick={(source) => onChange([...steps, newStepDraft(app, source)])}
+      />,
+    );
+
+  return (
+    <View className="gap-2">
+      <Button variant="secondary" icon={Plus} label="Add a step" onPress={openSheet} />
+      <FieldError error={error} />
+      {!isPro && newItemCount > 0 && (
+        <Hint>
+          New items here take {countOf(newItemCount, 'slot')}. You have {freeSlots} of {FREE_SLOTS}{' '}
+          free.
+        </Hint>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { IconButton } from '@/components/Button';
+import { Chip, ChipRow } from '@/components/Chip';
+import { Icon, IconChip } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { moveBy } from '@/lib/collections';
+import type { Binding } from '@/screens/shared/hooks/useDraft';
+import { listMembers } from '@/services/list.service';
+import type { StepDraft } from '@/services/routineDraft.service';
+import { useRead } from '@/stores/useRead';
+
+interface StepCardProps {
+  step: StepDraft;
+  steps: Binding<StepDraft[]>;
+}
+
+export function StepCard({ step, steps }: StepCardProps) {
+  const { source } = step;
+  const index = steps.value.findIndex((other) => other.source.name === source.name);
+  const members = useRead(listMembers, 'id' in source ? source.id : '');
+  const note = 'id' in source ? source.hidden && 'Hidden, so skipped' : 'New item';
+  const replaceWith = (others: StepDraft[]) =>
+    steps.onChange(steps.value.flatMap((other, position) => (position === index ? others : other)));
+
+  return (
+    <View className="rounded-3xl bg-surface p-1.5">
+      <View className="flex-row items-center">
+        <Sortable.Handle>
+          <View testID="drag-handle" className="flex-row items-center gap-1.5 p-2">
+            <Icon icon={GripVertical} tone="muted" />
+            <IconChip icon={source.icon} />
+          </View>
+        </Sortable.Handle>
+        <View accessible className="flex-1 px-1">
+          <Text variant="label">{source.name}</Text>
+          {note && (
+            <Text variant="detail" tone="muted">
+              {note}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          isPlain
+          icon={ArrowUp}
+          label={`Move ${source.name} up`}
+          isDisabled={index === 0}
+          onPress={() => steps.onChange(moveBy(steps.value, index, -1))}
+        />
+        <IconButton
+          isPlain
+          icon={X}
+          label={`Remove ${source.name}`}
+          onPress={() => replaceWith([])}
+        />
+      </View>
+      {members.length > 0 && (
+        <View className="p-2">
+          <ChipRow>
+            {members.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                isSelected={id === step.memberId}
+                onPress={() => replaceWith([{ source, memberId: id }])}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+    </View>
+  );
+}
