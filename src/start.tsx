@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { registerHandlers } from '@/headless/handlers';
 import type { Device } from '@/types/device.types';
 import { App, BrokenApp } from './App';
 import { createRuntime } from './runtime';
@@ -9,6 +10,7 @@ export function startApp(device: Device): void {
   void preventAutoHideAsync();
   try {
     const app = createRuntime(device);
+    registerHandlers(app);
     registerRootComponent(() => <App app={app} />);
   } catch (error) {
     registerRootComponent(() => <BrokenApp error={error} />);

@@ -22,15 +22,18 @@ export function selectItemActivity(db: Database, today: TimeRange): ItemActivity
   const rows = db.getAllSync<Row<Item> & Omit<ItemActivity, 'item'>>(
     `SELECT *,
        (SELECT max(at) FROM logs WHERE itemId = items.id) AS lastAt,
+       (SELECT createdAt FROM logs WHERE itemId = items.id
+        ORDER BY at DESC, seq DESC LIMIT 1) AS lastSavedAt,
        (SELECT count(*) FROM logs WHERE itemId = items.id AND at >= ? AND at < ?) AS todayCount,
        (SELECT at FROM logs WHERE itemId = items.id AND state = 'running') AS runningSince
      FROM items ORDER BY rowid`,
     today.from,
     today.to,
   );
-  return rows.map(({ lastAt, todayCount, runningSince, ...item }) => ({
+  return rows.map(({ lastAt, lastSavedAt, todayCount, runningSince, ...item }) => ({
     item: toItem(item),
     lastAt,
+    lastSavedAt,
     todayCount,
     runningSince,
   }));

@@ -1,4 +1,4 @@
-import type { ItemActivity } from '@/types/item.types';
+import type { Item, ItemActivity } from '@/types/item.types';
 import { formatAgo } from './elapsed';
 import { ITEM_KINDS } from './itemKinds';
 import { joinParts } from './text';
@@ -15,4 +15,10 @@ export function describeItem({ item, lastAt, runningSince }: ItemActivity, now: 
 
 export function formatLastLog(lastAt: number | null, now: number): string {
   return lastAt === null ? 'no logs yet' : formatAgo(lastAt, now);
+}
+
+/** The toast's title for a log made in one tap. */
+export function describeLogged({ name, kind }: Pick<Item, 'name' | 'kind'>): string {
+  if (kind === 'book') return `Listened to ${name}`;
+  return kind === 'duration' ? `Started ${name}` : `Logged ${name}`;
 }

@@ -1,3 +1,4 @@
+import type { ReminderType } from '@/types/reminder.types';
 import { FREE_LIST_MEMBERS, FREE_SLOTS } from './slots';
 
 /** All that Pro unlocks: how the paywall lists it, and what it says when that opened it. */
@@ -34,3 +35,9 @@ export const PRO_FEATURES = {
 } as const;
 
 export type ProFeature = keyof typeof PRO_FEATURES;
+
+/** The kinds of reminder that pause on the free plan. */
+export const PRO_REMINDERS: Partial<Record<ReminderType, ProFeature>> = {
+  dailyAt: 'dailyReminders',
+  awake: 'awakeReminders',
+};

@@ -4,6 +4,7 @@ import { cooldownMinutesLeft } from './cooldown';
 import { formatMinutes } from './elapsed';
 import { formatLastLog } from './itemText';
 import { finishedAt } from './pace';
+import { summarizeReminders } from './reminderText';
 import { joinParts } from './text';
 
 /** "1h 30m left", or null outside a cooldown. */
@@ -22,6 +23,7 @@ export function describeTile(tile: Tile, now: number) {
   const elapsed = tile.runningSince === null ? formatLastLog(tile.lastAt, now) : 'running';
   const count = target === null ? String(todayCount) : `${todayCount}/${target}`;
   const cooldown = describeCooldown(tile, now);
+  const { hasReminder, overdue } = summarizeReminders(tile.reminders, now);
 
   const spoken = [
     item.name,
@@ -29,8 +31,9 @@ export function describeTile(tile: Tile, now: number) {
     reading ? `page ${formatPages(reading)}` : `${count} today`,
     isMet && 'done',
     cooldown && `cooldown ${cooldown}`,
+    overdue ?? (hasReminder && 'reminder set'),
   ];
-  return { elapsed, count, isMet, cooldown, label: joinParts(spoken, ', ') };
+  return { elapsed, count, isMet, cooldown, hasReminder, overdue, label: joinParts(spoken, ', ') };
 }
 
 export type TileText = ReturnType<typeof describeTile>;

@@ -23,3 +23,8 @@ export function nextFireTime(fireAt: FireAt, after: number): number {
 export function nextTimeOfDay(timeOfDay: string, after: number): number {
   return nextFireTime(splitTimeOfDay(timeOfDay), after);
 }
+
+/** An instant with this clock time, for showing or picking it. The clocks do not change that day. */
+export function exampleOfTimeOfDay(timeOfDay: string): number {
+  return nextTimeOfDay(timeOfDay, new Date(2024, 0, 20).getTime());
+}

@@ -11,6 +11,7 @@ import { LogEditorScreen } from '@/screens/app/logEditor/LogEditor.screen';
 import { MenuScreen } from '@/screens/app/menu/Menu.screen';
 import { PhotoScreen } from '@/screens/app/photos/Photo.screen';
 import { QuickLogScreen } from '@/screens/app/quickLog/QuickLog.screen';
+import { RemindersScreen } from '@/screens/app/reminders/Reminders.screen';
 import { RoutineScreen } from '@/screens/app/routines/Routine.screen';
 import { RoutineBuilderScreen } from '@/screens/app/routines/RoutineBuilder.screen';
 import { StatsScreen } from '@/screens/app/stats/Stats.screen';
@@ -51,6 +52,7 @@ export function RootStack() {
           <Stack.Screen name="Stats" component={StatsScreen} />
           <Stack.Screen name="Routine" component={RoutineScreen} />
           <Stack.Screen name="RoutineBuilder" component={RoutineBuilderScreen} />
+          <Stack.Screen name="Reminders" component={RemindersScreen} />
         </>
       ) : (
         <>

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HistoryScreen } from '@/screens/app/history/History.screen';
+import { useScreenRequests } from '@/screens/app/reminders/hooks/useScreenRequests';
 import { TimelineScreen } from '@/screens/app/timeline/Timeline.screen';
 import { TodayScreen } from '@/screens/app/today/Today.screen';
 import type { TabParams } from '@/types/navigation.types';
@@ -10,6 +11,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
   const insets = useSafeAreaInsets();
+  useScreenRequests();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -3,16 +3,10 @@ import { Refusal } from '@/lib/errors';
 import type { AppRuntime } from '@/types/app.types';
 import type { Log, LogRecord } from '@/types/log.types';
 import { commit } from './commit';
-import { changeLog, getLog, logItem } from './logging.service';
+import { changeLog, getLog } from './logging.service';
 
 export function findRunningLog(app: AppRuntime, itemId: string): LogRecord | undefined {
   return selectRunningLogs(app.db).find((log) => log.itemId === itemId);
-}
-
-/** What a tap does: starts the duration, or stops it if it is running. */
-export function toggleDuration(app: AppRuntime, itemId: string): Log {
-  const running = findRunningLog(app, itemId);
-  return running ? stopDuration(app, running) : logItem(app, itemId);
 }
 
 export function stopDuration(app: AppRuntime, running: LogRecord): Log {

@@ -1,7 +1,9 @@
 import type { AppRuntime, FollowUp } from '@/types/app.types';
+import { syncAlerts } from './alertSync.service';
 import { deleteDiscardedPhotos } from './photo.service';
 
 const FOLLOW_UPS: [FollowUp, (app: AppRuntime) => Promise<void> | void][] = [
+  ['reminders', syncAlerts],
   ['photos', deleteDiscardedPhotos],
 ];
 

@@ -1,6 +1,8 @@
 import type { AppRuntime } from '@/types/app.types';
+import { refreshPlan } from './billing.service';
 import { markChanged } from './commit';
 import { currentDay, dayAt } from './day.service';
+import { rebuildAlerts } from './reminderAccess.service';
 
 /** The minute's tick. It runs no query unless the day has turned. */
 export function tick(app: AppRuntime): void {
@@ -12,4 +14,6 @@ export function tick(app: AppRuntime): void {
 export async function wake(app: AppRuntime): Promise<void> {
   app.status.setState(app.device.calendarStyle());
   markChanged(app);
+  await Promise.all([rebuildAlerts(app), refreshPlan(app)]);
+  await app.settled();
 }

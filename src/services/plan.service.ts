@@ -8,6 +8,10 @@ export function isPro(app: AppRuntime): boolean {
   return app.settings.getState().isPro;
 }
 
+export function isFastLogOn(app: AppRuntime): boolean {
+  return isPro(app) && app.settings.getState().superFastLog;
+}
+
 export function requirePro(app: AppRuntime, feature: ProFeature): void {
   if (!isPro(app)) throw new ProRequired(feature);
 }

@@ -86,6 +86,11 @@ export function listWithReadings(app: AppRuntime): WithReading[] {
   }));
 }
 
+/** False for what needs a choice first: a list its member, a paper book its page. */
+export function logsInOneTap({ item, reading }: WithReading): boolean {
+  return item.kind === 'book' ? !reading : item.kind === 'item' || item.kind === 'duration';
+}
+
 /** False for a hidden item, and for a book that was finished before today. */
 export function isOnToday(app: AppRuntime, { item, reading }: WithReading): boolean {
   const endedAt = reading && finishedAt(reading);

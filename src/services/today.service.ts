@@ -1,8 +1,10 @@
 import { latest } from '@/lib/collections';
 import type { AppRuntime } from '@/types/app.types';
+import type { Group } from '@/types/item.types';
 import type { Tile, TodaySection } from '@/types/today.types';
 import { listGroups } from './group.service';
 import { isOnToday, listWithReadings, type WithReading } from './reading.service';
+import { listReminders } from './reminderFacts.service';
 import { getStepsByRoutine } from './routine.service';
 
 export interface Today {
@@ -13,30 +15,35 @@ export interface Today {
 
 /** The order depends on groups and creation alone, so logging never moves a tile. */
 export function getToday(app: AppRuntime): Today {
-  const activity = listWithReadings(app);
-  const stepsByRoutine = getStepsByRoutine(app, activity);
+  const items = listWithReadings(app);
+  const stepsByRoutine = getStepsByRoutine(app, items);
+  const allReminders = listReminders(app, items);
 
   function toTile(member: WithReading): Tile {
-    if (member.item.kind !== 'routine') return { ...member, stepCount: null };
-    const steps = stepsByRoutine.get(member.item.id) ?? [];
+    const { id, kind } = member.item;
+    const reminders = allReminders.filter(({ itemId }) => itemId === id);
+    if (kind !== 'routine') return { ...member, reminders, stepCount: null };
+
+    const steps = stepsByRoutine.get(id) ?? [];
     return {
       ...member,
+      reminders,
       stepCount: steps.length,
       todayCount: steps.filter((step) => step.isDone).length,
       lastAt: latest(steps.map((step) => step.lastAt)),
     };
   }
 
-  const sections = [...listGroups(app), null].map((group) => {
-    const members = activity.filter(({ item }) => item.groupId === (group?.id ?? null));
+  function toSection(group: Group | null): TodaySection {
+    const members = items.filter(({ item }) => item.groupId === (group?.id ?? null));
     return {
       group,
       tiles: members.filter((member) => isOnToday(app, member)).map(toTile),
       lastAt: latest(members.map((member) => member.lastAt)),
+      reminders: allReminders.filter(({ groupId }) => groupId === group?.id),
     };
-  });
-  return {
-    sections: sections.filter((section) => section.tiles.length > 0),
-    hasItems: activity.length > 0,
-  };
+  }
+
+  const sections = [...listGroups(app), null].map(toSection);
+  return { sections: sections.filter(({ tiles }) => tiles.length > 0), hasItems: items.length > 0 };
 }

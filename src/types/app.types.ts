@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Database } from './database.types';
 import type { Device } from './device.types';
+import type { ScreenRequest } from './reminder.types';
 import type { ReminderBlock } from './scheduler.types';
 import type { Settings } from './settings.types';
 import type { CalendarStyle } from './time.types';
@@ -12,6 +13,8 @@ export type FollowUp = 'reminders' | 'widgets' | 'photos';
 export interface Status extends CalendarStyle {
   reminderBlock: ReminderBlock | null;
   failedFollowUps: FollowUp[];
+  /** Waits here until the screens are up. */
+  screenRequest: ScreenRequest | null;
 }
 
 /** The running app. Every service takes it as its first argument. */

@@ -43,6 +43,8 @@ export interface MemberActivity extends ListMember {
 export interface ItemActivity {
   item: Item;
   lastAt: number | null;
+  /** When the latest log was saved, which is after `lastAt` for one that was moved back. */
+  lastSavedAt: number | null;
   todayCount: number;
   runningSince: number | null;
 }

@@ -27,6 +27,7 @@ export type StackParams = {
   Stats: { itemId: string } | undefined;
   Routine: { routineId: string };
   RoutineBuilder: { routineId: string } | { name: string };
+  Reminders: undefined;
   Menu: undefined;
 };
 

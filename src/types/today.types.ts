@@ -1,5 +1,6 @@
 import type { Reading } from './book.types';
 import type { Group, ItemActivity } from './item.types';
+import type { ReminderFacts } from './reminder.types';
 
 /** All that a tile on Today shows. */
 export interface Tile extends ItemActivity {
@@ -7,6 +8,7 @@ export interface Tile extends ItemActivity {
   reading: Reading | null;
   /** Set for a routine, whose `todayCount` is the steps done and `lastAt` its steps' latest log. */
   stepCount: number | null;
+  reminders: ReminderFacts[];
 }
 
 export interface TodaySection {
@@ -15,4 +17,5 @@ export interface TodaySection {
   tiles: Tile[];
   /** The latest log of any of the group's items. */
   lastAt: number | null;
+  reminders: ReminderFacts[];
 }

@@ -57,7 +57,7 @@ test('a deleted item’s screen closes', async () => {
 test('a group’s header opens the group, where it can be renamed', async () => {
   await openWithDrinks();
 
-  await press('Group Drinks, last 4h 0m ago');
+  await press('Group Drinks, silent 4h 0m');
   await fill('Name', 'Caffeine');
   await press('Save');
   await press('Back');

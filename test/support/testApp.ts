@@ -1,4 +1,5 @@
 import initSqlJs from 'sql.js';
+import { registerHandlers } from '@/headless/handlers';
 import { createRuntime } from '@/runtime';
 import { wrapSqlJs } from '../fakes/database';
 import { createFakeDevice } from '../fakes/device';
@@ -30,6 +31,7 @@ export function createTestApp({
 /** Starts the app on a phone. On one that has run it before, this is a restart. */
 export function launch(device: ReturnType<typeof createFakeDevice>) {
   const app = createRuntime(device);
+  registerHandlers(app);
   return Object.assign(app, {
     device,
     advance: device.scheduler.advance,

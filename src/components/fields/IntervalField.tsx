@@ -1,37 +1,54 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { IntervalDraft, IntervalUnit } from '@/lib/interval';
-import { Chip, ChipRow } from '../Chip';
+import { Button } from '../Button';
+import { ChoiceSheet } from '../overlays/Choice.sheet';
+import { useSheets } from '../overlays/sheets';
 import { Field, type FieldText } from './Field';
 import { Input } from './TextField';
 
-interface IntervalFieldProps extends FieldText {
+interface IntervalFieldProps extends PropsWithChildren<FieldText> {
   units: IntervalUnit[];
   value: IntervalDraft;
   onChange: (value: IntervalDraft) => void;
 }
 
-export function IntervalField({ units, value, onChange, ...field }: IntervalFieldProps) {
-  const offered = units.includes(value.unit) ? units : [...units, value.unit];
+/** A number and its unit. Children, such as presets, go above them. */
+export function IntervalField({ units, value, onChange, children, ...field }: IntervalFieldProps) {
+  const sheets = useSheets();
+
+  const chooseUnit = () =>
+    sheets.open(
+      <ChoiceSheet
+        title={field.label}
+        choices={units.map((unit) => ({ value: unit, title: `${unit}s` }))}
+        chosen={value.unit}
+        onChoose={(unit) => onChange({ ...value, unit })}
+      />,
+    );
+
   return (
     <Field {...field}>
-      <ChipRow>
+      {children}
+      <View className="flex-row gap-2">
         <Input
           label={field.label}
+          placeholder="None"
           inputMode="decimal"
-          className="w-18"
+          className="min-w-0 flex-1"
           value={value.amount}
           onChange={(amount) => onChange({ ...value, amount })}
         />
-        {offered.map((unit) => (
-          <View key={unit} className="justify-center">
-            <Chip
-              label={`${unit}s`}
-              isSelected={unit === value.unit}
-              onPress={() => onChange({ ...value, unit })}
-            />
-          </View>
-        ))}
-      </ChipRow>
+        <Button
+          variant="secondary"
+          icon={ChevronsUpDown}
+          label={`${value.unit}s`}
+          spokenLabel={`In ${value.unit}s`}
+          className="min-w-32 rounded-2xl"
+          onPress={chooseUnit}
+        />
+      </View>
     </Field>
   );
 }

@@ -17,17 +17,17 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   detail?: string;
   /** While true, the sheet cannot be swiped away, and closing it asks first. */
-  hasUnsavedText?: boolean;
+  hasUnsavedChanges?: boolean;
 }
 
-export function Sheet({ title, detail, hasUnsavedText = false, children }: SheetProps) {
+export function Sheet({ title, detail, hasUnsavedChanges = false, children }: SheetProps) {
   const close = useCloseSheet();
   const confirm = useConfirm();
   const insets = useSafeAreaInsets();
   const [surface, border] = useThemeColor(['surface', 'border']);
 
   async function dismiss() {
-    if (!hasUnsavedText || (await confirm(DISCARD_CHANGES))) close();
+    if (!hasUnsavedChanges || (await confirm(DISCARD_CHANGES))) close();
   }
 
   const onBack = useEffectEvent(() => {
@@ -45,7 +45,7 @@ export function Sheet({ title, detail, hasUnsavedText = false, children }: Sheet
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      pressBehavior={hasUnsavedText ? 'collapse' : 'close'}
+      pressBehavior={hasUnsavedChanges ? 'collapse' : 'close'}
     />
   );
 
@@ -54,7 +54,7 @@ export function Sheet({ title, detail, hasUnsavedText = false, children }: Sheet
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      enablePanDownToClose={!hasUnsavedText}
+      enablePanDownToClose={!hasUnsavedChanges}
       activeOffsetY={[-8, 8]}
       topInset={insets.top + 16}
       keyboardBlurBehavior="restore"

@@ -3,6 +3,8 @@ import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Page } from '@/layouts/Page.layout';
 import { finishedAt } from '@/lib/pace';
+import { RecentLogs } from '@/screens/app/items/components/RecentLogs';
+import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
 import { Deleted } from '@/screens/shared/components/Deleted';
 import { findItem } from '@/services/item.service';
 import { getReadingDetail } from '@/services/reading.service';
@@ -38,7 +40,8 @@ export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'
         </Card>
       )}
       {detail && <BookCharts {...detail} />}
-      {detail && <BookEntries book={book} {...detail} />}
+      <RemindersSection owner={book} />
+      {detail ? <BookEntries book={book} {...detail} /> : <RecentLogs item={book} />}
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { NameField } from '@/components/fields/NameField';
 import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';
 import { Page } from '@/layouts/Page.layout';
+import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
 import { Deleted } from '@/screens/shared/components/Deleted';
 import { ItemRow } from '@/screens/shared/components/ItemRow';
@@ -48,6 +49,7 @@ function GroupPage({ group }: { group: Group }) {
         ))}
       </RowGroup>
       {members.length === 0 && <Hint>This group is empty. Move items into it from My items.</Hint>}
+      <RemindersSection owner={group} />
       <Card>
         <NameField name={form.bind('name')} icon={form.bind('icon')} />
       </Card>

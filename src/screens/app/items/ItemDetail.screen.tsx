@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { Page } from '@/layouts/Page.layout';
+import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
 import { SummaryCard } from '@/screens/app/stats/components/SummaryCard';
 import { Deleted } from '@/screens/shared/components/Deleted';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
@@ -34,6 +35,7 @@ function ItemPage({ item }: { item: Item }) {
   return (
     <Page title={item.name} footer={form.isDirty && <Button label="Save" onPress={save} />}>
       <SummaryCard itemId={item.id} />
+      <RemindersSection owner={item} />
       <ItemFields form={form} />
       <ItemSwitches item={item} />
       <RecentLogs item={item} />

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { Row } from '@/components/Row';
@@ -15,6 +16,12 @@ export function MenuScreen({ navigation: { navigate } }: ScreenProps<'Menu'>) {
           title="My items"
           detail="Find, hide, move or merge"
           onPress={() => navigate('MyItems')}
+        />
+        <Row
+          icon={Bell}
+          title="Reminders"
+          detail="What is due, and when"
+          onPress={() => navigate('Reminders')}
         />
         <Row
           icon="book-open"

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Page } from '@/layouts/Page.layout';
+import { BlockedBanner } from '@/screens/app/reminders/components/BlockedBanner';
 import { getToday } from '@/services/today.service';
 import { useRead } from '@/stores/useRead';
+import { FollowUpBanner } from './components/FollowUpBanner';
 import { GroupSection } from './components/GroupSection';
 import { NoTiles } from './components/NoTiles';
 import { NowCard } from './components/NowCard';
@@ -19,6 +21,8 @@ export function TodayScreen() {
   return (
     <>
       <Page title="Today">
+        <BlockedBanner />
+        <FollowUpBanner />
         <NowCard tiles={tiles} />
         {sections.map((section) => (
           <GroupSection key={section.group?.id ?? 'other'} section={section} />

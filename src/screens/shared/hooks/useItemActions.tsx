@@ -1,11 +1,12 @@
 import { useSheets } from '@/components/overlays/sheets';
 import { formatGap } from '@/lib/elapsed';
+import { describeLogged } from '@/lib/itemText';
 import { finishedAt } from '@/lib/pace';
 import { PageSheet } from '@/screens/app/books/components/Page.sheet';
 import { MixSheet } from '@/screens/app/lists/components/Mix.sheet';
 import { PickSheet } from '@/screens/app/lists/components/Pick.sheet';
 import { useRunRoutine } from '@/screens/app/routines/hooks/useRunRoutine';
-import { resumeDuration, toggleDuration } from '@/services/duration.service';
+import { findRunningLog, resumeDuration, stopDuration } from '@/services/duration.service';
 import { changeLog, logItem } from '@/services/logging.service';
 import { findReading } from '@/services/reading.service';
 import { useApp } from '@/stores/useApp';
@@ -23,20 +24,24 @@ export function useItemActions() {
   const openItem = useOpenItem();
   const routines = useRunRoutine();
 
+  function log(item: Item) {
+    announce([logItem(app, item.id)], { title: describeLogged(item) });
+  }
+
   function startOrStop(item: Item) {
-    const log = toggleDuration(app, item.id);
-    if (log.state === 'running') return announce([log], { title: `Started ${item.name}` });
-    announce([log], {
+    const running = findRunningLog(app, item.id);
+    if (!running) return log(item);
+    announce([stopDuration(app, running)], {
       title: `Stopped ${item.name}`,
       describe: ({ at, endAt }) => `Lasted ${formatGap(at, endAt ?? at)}`,
-      undo: () => resumeDuration(app, log.id),
-      moveTo: (endAt) => [changeLog(app, log.id, { endAt })],
+      undo: () => resumeDuration(app, running.id),
+      moveTo: (endAt) => [changeLog(app, running.id, { endAt })],
     });
   }
 
   function tapBook(book: Item) {
     const reading = findReading(app, book.id);
-    if (!reading) announce([logItem(app, book.id)], { title: `Listened to ${book.name}` });
+    if (!reading) log(book);
     else if (finishedAt(reading) === null) sheets.open(<PageSheet book={book} />);
     else openItem(book);
   }
@@ -44,15 +49,15 @@ export function useItemActions() {
   function tap(item: Item) {
     switch (item.kind) {
       case 'item':
-        return announce([logItem(app, item.id)], { title: `Logged ${item.name}` });
+        return log(item);
       case 'duration':
         return startOrStop(item);
-      case 'book':
-        return tapBook(item);
-      case 'routine':
-        return routines.run(item);
       case 'list':
         return sheets.open(<PickSheet list={item} />);
+      case 'routine':
+        return routines.run(item);
+      case 'book':
+        return tapBook(item);
     }
   }
 

@@ -3,19 +3,21 @@ import { Badge } from '@/components/Badge';
 import { Row, type RowContent } from '@/components/Row';
 import type { ProFeature } from '@/lib/plan';
 import { useSetting } from '@/stores/useApp';
-import { useProGate } from '../hooks/usePaywall';
-
-export function ProBadge() {
-  return <Badge icon={Lock} tone="accent" label="Pro" />;
-}
+import { usePaywall } from '../hooks/usePaywall';
 
 /** A row that shows a lock and opens the paywall on the free plan. */
 export function ProRow({
   feature,
   onPress,
   ...content
-}: RowContent & { feature: ProFeature; onPress: () => void }) {
-  const withPro = useProGate();
-  const trailing = useSetting('isPro') ? undefined : <ProBadge />;
-  return <Row {...content} trailing={trailing} onPress={() => withPro(feature, onPress)} />;
+}: RowContent & { feature: ProFeature; onPress?: () => void }) {
+  const openPaywall = usePaywall();
+  if (useSetting('isPro')) return <Row {...content} onPress={onPress} />;
+  return (
+    <Row
+      {...content}
+      trailing={<Badge icon={Lock} tone="accent" label="Pro" />}
+      onPress={() => openPaywall(feature)}
+    />
+  );
 }

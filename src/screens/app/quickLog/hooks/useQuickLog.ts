@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { describeLogged } from '@/lib/itemText';
 import { useAnnounceLogs } from '@/screens/shared/hooks/useAnnounceLogs';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
@@ -28,7 +29,7 @@ export function useQuickLog() {
     const first = addAndLog(app, entry);
     goToToday();
     announce([first.log], {
-      title: `${entry.kind === 'duration' ? 'Started' : 'Logged'} ${entry.name}`,
+      title: describeLogged(entry),
       undo: () => undoAddAndLog(app, first),
     });
   }

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { Grid } from '@/components/Grid';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { formatElapsed } from '@/lib/elapsed';
+import { summarizeReminders } from '@/lib/reminderText';
 import { joinParts } from '@/lib/text';
-import { useAgo } from '@/stores/useClock';
+import { useClock } from '@/stores/useClock';
 import type { TodaySection } from '@/types/today.types';
 import { ItemTile } from './ItemTile';
 
@@ -22,16 +26,21 @@ export function GroupSection({ section }: { section: TodaySection }) {
   );
 }
 
-function GroupHeader({ section: { group, lastAt } }: { section: TodaySection }) {
+function GroupHeader({ section: { group, lastAt, reminders } }: { section: TodaySection }) {
   const navigation = useNavigation();
   const name = group?.name ?? 'Other';
-  const ago = useAgo(lastAt);
-  const silence = lastAt !== null && `last ${ago}`;
+  const { silence, hasReminder, overdue } = useClock((now) => ({
+    silence: lastAt === null ? null : `silent ${formatElapsed(lastAt, now)}`,
+    ...summarizeReminders(reminders, now),
+  }));
 
   return (
     <Pressable
       role="button"
-      aria-label={joinParts([`Group ${name}`, silence], ', ')}
+      aria-label={joinParts(
+        [`Group ${name}`, silence, overdue ?? (hasReminder && 'reminder set')],
+        ', ',
+      )}
       className="min-h-11 flex-row items-center gap-1.5 px-2 active:opacity-60"
       onPress={() =>
         group ? navigation.navigate('Group', { groupId: group.id }) : navigation.navigate('MyItems')
@@ -49,6 +58,8 @@ function GroupHeader({ section: { group, lastAt } }: { section: TodaySection }) 
       >
         {silence}
       </Text>
+      {overdue !== null && <Badge isCompact icon={Bell} tone="warning" label={overdue} />}
+      {hasReminder && overdue === null && <Icon icon={Bell} size={14} tone="muted" />}
       <Icon icon={ChevronRight} size={16} tone="muted" />
     </Pressable>
   );

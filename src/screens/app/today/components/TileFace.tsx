@@ -1,4 +1,5 @@
 import { cn } from 'heroui-native/utils';
+import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { View } from 'react-native';
@@ -20,14 +21,16 @@ interface TileFaceProps {
 /** Its height depends on the item's settings, never on its logs, so a tap moves nothing. */
 export function TileFace({ tile, text, isPressed }: TileFaceProps) {
   const { item, reading } = tile;
+  const canWarn = item.cooldownMin !== null || tile.reminders.length > 0;
+
   return (
     <View
       className={cn(
-        'grow items-center rounded-3xl px-1 py-3',
+        'grow items-center rounded-3xl px-0.5 pt-4 pb-3',
         isPressed ? 'bg-default' : 'bg-surface',
       )}
     >
-      <View className="mt-2 mb-1.5">
+      <View className="mb-1.5">
         <IconChip icon={item.icon} isSolid={tile.runningSince !== null} />
         {text.isMet && (
           <View className="absolute -right-1.5 -bottom-1 rounded-full border-2 border-surface bg-accent p-0.5">
@@ -35,7 +38,7 @@ export function TileFace({ tile, text, isPressed }: TileFaceProps) {
           </View>
         )}
       </View>
-      <Text variant="strong" numberOfLines={2} className="max-w-full px-1 text-center">
+      <Text variant="strong" numberOfLines={2} className="max-w-full px-1.5 text-center">
         {item.name}
       </Text>
       <Text
@@ -55,11 +58,10 @@ export function TileFace({ tile, text, isPressed }: TileFaceProps) {
           </Text>
         </View>
       )}
-      {item.cooldownMin !== null && (
-        <View className="h-6 max-w-full justify-end">
-          {text.cooldown && (
-            <Badge isCompact icon={Hourglass} tone="warning" label={text.cooldown} />
-          )}
+      {canWarn && <Warning {...text} />}
+      {text.hasReminder && (
+        <View className="absolute top-3 left-3">
+          <Icon icon={Bell} size={13} tone={text.overdue ? 'warning' : 'muted'} />
         </View>
       )}
       {!reading && text.count !== '0' && (
@@ -67,10 +69,22 @@ export function TileFace({ tile, text, isPressed }: TileFaceProps) {
           variant="caption"
           tone="muted"
           maxFontSizeMultiplier={1.5}
-          className="absolute top-2 right-3 font-bold"
+          className="absolute top-2.5 right-3 font-bold"
         >
           {text.count}
         </Text>
+      )}
+    </View>
+  );
+}
+
+/** A cooldown comes first: a tile must not urge a dose that would be early. */
+function Warning({ cooldown, overdue }: TileText) {
+  const label = cooldown ?? overdue;
+  return (
+    <View className="h-6 max-w-full justify-end">
+      {label !== null && (
+        <Badge isCompact icon={cooldown ? Hourglass : undefined} tone="warning" label={label} />
       )}
     </View>
   );

@@ -1,0 +1,17 @@
+import { respondToAlert } from '@/services/alertResponse.service';
+import { notifyNotSaved } from '@/services/notice.service';
+import type { AppRuntime } from '@/types/app.types';
+
+export function handleAlertButtons(app: AppRuntime): void {
+  app.device.scheduler.onResponse(async (response) => {
+    try {
+      const screenRequest = respondToAlert(app, response);
+      if (screenRequest) app.status.setState({ screenRequest });
+    } catch {
+      // The alert stays in the tray, to be pressed again.
+      return notifyNotSaved(app);
+    }
+    // With no screen, the system ends the app as soon as this resolves.
+    await Promise.all([app.device.scheduler.dismiss(response.alertId), app.settled()]);
+  });
+}

@@ -1,0 +1,25 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { Banner } from '@/components/Banner';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import { fixReminderBlock } from '@/services/reminderAccess.service';
+import { useApp, useStatus } from '@/stores/useApp';
+import type { ReminderBlock } from '@/types/scheduler.types';
+
+export const BLOCKS: Record<ReminderBlock, { title: string; message: string }> = {
+  notifications: { title: 'Reminders are blocked', message: 'Notifications are off for Awhile.' },
+  channel: { title: 'Reminders are blocked', message: 'The “Reminders” category is switched off.' },
+  exactAlarms: {
+    title: 'Reminders may be late',
+    message: '“Alarms & reminders” is off for Awhile.',
+  },
+};
+
+export function BlockedBanner() {
+  const app = useApp();
+  const attempt = useAttempt();
+  const block = useStatus('reminderBlock');
+  if (!block) return null;
+
+  const fix = () => attempt(() => fixReminderBlock(app, block));
+  return <Banner icon={BellOff} {...BLOCKS[block]} action={{ label: 'Fix', onPress: fix }} />;
+}

@@ -1,0 +1,80 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useCloseSheet } from '@/components/overlays/sheets';
+import { SwitchRow } from '@/components/Row';
+import { RowGroup } from '@/components/Section';
+import { toReminderDraft } from '@/lib/reminderDraft';
+import { describeState } from '@/lib/reminderText';
+import { stateOf } from '@/lib/reminderTimes';
+import { DeleteButton } from '@/screens/shared/components/DeleteButton';
+import { useDraft } from '@/screens/shared/hooks/useDraft';
+import {
+  previewReminder,
+  type ReminderTarget,
+  removeReminder,
+  saveReminder,
+} from '@/services/reminder.service';
+import { useApp, useStatus } from '@/stores/useApp';
+import { useNow } from '@/stores/useClock';
+import { useRead } from '@/stores/useRead';
+import type { ReminderType } from '@/types/reminder.types';
+import { BlockedBanner } from './BlockedBanner';
+import { ReminderChoices } from './ReminderChoices';
+import { ReminderTiming } from './ReminderTiming';
+
+interface ReminderSheetProps {
+  /** The item's or group's. */
+  name: string;
+  /** A saved reminder, or just the owner and kind of a new one. */
+  reminder: ReminderTarget & { type: ReminderType };
+}
+
+export function ReminderSheet({ name, reminder }: ReminderSheetProps) {
+  const app = useApp();
+  const close = useCloseSheet();
+  const uses24h = useStatus('uses24h');
+  const now = useNow();
+  const form = useDraft(() => toReminderDraft(reminder));
+  const preview = useRead(previewReminder, reminder, form.values);
+  const savedId = reminder.id;
+
+  const save = () =>
+    form.submit((draft) => {
+      saveReminder(app, reminder, draft);
+      close();
+    });
+
+  function remove(id: string) {
+    removeReminder(app, id);
+    close();
+  }
+
+  return (
+    <Sheet title="Reminder" detail={name} hasUnsavedChanges={form.isDirty}>
+      <BlockedBanner />
+      <RowGroup>
+        <SwitchRow
+          icon={Bell}
+          title="Remind me"
+          detail={
+            preview ? describeState(stateOf(preview, now), now, uses24h) : 'Check the times below'
+          }
+          detailTone="accent"
+          {...form.bind('enabled')}
+        />
+      </RowGroup>
+      <ReminderTiming form={form} groupId={reminder.groupId} />
+      <ReminderChoices form={form} itemId={reminder.itemId} />
+      <Button label="Save" onPress={save} />
+      {savedId && (
+        <DeleteButton
+          label="Delete reminder"
+          name="this reminder"
+          consequence="To keep its settings, switch it off instead."
+          onDelete={() => remove(savedId)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useSheets } from '@/components/overlays/sheets';
+import { Row } from '@/components/Row';
+import { describeRule, describeState } from '@/lib/reminderText';
+import { stateOf } from '@/lib/reminderTimes';
+import { useStatus } from '@/stores/useApp';
+import { useNow } from '@/stores/useClock';
+import type { ReminderFacts } from '@/types/reminder.types';
+import { ReminderSheet } from './Reminder.sheet';
+
+/** Away from its item or group, the row leads with that name. */
+export function ReminderRow({
+  reminder,
+  isNamed = false,
+}: {
+  reminder: ReminderFacts;
+  isNamed?: boolean;
+}) {
+  const sheets = useSheets();
+  const uses24h = useStatus('uses24h');
+  const now = useNow();
+  const state = stateOf(reminder, now);
+  const rule = describeRule(reminder, uses24h);
+  const when = describeState(state, now, uses24h);
+
+  return (
+    <Row
+      {...(isNamed
+        ? { chip: reminder.icon, title: reminder.name, detail: `${rule}\n${when}` }
+        : { icon: state.kind === 'paused' ? BellOff : Bell, title: rule, detail: when })}
+      detailTone={state.kind === 'overdue' ? 'warning' : 'muted'}
+      onPress={() => sheets.open(<ReminderSheet name={reminder.name} reminder={reminder} />)}
+    />
+  );
+}

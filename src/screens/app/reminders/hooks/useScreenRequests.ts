@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useSheets } from '@/components/overlays/sheets';
+import { describeLogged } from '@/lib/itemText';
+import { useAnnounceLogs } from '@/screens/shared/hooks/useAnnounceLogs';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
+import { useItemActions } from '@/screens/shared/hooks/useItemActions';
+import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import { getItem } from '@/services/item.service';
+import { getLog } from '@/services/logging.service';
+import { useApp, useStatus } from '@/stores/useApp';
+import type { ScreenRequest } from '@/types/reminder.types';
+
+/** Carries out what a press on an alert asked for, also when that press started the app. */
+export function useScreenRequests(): void {
+  const app = useApp();
+  const navigation = useNavigation();
+  const sheets = useSheets();
+  const attempt = useAttempt();
+  const announce = useAnnounceLogs();
+  const goToToday = useGoToToday();
+  const openItem = useOpenItem();
+  const { tap } = useItemActions();
+  const waiting = useStatus('screenRequest');
+
+  function carryOut(request: ScreenRequest) {
+    switch (request.kind) {
+      case 'openToday':
+        return goToToday();
+      case 'openItem':
+        return openItem(getItem(app, request.id));
+      case 'tapItem':
+        return tap(getItem(app, request.id));
+      case 'openGroup':
+        return navigation.navigate('Group', { groupId: request.id });
+      case 'announceLog': {
+        const log = getLog(app, request.id);
+        return announce([log], { title: describeLogged(getItem(app, log.itemId)) });
+      }
+    }
+  }
+
+  const onRequest = useEffectEvent((request: ScreenRequest) => {
+    app.status.setState({ screenRequest: null });
+    sheets.closeAll();
+    void attempt(() => carryOut(request));
+  });
+  useEffect(() => {
+    if (waiting) onRequest(waiting);
+  }, [waiting]);
+}

@@ -1,0 +1,26 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Banner } from '@/components/Banner';
+import { markChanged } from '@/services/commit';
+import { useApp, useStatus } from '@/stores/useApp';
+import type { FollowUp } from '@/types/app.types';
+
+const FAILURES: Record<FollowUp, string> = {
+  reminders: 'Reminders couldn’t be updated',
+  widgets: 'The widget couldn’t be updated',
+  photos: 'A deleted photo couldn’t be removed',
+};
+
+export function FollowUpBanner() {
+  const app = useApp();
+  const [failed] = useStatus('failedFollowUps');
+  if (!failed) return null;
+
+  return (
+    <Banner
+      icon={TriangleAlert}
+      title={FAILURES[failed]}
+      message="Your logs are saved."
+      action={{ label: 'Retry', onPress: () => markChanged(app) }}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { selectFirstTimeFrom, countLogsPerRange } from '@/db/activity.queries';
+import { selectReminders } from '@/db/reminder.queries';
+import { latest } from '@/lib/collections';
+import { finishedAt } from '@/lib/pace';
+import { PRO_REMINDERS } from '@/lib/plan';
+import type { AppRuntime } from '@/types/app.types';
+import type { Reminder, ReminderFacts } from '@/types/reminder.types';
+import { dayAt, rangeOfDay } from './day.service';
+import { listGroups } from './group.service';
+import { isPro } from './plan.service';
+import { listWithReadings, logsInOneTap, type WithReading } from './reading.service';
+
+/** A caller that has already read the items hands them in. */
+export function listReminders(app: AppRuntime, items?: WithReading[]): ReminderFacts[] {
+  const reminders = selectReminders(app.db);
+  return reminders.length > 0 ? withFacts(app, reminders, items) : [];
+}
+
+export function withFacts(
+  app: AppRuntime,
+  reminders: Reminder[],
+  items = listWithReadings(app),
+): ReminderFacts[] {
+  const groups = listGroups(app);
+
+  return reminders.flatMap((reminder) => {
+    const own = items.find(({ item }) => item.id === reminder.itemId);
+    const owner = own?.item ?? groups.find(({ id }) => id === reminder.groupId);
+    const watched = own ? [own] : items.filter(({ item }) => item.groupId === reminder.groupId);
+    if (!owner) return [];
+
+    return {
+      ...reminder,
+      name: owner.name,
+      icon: owner.icon,
+      pausedByPlan: reminder.type in PRO_REMINDERS && !isPro(app),
+      pausedByItem: own ? pauseOfItem(own) : null,
+      logsInOneTap: own ? logsInOneTap(own) : false,
+      lastAt: latest(watched.map(({ lastAt }) => lastAt)),
+      lastSavedAt: latest(watched.map(({ lastSavedAt }) => lastSavedAt)),
+      goalMet: own && reminder.restAtGoal ? findGoalMet(app, own) : null,
+      awakeSince: null,
+    };
+  });
+}
+
+function pauseOfItem({ item, reading }: WithReading): ReminderFacts['pausedByItem'] {
+  if (item.hidden) return 'hidden';
+  return reading && finishedAt(reading) !== null ? 'finished' : null;
+}
+
+/** Judged on the day of the latest log rather than today, so that a rest holds over midnight. */
+function findGoalMet(app: AppRuntime, { item, lastAt }: WithReading): ReminderFacts['goalMet'] {
+  if (lastAt === null || item.goalPerDay === null) return null;
+  const day = rangeOfDay(app, dayAt(app, lastAt));
+  const [count = 0] = countLogsPerRange(app.db, [day], item.id);
+  if (count < item.goalPerDay) return null;
+  return { firstAt: selectFirstTimeFrom(app.db, item.id, day.from) ?? lastAt, dayEndsAt: day.to };
+}
