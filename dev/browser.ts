@@ -2,30 +2,45 @@ import '../global.css';
 import './browserQuirks';
 import { createPictures } from '@/device/pictures';
 import { startApp } from '@/start';
-import { createFakeClock } from '../test/fakes/clock';
-import { createFakeScheduler } from '../test/fakes/scheduler';
+import type { Device } from '@/types/device.types';
+import { createFakeLocator } from '../test/fakes/locator';
+import { createFakeNetwork } from '../test/fakes/network';
+import { fakeAddressSearch } from './standIns/addressSearch';
 import { createDevBilling } from './standIns/billing';
 import { openBrowserDatabase } from './standIns/database';
 import { BrowserDatePicker } from './standIns/DatePicker';
 import { openBrowserFiles } from './standIns/files';
+import { createBrowserScheduler } from './standIns/scheduler';
+import { BrowserWebPage } from './standIns/WebPage';
 
 async function startPreview() {
+  const options = new URLSearchParams(location.search);
   const db = await openBrowserDatabase();
-  startApp({
+  const { hour12 } = Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  const network = createFakeNetwork();
+  window.ononline = window.onoffline = () => network.setOnline(navigator.onLine);
+
+  const device: Device = {
     platform: 'android',
     openDatabase: () => db,
     preferences: localStorage,
     now: () => Date.now(),
     newId: () => crypto.randomUUID(),
-    calendarStyle: () => ({ uses24h: true, firstWeekday: 1 }),
+    calendarStyle: () => ({ uses24h: !hour12, firstWeekday: hour12 ? 0 : 1 }),
     haptic: () => {},
-    scheduler: createFakeScheduler(createFakeClock(Date.now())),
+    scheduler: createBrowserScheduler(options.get('notifications') === 'denied'),
     billing: createDevBilling(localStorage),
     files: await openBrowserFiles(),
     pictures: createPictures(async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer())),
     openAppSettings: async () => {},
+    locator: createFakeLocator(),
+    addressSearch: fakeAddressSearch,
+    network,
     DatePicker: BrowserDatePicker,
-  });
+    WebPage: BrowserWebPage,
+  };
+
+  startApp(device);
 }
 
 void startPreview();

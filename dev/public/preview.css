@@ -24,3 +24,33 @@ textarea {
   color: var(--foreground);
   font: 16px Figtree_400Regular;
 }
+
+#tray {
+  position: fixed;
+  inset: 0 0 auto;
+  max-width: 480px;
+  margin: 0 auto;
+}
+
+#tray aside {
+  margin: 8px;
+  padding: 6px;
+  border-radius: 20px;
+  background: #3a3d45;
+  color: white;
+  font: 15px sans-serif;
+}
+
+#tray button {
+  padding: 10px 12px;
+}
+
+#tray button:first-child {
+  width: 100%;
+  text-align: left;
+  white-space: pre-line;
+}
+
+#tray button::first-line {
+  font-weight: bold;
+}

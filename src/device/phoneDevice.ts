@@ -10,8 +10,11 @@ import type { CalendarStyle, Weekday } from '@/types/time.types';
 import { storeBilling } from './billing';
 import { PhoneDatePicker } from './DatePicker';
 import { phoneFiles, takeBytes } from './files';
+import { phoneAddressSearch, phoneLocator } from './location';
+import { network } from './network';
 import { createPictures } from './pictures';
 import { createNotificationScheduler } from './scheduler';
+import { PhoneWebPage } from './WebPage';
 
 export function createPhoneDevice(): Device {
   return {
@@ -28,7 +31,11 @@ export function createPhoneDevice(): Device {
     files: phoneFiles,
     pictures: createPictures(takeBytes),
     openAppSettings: openSettings,
+    locator: phoneLocator,
+    addressSearch: phoneAddressSearch,
+    network,
     DatePicker: PhoneDatePicker,
+    WebPage: PhoneWebPage,
   };
 }
 

@@ -1,7 +1,9 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import type { JourneyActivity } from '@/types/journey.types';
 import type { Alert, AlertSource, ReminderFacts } from '@/types/reminder.types';
 import type { FireAt } from '@/types/scheduler.types';
 import { alertId } from './alertId';
+import { nextCheckIn } from './checkIn';
 import { latest } from './collections';
 import { formatMoment } from './dateText';
 import { describeLastLog } from './reminderText';
@@ -16,6 +18,7 @@ const STILL_RUNNING_AFTER = hoursToMilliseconds(4);
 export interface PlanInput {
   reminders: ReminderFacts[];
   running: { id: string; name: string; at: number; keptAt: number | null }[];
+  journeys: JourneyActivity[];
   isPro: boolean;
   isFastLog: boolean;
   uses24h: boolean;
@@ -33,6 +36,7 @@ export function planAlerts(input: PlanInput, now: number): Plan {
   const current = [
     ...input.reminders.flatMap((reminder) => reminderAlerts(reminder, input)),
     ...input.running.map((log) => stillRunningAlert(log, input)),
+    ...input.journeys.filter(({ status }) => input.isPro && status === 'active').map(checkInAlert),
   ];
   // A daily alert sorts as due at once, which keeps it ahead of the limit.
   const timeOf = ({ fireAt }: Alert) => (typeof fireAt === 'number' ? fireAt : now + 1);
@@ -77,4 +81,9 @@ function stillRunningAlert(log: PlanInput['running'][number], { uses24h }: PlanI
     text: { title: 'Still running?', body },
     actions: 'stop',
   };
+}
+
+function checkInAlert(journey: JourneyActivity): Alert {
+  const text = { title: journey.title, body: 'Time for a check-in. How is it now?' };
+  return { ...timed('journey', journey.id, nextCheckIn(journey)), text, actions: 'none' };
 }

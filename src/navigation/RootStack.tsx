@@ -7,9 +7,13 @@ import { GroupScreen } from '@/screens/app/groups/Group.screen';
 import { ItemDetailScreen } from '@/screens/app/items/ItemDetail.screen';
 import { MyItemsScreen } from '@/screens/app/items/MyItems.screen';
 import { NewItemScreen } from '@/screens/app/items/NewItem.screen';
+import { JourneyScreen } from '@/screens/app/journeys/Journey.screen';
+import { JourneyEntryScreen } from '@/screens/app/journeys/JourneyEntry.screen';
+import { JourneysScreen } from '@/screens/app/journeys/Journeys.screen';
 import { LogEditorScreen } from '@/screens/app/logEditor/LogEditor.screen';
 import { MenuScreen } from '@/screens/app/menu/Menu.screen';
 import { PhotoScreen } from '@/screens/app/photos/Photo.screen';
+import { PlacesScreen } from '@/screens/app/places/Places.screen';
 import { QuickLogScreen } from '@/screens/app/quickLog/QuickLog.screen';
 import { RemindersScreen } from '@/screens/app/reminders/Reminders.screen';
 import { RoutineScreen } from '@/screens/app/routines/Routine.screen';
@@ -53,6 +57,10 @@ export function RootStack() {
           <Stack.Screen name="Routine" component={RoutineScreen} />
           <Stack.Screen name="RoutineBuilder" component={RoutineBuilderScreen} />
           <Stack.Screen name="Reminders" component={RemindersScreen} />
+          <Stack.Screen name="Places" component={PlacesScreen} />
+          <Stack.Screen name="Journeys" component={JourneysScreen} />
+          <Stack.Screen name="Journey" component={JourneyScreen} />
+          <Stack.Screen name="JourneyEntry" component={JourneyEntryScreen} />
         </>
       ) : (
         <>

@@ -7,17 +7,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import type { TabParams } from '@/types/navigation.types';
 
-const TABS = [
-  { name: 'Today', icon: LayoutGrid },
-  { name: 'Timeline', icon: Hourglass },
-  { name: 'History', icon: CalendarDays },
-  { name: 'Map', icon: MapIcon },
-];
+const ICONS = { Today: LayoutGrid, Timeline: Hourglass, History: CalendarDays, Map: MapIcon };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const tabs = TABS.map(({ name, icon }) => {
-    const isSelected = state.routes[state.index]?.name === name;
+  function select(key: string, name: string) {
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  const tabs = state.routes.map(({ key, name }, index) => {
+    const icon = ICONS[name as keyof TabParams];
+    const isSelected = index === state.index;
     const tone = isSelected ? 'foreground' : 'muted';
     return (
       <Pressable
@@ -26,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         aria-label={name}
         aria-selected={isSelected}
         className="flex-1 items-center justify-center gap-0.5 self-stretch active:opacity-60"
-        onPress={() => navigation.navigate(name)}
+        onPress={() => select(key, name)}
       >
         <Icon icon={icon} size={28} tone={tone} strokeWidth={isSelected ? 2.4 : 1.7} />
         <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>

@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HistoryScreen } from '@/screens/app/history/History.screen';
+import { MapScreen } from '@/screens/app/places/Map.screen';
+import { usePaywall } from '@/screens/app/pro/hooks/usePaywall';
 import { useScreenRequests } from '@/screens/app/reminders/hooks/useScreenRequests';
 import { TimelineScreen } from '@/screens/app/timeline/Timeline.screen';
 import { TodayScreen } from '@/screens/app/today/Today.screen';
+import { useSetting } from '@/stores/useApp';
 import type { TabParams } from '@/types/navigation.types';
 import { TabBar } from './TabBar';
 
@@ -11,6 +14,8 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
   const insets = useSafeAreaInsets();
+  const isPro = useSetting('isPro');
+  const openPaywall = usePaywall();
   useScreenRequests();
   return (
     <Tab.Navigator
@@ -23,6 +28,11 @@ export function Tabs() {
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Timeline" component={TimelineScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen
+        name="Map"
+        component={MapScreen}
+        listeners={{ tabPress: () => !isPro && openPaywall('map') }}
+      />
     </Tab.Navigator>
   );
 }

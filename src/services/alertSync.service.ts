@@ -9,6 +9,7 @@ import { type Plan, planAlerts } from '@/lib/reminderPlan';
 import type { AppRuntime } from '@/types/app.types';
 import type { Alert } from '@/types/reminder.types';
 import { getItem } from './item.service';
+import { listJourneys } from './journey.service';
 import { isFastLogOn, isPro } from './plan.service';
 import { refreshReminderBlock } from './reminderAccess.service';
 import { listReminders } from './reminderFacts.service';
@@ -24,6 +25,7 @@ export function getAlertPlan(app: AppRuntime): Plan {
         ...log,
         name: getItem(app, log.itemId).name,
       })),
+      journeys: listJourneys(app),
       isPro: isPro(app),
       isFastLog: isFastLogOn(app),
       uses24h: app.status.getState().uses24h,

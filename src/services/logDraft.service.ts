@@ -4,12 +4,13 @@ import { parsePage } from '@/lib/pages';
 import { parseNote } from '@/lib/text';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
-import type { LogChanges, LogTarget } from '@/types/log.types';
+import type { Log, LogChanges, LogTarget } from '@/types/log.types';
 import type { PhotoDraft } from '@/types/photo.types';
 import { findItem, getItem } from './item.service';
 import { type MixDraft, parseMix } from './list.service';
 import { changeLog, getLog, logItem } from './logging.service';
 import { commitWithPhotos, listPhotos } from './photo.service';
+import { atPlace } from './place.service';
 import { allowedPages, findReading } from './reading.service';
 import { findEntry } from './timeline.service';
 
@@ -27,6 +28,7 @@ export interface LogDraft {
   amount: string;
   scale: number | null;
   note: string;
+  placeId: string | null;
   photos: PhotoDraft[];
 }
 
@@ -48,6 +50,7 @@ export function newLogDraft(app: AppRuntime, itemId: string, at: number): LogDra
     amount: '',
     scale: null,
     note: '',
+    placeId: null,
     photos: [],
   };
 }
@@ -67,22 +70,25 @@ export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
     amount: decimalToText(log.amount),
     scale: log.scale,
     note: log.note ?? '',
+    placeId: log.placeId,
     photos: listPhotos(app, { logId }),
   };
 }
 
 export async function saveLogDraft(app: AppRuntime, draft: LogDraft): Promise<void> {
   const { logId, itemId, endAt } = draft;
+  const saved = logId ? getLog(app, logId) : undefined;
   const parts = draft.mix ? parseMix(draft.mix) : [];
   const changes: LogChanges = {
     at: draft.at,
     // With no end given, a duration that was stopped from its notification meanwhile stays stopped.
     ...(endAt !== null && { endAt, state: 'done' }),
     memberId: draft.mix ? null : draft.memberId,
-    ...parsePageOf(app, draft),
+    ...parsePageOf(app, draft, saved),
     amount: parseDecimal(draft.amount, 'amount'),
     scale: draft.scale,
     note: parseNote(draft.note),
+    ...(draft.placeId !== saved?.placeId && atPlace(app, draft.placeId)),
   };
 
   await commitWithPhotos(app, draft.photos, () => {
@@ -92,8 +98,7 @@ export async function saveLogDraft(app: AppRuntime, draft: LogDraft): Promise<vo
   });
 }
 
-function parsePageOf(app: AppRuntime, { logId, itemId, at, page }: LogDraft): LogChanges {
-  const saved = logId ? getLog(app, logId) : undefined;
+function parsePageOf(app: AppRuntime, { itemId, at, page }: LogDraft, saved?: Log): LogChanges {
   const reading = findReading(app, itemId, saved?.readNumber);
   if (page === null || !reading) return {};
   const range = allowedPages(app, reading, at, saved?.seq);

@@ -38,7 +38,7 @@ export function logItem(app: AppRuntime, itemId: string, details: LogChanges = {
 
 export function changeLog(app: AppRuntime, id: string, changes: LogChanges): Log {
   const changed = { ...getLog(app, id), ...changes };
-  checkNotInFuture(changes, app.now());
+  checkNotInFuture({ at: changes.at, endAt: changes.endAt }, app.now());
   checkEndsAfterStart(changed);
   checkPageOrder(app, changed);
 

@@ -4,6 +4,7 @@ import type { Billing } from './billing.types';
 import type { Database } from './database.types';
 import type { Files } from './files.types';
 import type { Pictures } from './photo.types';
+import type { AddressSearch, Locator, Network, WebPageProps } from './place.types';
 import type { ReminderScheduler } from './scheduler.types';
 import type { CalendarStyle } from './time.types';
 
@@ -34,5 +35,9 @@ export interface Device {
   pictures: Pictures;
   /** Opens the app's page in the system's settings, where permissions are. */
   openAppSettings(): Promise<void>;
+  locator: Locator;
+  addressSearch: AddressSearch;
+  network: Network;
   DatePicker: ComponentType<DatePickerProps>;
+  WebPage: ComponentType<WebPageProps>;
 }

@@ -7,6 +7,7 @@ export type TabParams = {
   Today: undefined;
   Timeline: undefined;
   History: undefined;
+  Map: undefined;
 };
 
 export type StackParams = {
@@ -28,6 +29,10 @@ export type StackParams = {
   Routine: { routineId: string };
   RoutineBuilder: { routineId: string } | { name: string };
   Reminders: undefined;
+  Places: undefined;
+  Journeys: undefined;
+  Journey: { journeyId: string };
+  JourneyEntry: { journeyId: string; entryId?: string | null };
   Menu: undefined;
 };
 

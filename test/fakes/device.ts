@@ -3,10 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 import type { Database } from '@/types/database.types';
 import type { DatePickerProps, Device } from '@/types/device.types';
+import type { WebPageProps } from '@/types/place.types';
 import type { CalendarStyle } from '@/types/time.types';
+import { fakeAddressSearch } from '../../dev/standIns/addressSearch';
 import { createFakeBilling } from './billing';
 import { createFakeClock } from './clock';
 import { createFakeFiles } from './files';
+import { createFakeLocator } from './locator';
+import { createFakeNetwork } from './network';
 import { createFakeScheduler } from './scheduler';
 
 /** A whole phone in memory. Its views draw nothing, and keep their props for tests to use. */
@@ -34,6 +38,10 @@ export function createFakeDevice(db: Database, now: number, platform: Device['pl
       shrink: async (uri) => strToU8(`shrunk ${uri}`),
     },
     openAppSettings: async () => {},
+    locator: createFakeLocator(),
+    addressSearch: { ...fakeAddressSearch },
+    network: createFakeNetwork(),
+    WebPage: (props: WebPageProps) => createElement('WebPage', { testID: 'web-page', ...props }),
     DatePicker: (props: DatePickerProps) =>
       createElement('DatePicker', { testID: 'date-picker', ...props }),
   } satisfies Device;

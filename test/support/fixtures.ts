@@ -1,9 +1,12 @@
 import { addBook } from '@/services/book.service';
 import { addItem } from '@/services/item.service';
+import { newEntryDraft, saveJourney, saveJourneyEntry } from '@/services/journey.service';
 import { listMembers, setMembers } from '@/services/list.service';
 import { getLogDraft, saveLogDraft } from '@/services/logDraft.service';
 import { logItem } from '@/services/logging.service';
+import { savePlace, toPlaceDraft } from '@/services/place.service';
 import { newRoutineDraft, newStepDraft, saveRoutineDraft } from '@/services/routineDraft.service';
+import { HOME } from '../fakes/locator';
 import { at } from './time';
 
 // Shorthands over the real services.
@@ -48,3 +51,14 @@ export function addMorning(app) {
   const [water, pill, teeth] = ['Water', 'Pill', 'Teeth'].map((name) => addItem(app, { name }));
   return { morning: addRoutine(app, 'Morning', [water, pill, teeth]), water, pill, teeth };
 }
+
+/** By default, where the fake phone is. */
+export const addPlace = (app, name, details = {}) =>
+  savePlace(app, toPlaceDraft({ name, ...HOME, ...details }));
+
+/** A journey with a check-in every 24 hours. Returns its id. */
+export const addJourney = (app, title) =>
+  saveJourney(app, { journeyId: null, title, startedAt: app.now(), checkInHours: '24' });
+
+export const addEntry = (app, journeyId, details = {}) =>
+  saveJourneyEntry(app, { ...newEntryDraft(app, journeyId), ...details });

@@ -18,9 +18,17 @@ interface SheetProps extends PropsWithChildren {
   detail?: string;
   /** While true, the sheet cannot be swiped away, and closing it asks first. */
   hasUnsavedChanges?: boolean;
+  /** Leaves drags to the content, so that the sheet moves only by its handle. */
+  hasMap?: boolean;
 }
 
-export function Sheet({ title, detail, hasUnsavedChanges = false, children }: SheetProps) {
+export function Sheet({
+  title,
+  detail,
+  hasUnsavedChanges = false,
+  hasMap = false,
+  children,
+}: SheetProps) {
   const close = useCloseSheet();
   const confirm = useConfirm();
   const insets = useSafeAreaInsets();
@@ -55,6 +63,7 @@ export function Sheet({ title, detail, hasUnsavedChanges = false, children }: Sh
       accessibilityRole={null}
       accessibilityLabel={null}
       enablePanDownToClose={!hasUnsavedChanges}
+      enableContentPanningGesture={!hasMap}
       activeOffsetY={[-8, 8]}
       topInset={insets.top + 16}
       keyboardBlurBehavior="restore"

@@ -6,6 +6,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
 import { PhotoField } from '@/screens/app/photos/components/PhotoField';
+import { PlaceField } from '@/screens/app/places/components/PlaceField';
 import { Deleted } from '@/screens/shared/components/Deleted';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
@@ -75,6 +76,7 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
         <OptionalScale {...form.bind('scale')} />
         <PhotoField {...form.bind('photos')} />
       </Card>
+      <PlaceField {...form.bind('placeId')} />
       {logId && (
         <Button variant="danger-soft" icon={Trash} label="Delete" onPress={() => remove(logId)} />
       )}

@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Route from 'lucide-react-native/icons/route';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
@@ -29,8 +30,21 @@ export function MenuScreen({ navigation: { navigate } }: ScreenProps<'Menu'>) {
           detail="Pace and finish dates"
           onPress={() => navigate('Books')}
         />
+        <Row
+          icon="map-pin"
+          title="Places"
+          detail="Where you log, and how often"
+          onPress={() => navigate('Places')}
+        />
       </RowGroup>
       <RowGroup caption="Look closer">
+        <ProRow
+          feature="journeys"
+          icon={Route}
+          title="Journeys"
+          detail="Follow a condition over days"
+          onPress={() => navigate('Journeys')}
+        />
         <ProRow
           feature="stats"
           icon={ChartColumn}

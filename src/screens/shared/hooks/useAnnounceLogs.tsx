@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Action } from '@/components/Button';
+import { useSheets } from '@/components/overlays/sheets';
 import { useToasts } from '@/components/overlays/toasts';
 import { BACKDATES } from '@/lib/backdating';
 import { formatClock } from '@/lib/dateText';
 import { describeGap } from '@/lib/logText';
 import { joinParts } from '@/lib/text';
+import { PlacePickerSheet } from '@/screens/app/places/components/PlacePicker.sheet';
+import { getItem } from '@/services/item.service';
 import { moveLogs, removeLogs } from '@/services/logging.service';
+import { placeLogs } from '@/services/place.service';
 import { useApp } from '@/stores/useApp';
 import type { Log } from '@/types/log.types';
 import { useAttempt } from './useAttempt';
@@ -24,6 +28,7 @@ interface Announcement {
 export function useAnnounceLogs() {
   const app = useApp();
   const navigation = useNavigation();
+  const sheets = useSheets();
   const toasts = useToasts();
   const attempt = useAttempt();
 
@@ -56,8 +61,19 @@ export function useAnnounceLogs() {
     });
   }
 
+  /** Asks once for all the logs. A duration is asked about when it starts, not when it stops. */
+  function askWhere(logs: Log[], title: string) {
+    const ids = logs
+      .filter((log) => log.endAt === null && getItem(app, log.itemId).askWhere)
+      .map(({ id }) => id);
+    if (ids.length === 0) return;
+    const save = (placeId: string) => attempt(() => placeLogs(app, ids, placeId));
+    sheets.open(<PlacePickerSheet detail={title} onPick={save} />);
+  }
+
   return (logs: Log[], announcement: Announcement) => {
     app.device.haptic();
     showToast(logs, announcement);
+    askWhere(logs, announcement.title);
   };
 }

@@ -14,6 +14,15 @@ export function ItemSwitches({ item }: { item: Item }) {
 
   return (
     <RowGroup>
+      {item.kind !== 'routine' && (
+        <SwitchRow
+          icon="map-pin"
+          title="Also ask where"
+          detail="Pick a place after each log"
+          value={item.askWhere}
+          onChange={(askWhere) => change({ askWhere })}
+        />
+      )}
       <SwitchRow
         icon={EyeOff}
         title="Hidden"

@@ -34,6 +34,8 @@ export function useScreenRequests(): void {
         return tap(getItem(app, request.id));
       case 'openGroup':
         return navigation.navigate('Group', { groupId: request.id });
+      case 'openJourney':
+        return navigation.navigate('Journey', { journeyId: request.id });
       case 'announceLog': {
         const log = getLog(app, request.id);
         return announce([log], { title: describeLogged(getItem(app, log.itemId)) });

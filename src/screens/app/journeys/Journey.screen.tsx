@@ -1,0 +1,82 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
+import { Button, ButtonRow } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Headline } from '@/components/Figures';
+import { useSheets } from '@/components/overlays/sheets';
+import { Page } from '@/layouts/Page.layout';
+import { describeCheckIn } from '@/lib/checkIn';
+import { dayOf } from '@/lib/day';
+import { ProOnly } from '@/screens/app/pro/components/ProOnly';
+import { DeleteButton } from '@/screens/shared/components/DeleteButton';
+import { Deleted } from '@/screens/shared/components/Deleted';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import {
+  closeJourney,
+  listJourneys,
+  removeJourney,
+  reopenJourney,
+} from '@/services/journey.service';
+import { useApp, useStatus } from '@/stores/useApp';
+import { useNow } from '@/stores/useClock';
+import { useRead } from '@/stores/useRead';
+import type { ScreenProps } from '@/types/navigation.types';
+import { JourneySheet } from './components/Journey.sheet';
+import { JourneyEntries } from './components/JourneyEntries';
+
+export function JourneyScreen({ route, navigation }: ScreenProps<'Journey'>) {
+  const { journeyId } = route.params;
+  const app = useApp();
+  const sheets = useSheets();
+  const attempt = useAttempt();
+  const now = useNow();
+  const uses24h = useStatus('uses24h');
+  const journey = useRead(listJourneys).find(({ id }) => id === journeyId);
+  if (!journey) return <Deleted />;
+
+  const isActive = journey.status === 'active';
+  const switchStatus = isActive ? closeJourney : reopenJourney;
+
+  return (
+    <Page title={journey.title}>
+      <ProOnly feature="journeys" icon={Route}>
+        <Card>
+          <Headline
+            label={describeCheckIn(journey, now, uses24h)}
+            value={
+              isActive
+                ? `Day ${dayOf(now, 0) - dayOf(journey.startedAt, 0) + 1}`
+                : 'No more check-ins'
+            }
+          />
+          {isActive && (
+            <Button
+              icon={Plus}
+              label="Add an entry"
+              onPress={() => navigation.navigate('JourneyEntry', { journeyId })}
+            />
+          )}
+        </Card>
+        <JourneyEntries journeyId={journeyId} />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label="Edit journey"
+            onPress={() => sheets.open(<JourneySheet journey={journey} />)}
+          />
+          <Button
+            variant="secondary"
+            label={isActive ? 'Close journey' : 'Reopen journey'}
+            onPress={() => attempt(() => switchStatus(app, journeyId))}
+          />
+        </ButtonRow>
+        <DeleteButton
+          label="Delete journey"
+          name={journey.title}
+          consequence="Its entries and photos go with it. To keep them, close it instead."
+          onDelete={() => removeJourney(app, journeyId)}
+        />
+      </ProOnly>
+    </Page>
+  );
+}

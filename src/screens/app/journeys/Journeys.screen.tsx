@@ -1,0 +1,61 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { useSheets } from '@/components/overlays/sheets';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/Section';
+import { Page } from '@/layouts/Page.layout';
+import { describeCheckIn } from '@/lib/checkIn';
+import { ProOnly } from '@/screens/app/pro/components/ProOnly';
+import { listJourneys } from '@/services/journey.service';
+import { useStatus } from '@/stores/useApp';
+import { useNow } from '@/stores/useClock';
+import { useRead } from '@/stores/useRead';
+import type { Journey } from '@/types/journey.types';
+import type { ScreenProps } from '@/types/navigation.types';
+import { JourneySheet } from './components/Journey.sheet';
+
+export function JourneysScreen({ navigation }: ScreenProps<'Journeys'>) {
+  const sheets = useSheets();
+  const now = useNow();
+  const uses24h = useStatus('uses24h');
+  const journeys = useRead(listJourneys);
+
+  const open = (journeyId: string) => navigation.navigate('Journey', { journeyId });
+  const start = {
+    label: 'Start a journey',
+    onPress: () => sheets.open(<JourneySheet onSaved={open} />),
+  };
+  const rowsOf = (status: Journey['status']) =>
+    journeys
+      .filter((journey) => journey.status === status)
+      .map((journey) => (
+        <Row
+          key={journey.id}
+          chip={Route}
+          title={journey.title}
+          detail={describeCheckIn(journey, now, uses24h)}
+          onPress={() => open(journey.id)}
+        />
+      ));
+
+  return (
+    <Page title="Journeys">
+      <ProOnly feature="journeys" icon={Route}>
+        <RowGroup caption="Under way">{rowsOf('active')}</RowGroup>
+        <RowGroup caption="Past">{rowsOf('closed')}</RowGroup>
+        {journeys.length > 0 ? (
+          <Button icon={Plus} {...start} />
+        ) : (
+          <EmptyState
+            icon={Route}
+            title="No journeys yet"
+            message="Follow a rash, a cold or a sore knee over days, and see how it changes."
+            action={start}
+          />
+        )}
+      </ProOnly>
+    </Page>
+  );
+}

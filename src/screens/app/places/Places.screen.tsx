@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { IconButton } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { useSheets } from '@/components/overlays/sheets';
+import { Row } from '@/components/Row';
+import { RowGroup, Section } from '@/components/Section';
+import { Hint } from '@/components/Text';
+import { Page } from '@/layouts/Page.layout';
+import { countOf, joinParts } from '@/lib/text';
+import { listPlaceVisits } from '@/services/place.service';
+import { useAgo } from '@/stores/useClock';
+import { useRead } from '@/stores/useRead';
+import type { Coordinates, PlaceVisits } from '@/types/place.types';
+import { AddressSearchField } from './components/AddressSearchField';
+import { PinMap } from './components/PinMap';
+import { PlaceSheet } from './components/Place.sheet';
+
+export function PlacesScreen() {
+  const sheets = useSheets();
+  const places = useRead(listPlaceVisits);
+  const pinned = places.filter((place) => place.pinned);
+  const edit = (place: Coordinates) => sheets.open(<PlaceSheet place={place} />);
+  const toRow = (place: PlaceVisits) => (
+    <PlaceRow key={place.id} place={place} onEdit={() => edit(place)} />
+  );
+
+  return (
+    <Page title="Places">
+      <AddressSearchField onPick={edit} />
+      <Section>
+        <PinMap
+          className="h-64"
+          pins={pinned.map((place) => ({ ...place, label: place.name }))}
+          onPinPress={edit}
+          onDrop={edit}
+        />
+        <Hint>Tap the map to drop a pin.</Hint>
+      </Section>
+      <RowGroup caption="Pinned">{pinned.map(toRow)}</RowGroup>
+      <RowGroup caption="Not pinned">{places.filter((place) => !place.pinned).map(toRow)}</RowGroup>
+      {places.length === 0 && (
+        <EmptyState
+          icon="map-pin"
+          title="No places yet"
+          message="Add one here, or switch on “Also ask where” for an item."
+        />
+      )}
+    </Page>
+  );
+}
+
+function PlaceRow({ place, onEdit }: { place: PlaceVisits; onEdit: () => void }) {
+  const navigation = useNavigation();
+  const ago = useAgo(place.lastVisitAt);
+  return (
+    <Row
+      chip="map-pin"
+      title={place.name}
+      detail={joinParts([countOf(place.visits, 'visit'), place.visits > 0 && ago])}
+      trailing={null}
+      aside={<IconButton isPlain icon={Pencil} label={`Edit ${place.name}`} onPress={onEdit} />}
+      onPress={() =>
+        navigation.navigate('Logs', { title: place.name, filter: { placeId: place.id } })
+      }
+    />
+  );
+}

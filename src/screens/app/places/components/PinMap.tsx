@@ -1,0 +1,72 @@
+import { useThemeColor } from 'heroui-native/hooks';
+import { cn } from 'heroui-native/utils';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { MAP_PAGE } from '@/lib/mapPage';
+import { MAP_OFFLINE } from '@/lib/places';
+import { useApp } from '@/stores/useApp';
+import { useTheme } from '@/stores/useTheme';
+import type { Coordinates, MapEvent, MapPin } from '@/types/place.types';
+import { useMapAvailability } from '../hooks/useMapAvailability';
+
+interface PinMapProps<Pin extends MapPin> {
+  pins: Pin[];
+  className: string;
+  onPinPress?: (pin: Pin) => void;
+  onDrop?: (coordinates: Coordinates) => void;
+}
+
+export function PinMap<Pin extends MapPin>({
+  pins,
+  className,
+  onPinPress,
+  onDrop,
+}: PinMapProps<Pin>) {
+  const [state, setState] = useMapAvailability();
+  const accent = useThemeColor('accent');
+
+  function handle(event: MapEvent) {
+    const pressed = event.type === 'pin' && pins.find(({ id }) => id === event.id);
+    if (pressed) onPinPress?.(pressed);
+    if (event.type === 'drop') onDrop?.({ lat: event.lat, lng: event.lng });
+    if (event.type === 'tilesShown') setState('shown');
+    if (event.type === 'tilesFailed') setState('unavailable');
+  }
+
+  return (
+    <View className={cn('justify-center overflow-hidden rounded-3xl bg-default', className)}>
+      {state === 'unavailable' ? (
+        <View className="items-center gap-1 p-4">
+          <Icon icon={WifiOff} size={36} tone="muted" strokeWidth={1.5} />
+          <Text variant="heading" className="text-center">
+            {MAP_OFFLINE}
+          </Text>
+          <Button variant="ghost" label="Try again" onPress={() => setState('loading')} />
+        </View>
+      ) : (
+        <LiveMap pins={pins} onEvent={handle} />
+      )}
+      {state === 'loading' && <ActivityIndicator color={accent} className="absolute self-center" />}
+    </View>
+  );
+}
+
+function LiveMap({ pins, onEvent }: { pins: MapPin[]; onEvent: (event: MapEvent) => void }) {
+  const { WebPage } = useApp().device;
+  const { isDark } = useTheme();
+  const color = useThemeColor('accent');
+  const [isReady, setIsReady] = useState(false);
+
+  function receive(message: string) {
+    const event = JSON.parse(message) as MapEvent;
+    if (event.type === 'ready') setIsReady(true);
+    else onEvent(event);
+  }
+
+  const message = isReady ? JSON.stringify({ pins, color, isDark }) : null;
+  return <WebPage html={MAP_PAGE} message={message} onMessage={receive} />;
+}

@@ -1,0 +1,11 @@
+// Imported as text: see babel.config.js.
+
+declare module 'leaflet/dist/leaflet.js' {
+  const source: string;
+  export default source;
+}
+
+declare module 'leaflet/dist/leaflet.css' {
+  const source: string;
+  export default source;
+}
