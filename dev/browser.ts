@@ -1,10 +1,12 @@
 import '../global.css';
 import './browserQuirks';
+import { clear } from 'idb-keyval';
 import { createPictures } from '@/device/pictures';
 import { startApp } from '@/start';
 import type { Device } from '@/types/device.types';
 import { createFakeLocator } from '../test/fakes/locator';
 import { createFakeNetwork } from '../test/fakes/network';
+import { loadSample } from './sample/load';
 import { fakeAddressSearch } from './standIns/addressSearch';
 import { createDevBilling } from './standIns/billing';
 import { openBrowserDatabase } from './standIns/database';
@@ -15,6 +17,11 @@ import { BrowserWebPage } from './standIns/WebPage';
 
 async function startPreview() {
   const options = new URLSearchParams(location.search);
+  if (options.has('sample')) {
+    localStorage.clear();
+    await clear();
+  }
+
   const db = await openBrowserDatabase();
   const { hour12 } = Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   const network = createFakeNetwork();
@@ -40,6 +47,7 @@ async function startPreview() {
     WebPage: BrowserWebPage,
   };
 
+  if (options.has('sample')) await loadSample(device, options);
   startApp(device);
 }
 

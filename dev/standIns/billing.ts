@@ -2,16 +2,18 @@ import type { Billing } from '@/types/billing.types';
 import type { Device } from '@/types/device.types';
 import { createFakeBilling } from '../../test/fakes/billing';
 
-export const PLAN_KEY = 'dev.plan';
+const PLAN_KEY = 'dev.plan';
 
-/** A store that grants every purchase, and remembers it over a reload. */
+/** A store that grants every purchase, and remembers it over a restart. */
 export function createDevBilling(storage: Device['preferences']): Billing {
-  const fake = createFakeBilling(storage.getItem(PLAN_KEY) === 'pro' ? 'pro' : 'free');
+  const getStatus = async () => (storage.getItem(PLAN_KEY) === 'pro' ? 'pro' : 'free');
   return {
-    ...fake,
+    ...createFakeBilling('free'),
+    getStatus,
+    restore: getStatus,
     purchase() {
       storage.setItem(PLAN_KEY, 'pro');
-      return fake.purchase();
+      return getStatus();
     },
   };
 }

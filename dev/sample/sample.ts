@@ -1,0 +1,147 @@
+import { getNumber } from '@/db/sql';
+import { CATALOG } from '@/lib/catalog';
+import { dayStart } from '@/lib/day';
+import { toReminderDraft } from '@/lib/reminderDraft';
+import { findByName } from '@/lib/text';
+import { addBook } from '@/services/book.service';
+import { commit } from '@/services/commit';
+import { currentDay } from '@/services/day.service';
+import { ensureGroup } from '@/services/group.service';
+import { addItem, listActivity } from '@/services/item.service';
+import { newEntryDraft, saveJourney, saveJourneyEntry } from '@/services/journey.service';
+import { listMembers, logMix, setMembers } from '@/services/list.service';
+import { logItem, moveLogs } from '@/services/logging.service';
+import { atPlace, savePlace, toPlaceDraft } from '@/services/place.service';
+import { saveReminder } from '@/services/reminder.service';
+import { newRoutineDraft, newStepDraft, saveRoutineDraft } from '@/services/routineDraft.service';
+import type { AppRuntime } from '@/types/app.types';
+import type { Item } from '@/types/item.types';
+import type { Place } from '@/types/place.types';
+import { type Habit, HABITS, MORNING_STEPS, PLACES } from './habits';
+import { type CreatedHabit, type HistorySize, writeHistory } from './history';
+
+/** Fills an empty app, on Pro, with every feature and a history that ends now. */
+export async function fillSample(app: AppRuntime, size: HistorySize): Promise<void> {
+  app.settings.setState({ onboarded: true, isPro: true });
+  commit(app, () => {
+    const places = PLACES.map((place) => savePlace(app, toPlaceDraft(place)));
+    const habits = HABITS.map((habit) => createHabit(app, habit, places));
+    addMix(app);
+    addMorning(app);
+    addBooks(app);
+    addReminders(app);
+    const loggedSoFar = getNumber(app.db, 'SELECT count(*) FROM logs') ?? 0;
+    writeHistory(app, habits, { ...size, logs: size.logs && size.logs - loggedSoFar });
+  });
+  await addJourney(app);
+}
+
+export function itemNamed(app: AppRuntime, name: string): Item {
+  const found = listActivity(app).find(({ item }) => item.name === name);
+  if (!found) throw new Error(`The sample has no ${name}.`);
+  return found.item;
+}
+
+function daysAgo(app: AppRuntime, days: number, hour: number): number {
+  return Math.min(app.now(), dayStart(currentDay(app) - days, hour));
+}
+
+function createHabit(app: AppRuntime, habit: Habit, places: Place[]): CreatedHabit {
+  const group = CATALOG.find((entry) => entry.group?.name === habit.group)?.group;
+  const item = addItem(app, {
+    icon: findByName(CATALOG, habit.item.name)?.icon,
+    groupId: group && ensureGroup(app, group).id,
+    ...habit.item,
+  });
+  if (habit.members)
+    setMembers(
+      app,
+      item.id,
+      habit.members.map((name) => ({ memberId: null, name })),
+    );
+  return {
+    ...habit,
+    item,
+    memberIds: listMembers(app, item.id).map(({ id }) => id),
+    whereabouts: places
+      .filter(({ name }) => habit.places?.includes(name))
+      .map(({ id }) => atPlace(app, id)),
+  };
+}
+
+function addMix(app: AppRuntime): void {
+  const snack = itemNamed(app, 'Snack');
+  const amounts = listMembers(app, snack.id)
+    .slice(0, 2)
+    .map(({ id }, index) => [id, `${index + 1}`]);
+  moveLogs(app, [logMix(app, snack.id, Object.fromEntries(amounts)).id], daysAgo(app, 1, 17));
+}
+
+function addMorning(app: AppRuntime): void {
+  saveRoutineDraft(app, {
+    ...newRoutineDraft('Morning'),
+    icon: 'sunrise',
+    groupId: itemNamed(app, 'Stretch').groupId,
+    steps: MORNING_STEPS.map((name) => newStepDraft(app, itemNamed(app, name))),
+  });
+  logItem(app, itemNamed(app, 'Vitamins').id, { at: daysAgo(app, 0, 7) });
+}
+
+function addBooks(app: AppRuntime): void {
+  function read(name: string, totalPages: number, pagesByDaysAgo: Record<number, number>) {
+    const { id } = addBook(app, { name, isAudio: false, totalPages: `${totalPages}`, page: '' });
+    for (const [days, page] of Object.entries(pagesByDaysAgo)) {
+      logItem(app, id, { at: daysAgo(app, Number(days), 8), page, readNumber: 1 });
+    }
+  }
+  read('The Time Machine', 120, { 20: 14, 18: 40, 17: 52, 14: 95, 12: 120 });
+  read('Persuasion', 300, { 3: 20, 0: 80 });
+
+  const audiobook = addBook(app, {
+    name: 'Treasure Island',
+    isAudio: true,
+    totalPages: '',
+    page: '',
+  });
+  [9, 6, 5, 2, 1].forEach((days) => logItem(app, audiobook.id, { at: daysAgo(app, days, 18) }));
+}
+
+function addReminders(app: AppRuntime): void {
+  const of = (name: string) => ({ itemId: itemNamed(app, name).id, groupId: null });
+  const pets = { itemId: null, groupId: itemNamed(app, 'Feed the dog').groupId };
+  const quiet = { quietFrom: '22:00', quietTo: '07:00' };
+
+  saveReminder(
+    app,
+    of('ADHD meds'),
+    toReminderDraft({ type: 'afterLast', minutes: 300, repeatMin: 10, restAtGoal: true }),
+  );
+  saveReminder(app, pets, toReminderDraft({ type: 'groupSilence', minutes: 480, ...quiet }));
+  saveReminder(app, of('Vitamins'), toReminderDraft({ type: 'dailyAt', text: 'With breakfast' }));
+  saveReminder(app, of('Brush teeth'), toReminderDraft({ type: 'awake', minutes: 960 }));
+}
+
+async function addJourney(app: AppRuntime): Promise<void> {
+  const journeyId = saveJourney(app, {
+    journeyId: null,
+    title: 'Bruised knee',
+    startedAt: daysAgo(app, 12, 18),
+    checkInHours: '48',
+  });
+  const entries = [
+    [12, 8, 'Slipped on the stairs'],
+    [11, 9, ''],
+    [10, 7, 'Ice helps'],
+    [7, 5, ''],
+    [5, 6, 'Walked too far'],
+    [1, 2, 'Nearly gone'],
+  ] as const;
+  for (const [days, severity, note] of entries) {
+    await saveJourneyEntry(app, {
+      ...newEntryDraft(app, journeyId),
+      at: daysAgo(app, days, 19),
+      severity,
+      note,
+    });
+  }
+}
