@@ -4,12 +4,13 @@ import { clear } from 'idb-keyval';
 import { createPictures } from '@/device/pictures';
 import { startApp } from '@/start';
 import type { Device } from '@/types/device.types';
+import { createFakeBackupFolder } from '../test/fakes/backupFolder';
 import { createFakeLocator } from '../test/fakes/locator';
 import { createFakeNetwork } from '../test/fakes/network';
 import { loadSample } from './sample/load';
 import { fakeAddressSearch } from './standIns/addressSearch';
 import { createDevBilling } from './standIns/billing';
-import { openBrowserDatabase } from './standIns/database';
+import { openBrowserDatabases } from './standIns/database';
 import { BrowserDatePicker } from './standIns/DatePicker';
 import { openBrowserFiles } from './standIns/files';
 import { createBrowserScheduler } from './standIns/scheduler';
@@ -22,14 +23,14 @@ async function startPreview() {
     await clear();
   }
 
-  const db = await openBrowserDatabase();
+  const files = await openBrowserFiles();
   const { hour12 } = Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   const network = createFakeNetwork();
   window.ononline = window.onoffline = () => network.setOnline(navigator.onLine);
 
   const device: Device = {
     platform: 'android',
-    openDatabase: () => db,
+    ...(await openBrowserDatabases()),
     preferences: localStorage,
     now: () => Date.now(),
     newId: () => crypto.randomUUID(),
@@ -37,7 +38,8 @@ async function startPreview() {
     haptic: () => {},
     scheduler: createBrowserScheduler(options.get('notifications') === 'denied'),
     billing: createDevBilling(localStorage),
-    files: await openBrowserFiles(),
+    files,
+    backupFolder: createFakeBackupFolder(files),
     pictures: createPictures(async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer())),
     openAppSettings: async () => {},
     locator: createFakeLocator(),

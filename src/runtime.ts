@@ -22,6 +22,7 @@ export function createRuntime(device: Device): AppRuntime {
       ...device.calendarStyle(),
       reminderBlock: null,
       failedFollowUps: [],
+      transfer: null,
       screenRequest: null,
     })),
     changes: createStore(() => 0),

@@ -2,30 +2,27 @@ import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { Database } from '@/types/database.types';
-import { wrapSqlJs } from '../../test/fakes/database';
+import { createSqlJsDatabases } from '../../test/fakes/database';
 
 const KEY = 'database';
 
 /** SQLite in memory, saved to the browser's storage after each write. */
-export async function openBrowserDatabase(): Promise<Database> {
+export async function openBrowserDatabases() {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
-  const sqlite = new sqlJs.Database(await get<Uint8Array>(KEY));
-  const db = wrapSqlJs(sqlite);
+  const databases = createSqlJsDatabases(sqlJs, await get<Uint8Array>(KEY));
+  const db = databases.openDatabase();
   let isSavePlanned = false;
 
   function save() {
     isSavePlanned = false;
-    void set(KEY, sqlite.export());
-    // Exporting reopens the connection, which forgets its pragmas.
-    db.execSync('PRAGMA foreign_keys = ON');
+    void set(KEY, databases.exportBytes());
   }
 
-  return {
-    ...db,
-    runSync(sql, ...params) {
-      if (!isSavePlanned) setTimeout(save, 50);
-      isSavePlanned = true;
-      return db.runSync(sql, ...params);
-    },
+  const runSync: Database['runSync'] = (sql, ...params) => {
+    if (!isSavePlanned) setTimeout(save, 20);
+    isSavePlanned = true;
+    return db.runSync(sql, ...params);
   };
+
+  return { ...databases, openDatabase: () => ({ ...db, runSync }) };
 }

@@ -3,7 +3,7 @@ import { initial } from './migrations/001-initial';
 import { getNumber } from './sql';
 
 /** Append only: a released migration is never edited. */
-const MIGRATIONS = [initial];
+export const MIGRATIONS = [initial];
 
 /** Brings the database up to date. A step that fails is rolled back, and nothing is ever wiped. */
 export function migrate(db: Database, migrations = MIGRATIONS): void {

@@ -20,6 +20,7 @@ const SELECT_ENTRIES = `
     items.name AS itemName, items.kind, items.unit,
     coalesce(listMembers.icon, items.icon) AS icon,
     listMembers.name AS memberName,
+    (SELECT name FROM groups WHERE id = items.groupId) AS groupName,
     (SELECT name FROM places WHERE id = logs.placeId) AS placeName,
     (SELECT count(*) FROM photos WHERE logId = logs.id) AS photoCount,
     (SELECT max(page) FROM logs AS earlier

@@ -45,6 +45,7 @@ export const phoneFiles: Files = {
     if (file.exists) file.delete();
   },
   uri: (path) => fileAt(path).uri,
+  freeSpace: () => Paths.availableDiskSpace,
   async pick(to) {
     // No type filter, so that a file can be picked whatever it was renamed to.
     const { result } = await File.pickFileAsync({ mimeTypes: '*/*' });

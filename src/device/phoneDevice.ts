@@ -2,12 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
-import { openDatabaseSync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Device } from '@/types/device.types';
 import type { CalendarStyle, Weekday } from '@/types/time.types';
+import { createBackupFolder } from './backupFolder';
 import { storeBilling } from './billing';
+import { openDatabase, openScratchDatabase, openSnapshot } from './database';
 import { PhoneDatePicker } from './DatePicker';
 import { phoneFiles, takeBytes } from './files';
 import { phoneAddressSearch, phoneLocator } from './location';
@@ -19,8 +20,9 @@ import { PhoneWebPage } from './WebPage';
 export function createPhoneDevice(): Device {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
-    // Android closes a shared connection as soon as any one of its users is garbage collected.
-    openDatabase: () => openDatabaseSync('awhile.db', { useNewConnection: true }),
+    openDatabase,
+    openSnapshot,
+    openScratchDatabase,
     preferences: createPreferences(),
     now: () => Date.now(),
     newId: randomUUID,
@@ -29,6 +31,7 @@ export function createPhoneDevice(): Device {
     scheduler: createNotificationScheduler(),
     billing: storeBilling,
     files: phoneFiles,
+    backupFolder: createBackupFolder(),
     pictures: createPictures(takeBytes),
     openAppSettings: openSettings,
     locator: phoneLocator,

@@ -18,6 +18,8 @@ import { QuickLogScreen } from '@/screens/app/quickLog/QuickLog.screen';
 import { RemindersScreen } from '@/screens/app/reminders/Reminders.screen';
 import { RoutineScreen } from '@/screens/app/routines/Routine.screen';
 import { RoutineBuilderScreen } from '@/screens/app/routines/RoutineBuilder.screen';
+import { PrivacyScreen } from '@/screens/app/settings/Privacy.screen';
+import { SettingsScreen } from '@/screens/app/settings/Settings.screen';
 import { StatsScreen } from '@/screens/app/stats/Stats.screen';
 import { LogsScreen } from '@/screens/app/timeline/Logs.screen';
 import { AllowRemindersScreen } from '@/screens/onboarding/AllowReminders.screen';
@@ -61,6 +63,8 @@ export function RootStack() {
           <Stack.Screen name="Journeys" component={JourneysScreen} />
           <Stack.Screen name="Journey" component={JourneyScreen} />
           <Stack.Screen name="JourneyEntry" component={JourneyEntryScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </>
       ) : (
         <>

@@ -1,4 +1,5 @@
 import type { AppRuntime } from '@/types/app.types';
+import { backUpIfDue } from './backup.service';
 import { refreshPlan } from './billing.service';
 import { markChanged } from './commit';
 import { currentDay, dayAt } from './day.service';
@@ -14,6 +15,6 @@ export function tick(app: AppRuntime): void {
 export async function wake(app: AppRuntime): Promise<void> {
   app.status.setState(app.device.calendarStyle());
   markChanged(app);
-  await Promise.all([rebuildAlerts(app), refreshPlan(app)]);
+  await Promise.all([rebuildAlerts(app), refreshPlan(app), backUpIfDue(app)]);
   await app.settled();
 }

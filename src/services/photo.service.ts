@@ -2,6 +2,7 @@ import {
   deletePhoto,
   forgetDiscardedFile,
   insertPhoto,
+  selectAllPhotos,
   selectDiscardedFileNames,
   selectPhotos,
 } from '@/db/photo.queries';
@@ -49,7 +50,17 @@ export function storePhotoFile(app: AppRuntime, jpeg: Uint8Array, checksum: numb
   return { fileName, checksum, size: jpeg.length };
 }
 
+/** Deletes the files that no photo names, such as those of a restore that was called off. */
+export function sweepPhotoFiles(app: AppRuntime): void {
+  const named = new Set(selectAllPhotos(app.db).map(({ fileName }) => fileName));
+  for (const fileName of app.device.files.list('photos')) {
+    if (!named.has(fileName)) app.device.files.remove(`photos/${fileName}`);
+  }
+}
+
 export function deleteDiscardedPhotos(app: AppRuntime): void {
+  // A backup under way may still need them.
+  if (app.status.getState().transfer) return;
   for (const fileName of selectDiscardedFileNames(app.db)) {
     app.device.files.remove(`photos/${fileName}`);
     forgetDiscardedFile(app.db, fileName);

@@ -8,6 +8,10 @@ export function chooseTheme(app: AppRuntime, theme: Preferences['theme']): void 
   app.settings.setState({ theme });
 }
 
+export function setDayStart(app: AppRuntime, dayStartHour: number): void {
+  app.settings.setState({ dayStartHour });
+}
+
 export function finishOnboarding(app: AppRuntime): void {
   app.settings.setState({ onboarded: true });
 }

@@ -9,6 +9,9 @@ const DEFAULT_SETTINGS: Settings = {
   superFastLog: false,
   onboarded: false,
   isPro: false,
+  lastBackupAt: null,
+  backupFailure: null,
+  lastExportAt: null,
 };
 
 export function createSettingsStore(storage: StateStorage): StoreApi<Settings> {

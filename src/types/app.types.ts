@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { Transfer } from './backup.types';
 import type { Database } from './database.types';
 import type { Device } from './device.types';
 import type { ScreenRequest } from './reminder.types';
@@ -9,10 +10,11 @@ import type { CalendarStyle } from './time.types';
 /** What is brought up to date after every change. */
 export type FollowUp = 'reminders' | 'widgets' | 'photos';
 
-/** What the phone last reported. None of it is stored. */
+/** What the phone last reported, and what is under way. None of it is stored. */
 export interface Status extends CalendarStyle {
   reminderBlock: ReminderBlock | null;
   failedFollowUps: FollowUp[];
+  transfer: Transfer | null;
   /** Waits here until the screens are up. */
   screenRequest: ScreenRequest | null;
 }

@@ -13,3 +13,7 @@ export interface Database {
 
 /** A record as SQLite returns it, with 0 and 1 for false and true. */
 export type Row<T> = { [Key in keyof T]: T[Key] extends boolean ? number : T[Key] };
+
+export interface TemporaryDatabase extends Database {
+  closeSync(): void;
+}

@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
 import type { StateStorage } from 'zustand/middleware';
+import type { BackupFolder } from './backup.types';
 import type { Billing } from './billing.types';
-import type { Database } from './database.types';
+import type { Database, TemporaryDatabase } from './database.types';
 import type { Files } from './files.types';
 import type { Pictures } from './photo.types';
 import type { AddressSearch, Locator, Network, WebPageProps } from './place.types';
@@ -23,6 +24,10 @@ export interface DatePickerProps {
 export interface Device {
   platform: 'ios' | 'android';
   openDatabase(): Database;
+  /** The database as it is now, untouched by later writes. */
+  openSnapshot(): TemporaryDatabase;
+  /** An empty database in memory. */
+  openScratchDatabase(): TemporaryDatabase;
   preferences: StateStorage;
   now(): number;
   newId(): string;
@@ -32,6 +37,7 @@ export interface Device {
   scheduler: ReminderScheduler;
   billing: Billing;
   files: Files;
+  backupFolder: BackupFolder;
   pictures: Pictures;
   /** Opens the app's page in the system's settings, where permissions are. */
   openAppSettings(): Promise<void>;

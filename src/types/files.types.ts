@@ -19,6 +19,8 @@ export interface Files {
   /** Does nothing when there is no such file. */
   remove(path: FilePath): void;
   uri(path: FilePath): string;
+  /** In bytes. */
+  freeSpace(): number;
   /** Lets the user choose any file, and copies it to `to`. False when they chose none. */
   pick(to: FilePath): Promise<boolean>;
   share(path: FilePath, mimeType: string): Promise<void>;

@@ -43,6 +43,7 @@ export interface MixPart {
 /** A log with all that its row shows. */
 export interface LogEntry extends Log {
   itemName: string;
+  groupName: string | null;
   icon: string;
   kind: ItemKind;
   unit: string | null;

@@ -33,6 +33,8 @@ export type StackParams = {
   Journeys: undefined;
   Journey: { journeyId: string };
   JourneyEntry: { journeyId: string; entryId?: string | null };
+  Settings: undefined;
+  Privacy: undefined;
   Menu: undefined;
 };
 

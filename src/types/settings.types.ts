@@ -11,4 +11,9 @@ export interface Preferences {
 export interface Settings extends Preferences {
   onboarded: boolean;
   isPro: boolean;
+  lastBackupAt: number | null;
+  /** Why the latest backup failed, until one succeeds. */
+  backupFailure: string | null;
+  /** When a backup last left the phone. */
+  lastExportAt: number | null;
 }

@@ -1,8 +1,28 @@
-import type { Database as SqlJsDatabase, SqlValue as SqlJsValue } from 'sql.js';
-import type { Database, SqlValue } from '@/types/database.types';
+import type { Database as SqlJsDatabase, SqlJsStatic, SqlValue as SqlJsValue } from 'sql.js';
+import type { SqlValue, TemporaryDatabase } from '@/types/database.types';
+
+/** A device's three ways to open a database, and the main one's bytes. */
+export function createSqlJsDatabases(sqlJs: SqlJsStatic, saved?: Uint8Array) {
+  const main = new sqlJs.Database(saved);
+  const db = wrapSqlJs(main);
+
+  function exportBytes(): Uint8Array {
+    const bytes = main.export();
+    // Exporting reopens the connection, which forgets its pragmas.
+    main.exec('PRAGMA foreign_keys = ON');
+    return bytes;
+  }
+
+  return {
+    exportBytes,
+    openDatabase: () => db,
+    openSnapshot: () => wrapSqlJs(new sqlJs.Database(exportBytes())),
+    openScratchDatabase: () => wrapSqlJs(new sqlJs.Database()),
+  };
+}
 
 /** Real SQLite, compiled to WebAssembly, behind the methods of expo-sqlite that the app uses. */
-export function wrapSqlJs(sqlite: SqlJsDatabase): Database {
+function wrapSqlJs(sqlite: SqlJsDatabase): TemporaryDatabase {
   let isInTransaction = false;
   const bindable = (params: SqlValue[]): SqlJsValue[] =>
     params.map((value) => (typeof value === 'boolean' ? Number(value) : value));
@@ -30,6 +50,7 @@ export function wrapSqlJs(sqlite: SqlJsDatabase): Database {
       getAllSync<T>(sql, ...params)[0] ?? null,
     execSync: (sql) => void sqlite.exec(sql),
     runSync: (sql, ...params) => ({ changes: sqlite.run(sql, bindable(params)).getRowsModified() }),
+    closeSync: () => sqlite.close(),
     isInTransactionSync: () => isInTransaction,
     withTransactionSync(task) {
       sqlite.exec('BEGIN');

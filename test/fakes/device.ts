@@ -1,26 +1,29 @@
 import { strToU8 } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
-import type { Database } from '@/types/database.types';
+import type { SqlJsStatic } from 'sql.js';
 import type { DatePickerProps, Device } from '@/types/device.types';
 import type { WebPageProps } from '@/types/place.types';
 import type { CalendarStyle } from '@/types/time.types';
 import { fakeAddressSearch } from '../../dev/standIns/addressSearch';
+import { createFakeBackupFolder } from './backupFolder';
 import { createFakeBilling } from './billing';
 import { createFakeClock } from './clock';
+import { createSqlJsDatabases } from './database';
 import { createFakeFiles } from './files';
 import { createFakeLocator } from './locator';
 import { createFakeNetwork } from './network';
 import { createFakeScheduler } from './scheduler';
 
 /** A whole phone in memory. Its views draw nothing, and keep their props for tests to use. */
-export function createFakeDevice(db: Database, now: number, platform: Device['platform']) {
+export function createFakeDevice(sqlJs: SqlJsStatic, now: number, platform: Device['platform']) {
   const clock = createFakeClock(now);
+  const files = createFakeFiles();
   const stored = new Map<string, string>();
 
   return {
     platform,
-    openDatabase: () => db,
+    ...createSqlJsDatabases(sqlJs),
     preferences: {
       getItem: (key) => stored.get(key) ?? null,
       setItem: (key, value) => stored.set(key, value),
@@ -32,7 +35,8 @@ export function createFakeDevice(db: Database, now: number, platform: Device['pl
     haptic: () => {},
     scheduler: createFakeScheduler(clock),
     billing: createFakeBilling('free'),
-    files: createFakeFiles(),
+    files,
+    backupFolder: createFakeBackupFolder(files),
     pictures: {
       pickFromGallery: async () => ['file:///gallery/rash.jpg'],
       shrink: async (uri) => strToU8(`shrunk ${uri}`),

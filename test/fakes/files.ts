@@ -41,6 +41,7 @@ export function createFakeFiles(stored = new Map<FilePath, Uint8Array[]>()): Fak
     },
     remove: (path) => void stored.delete(path),
     uri: (path) => `file:///app/${path}`,
+    freeSpace: () => Infinity,
     async pick(to) {
       if (files.picked) stored.set(to, [files.picked]);
       return files.picked !== null;

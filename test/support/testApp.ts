@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 import { registerHandlers } from '@/headless/handlers';
 import { createRuntime } from '@/runtime';
-import { wrapSqlJs } from '../fakes/database';
+import { createSqlJsDatabases } from '../fakes/database';
 import { createFakeDevice } from '../fakes/device';
 import { at } from './time';
 
@@ -11,7 +11,7 @@ beforeAll(async () => {
 });
 
 export function openTestDatabase() {
-  return wrapSqlJs(new sqlJs.Database());
+  return createSqlJsDatabases(sqlJs).openDatabase();
 }
 
 /** The real runtime, services and SQLite, on a fake phone whose clock moves only when told to. */
@@ -21,7 +21,7 @@ export function createTestApp({
   onboarded = true,
   platform = process.env.EXPO_OS ?? 'android',
 } = {}) {
-  const device = createFakeDevice(openTestDatabase(), at(now), platform);
+  const device = createFakeDevice(sqlJs, at(now), platform);
   device.billing.status = plan;
   const app = launch(device);
   app.settings.setState({ onboarded, isPro: plan === 'pro' });

@@ -5,13 +5,29 @@ import { Icon } from '@/components/Icon';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { BarePage } from '@/layouts/Bare.layout';
+import { TransferProgress } from '@/screens/app/backups/components/TransferProgress';
+import { useRestore } from '@/screens/app/backups/hooks/useRestore';
 import { ThemePicker } from '@/screens/shared/components/ThemePicker';
+import { useStatus } from '@/stores/useApp';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function PickLookScreen({ navigation }: ScreenProps<'PickLook'>) {
+  const transfer = useStatus('transfer');
+  const next = () => navigation.navigate('AllowReminders');
+  const restore = useRestore(next);
+
   return (
     <BarePage
-      footer={<Button label="Continue" onPress={() => navigation.navigate('AllowReminders')} />}
+      footer={
+        transfer ? (
+          <TransferProgress {...transfer} />
+        ) : (
+          <>
+            <Button label="Continue" onPress={next} />
+            <Button variant="ghost" label="Restore a backup" onPress={() => restore('pickFile')} />
+          </>
+        )
+      }
     >
       <View className="items-center gap-2 py-2">
         <View className="mb-2 size-18 items-center justify-center rounded-3xl bg-accent">

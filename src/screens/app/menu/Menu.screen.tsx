@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
@@ -51,6 +52,14 @@ export function MenuScreen({ navigation: { navigate } }: ScreenProps<'Menu'>) {
           title="Stats"
           detail="Counts, gaps and streaks"
           onPress={() => navigate('Stats')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <Row
+          icon={Settings}
+          title="Settings"
+          detail="Plan, theme and backups"
+          onPress={() => navigate('Settings')}
         />
       </RowGroup>
     </Page>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Page } from '@/layouts/Page.layout';
+import { BackupBanner } from '@/screens/app/backups/components/BackupBanner';
 import { BlockedBanner } from '@/screens/app/reminders/components/BlockedBanner';
 import { getToday } from '@/services/today.service';
 import { useRead } from '@/stores/useRead';
@@ -23,6 +24,7 @@ export function TodayScreen() {
       <Page title="Today">
         <BlockedBanner />
         <FollowUpBanner />
+        <BackupBanner />
         <NowCard tiles={tiles} />
         {sections.map((section) => (
           <GroupSection key={section.group?.id ?? 'other'} section={section} />

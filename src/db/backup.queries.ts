@@ -1,0 +1,100 @@
+import { fold } from '@/lib/text';
+import type { Database } from '@/types/database.types';
+import { getNumber } from './sql';
+
+/** The user's records. Each table comes after those that it refers to. */
+export const BACKUP_TABLES = [
+  'groups',
+  'items',
+  'listMembers',
+  'routineMembers',
+  'books',
+  'places',
+  'logs',
+  'mixParts',
+  'reminders',
+  'journeys',
+  'journeyEntries',
+  'photos',
+] as const;
+
+type Table = (typeof BACKUP_TABLES)[number];
+
+/** Few enough rows to be handled within a frame. */
+export const SLICE_ROWS = 200;
+
+/** The order of the rows stands for `seq`, and `foldedNote` follows from the note. */
+const DERIVED_COLUMNS = ['seq', 'foldedNote'];
+
+function columnsOf(db: Database, table: Table) {
+  return db
+    .getAllSync<{ name: string; type: string }>(
+      'SELECT name, type FROM pragma_table_info(?)',
+      table,
+    )
+    .filter(({ name }) => !DERIVED_COLUMNS.includes(name));
+}
+
+export function countRecords(db: Database, ...tables: Table[]): number {
+  const counts = tables.map((table) => `(SELECT count(*) FROM ${table})`);
+  return getNumber(db, `SELECT ${counts.join(' + ')}`) ?? 0;
+}
+
+/** A table in order, a slice at a time, as JSON objects without their nulls and with commas between. */
+export function* readSlices(db: Database, table: Table): Generator<{ json: string; rows: number }> {
+  // SQLite's JSON rounds a number to 15 digits, and quote() does not.
+  const fields = columnsOf(db, table).map(({ name, type }) =>
+    type === 'REAL' ? `'${name}', json(nullif(quote(${name}), 'NULL'))` : `'${name}', ${name}`,
+  );
+  const readAfter = (rowId: number) =>
+    db.getFirstSync<{ json: string; rows: number; lastRowId: number }>(
+      `SELECT group_concat(json, ',' || char(10)) AS json, count(*) AS rows, max(rowId) AS lastRowId
+       FROM (SELECT rowid AS rowId, json_patch('{}', json_object(${fields})) AS json
+             FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${SLICE_ROWS})`,
+      rowId,
+    );
+
+  for (let slice = readAfter(0); slice?.rows; slice = readAfter(slice.lastRowId)) yield slice;
+}
+
+/** Returns a function that appends a JSON array of rows. It throws for a row that breaks a constraint. */
+export function prepareInsert(db: Database, table: Table): (jsonArray: string) => void {
+  const names = columnsOf(db, table).map(({ name }) => name);
+  const values = names.map((name) => `value ->> '${name}'`);
+  const sql = `INSERT INTO ${table} (${names}) SELECT ${values} FROM json_each(?)`;
+  return (jsonArray) => void db.runSync(sql, jsonArray);
+}
+
+/** The references that foreign keys cannot express. */
+export function hasMismatchedRecords(db: Database): boolean {
+  const mismatch = getNumber(
+    db,
+    `SELECT 1 FROM items WHERE (kind = 'book') <> (id IN (SELECT itemId FROM books))
+     UNION ALL
+     SELECT 1 FROM routineMembers
+     JOIN items AS routine ON routine.id = routineId JOIN items AS step ON step.id = itemId
+     WHERE routine.kind <> 'routine' OR step.kind = 'routine'
+     UNION ALL
+     SELECT 1 FROM logs JOIN listMembers ON listMembers.id = memberId WHERE listId <> itemId
+     LIMIT 1`,
+  );
+  return mismatch !== null;
+}
+
+/** Call it inside a transaction. */
+export function replaceRecords(db: Database, source: Database): void {
+  [...BACKUP_TABLES].reverse().forEach((table) => db.runSync(`DELETE FROM ${table}`));
+
+  for (const table of BACKUP_TABLES) {
+    const insert = prepareInsert(db, table);
+    for (const { json } of readSlices(source, table)) insert(`[${json}]`);
+  }
+
+  const notes = db.getAllSync<{ seq: number; note: string }>(
+    'SELECT seq, note FROM logs WHERE note IS NOT NULL',
+  );
+  db.runSync(
+    'UPDATE logs SET foldedNote = value ->> 1 FROM json_each(?) WHERE seq = value ->> 0',
+    JSON.stringify(notes.map(({ seq, note }) => [seq, fold(note)])),
+  );
+}

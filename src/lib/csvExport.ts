@@ -1,0 +1,44 @@
+import { format } from 'date-fns/format';
+import { unparse } from 'papaparse';
+import type { LogEntry } from '@/types/log.types';
+import { describeMix } from './logText';
+
+type Cell = string | number | boolean | null;
+
+const localIso = (at: number) => format(at, "yyyy-MM-dd'T'HH:mm:ssxxx");
+
+const COLUMNS: Record<string, (entry: LogEntry) => Cell> = {
+  time: (entry) => localIso(entry.at),
+  item: (entry) => entry.itemName,
+  kind: (entry) => entry.kind,
+  group: (entry) => entry.groupName,
+  member: (entry) => entry.memberName,
+  mix: describeMix,
+  end: (entry) => (entry.endAt === null ? null : localIso(entry.endAt)),
+  running: (entry) => entry.state === 'running',
+  amount: (entry) => entry.amount,
+  unit: (entry) => entry.unit,
+  scale: (entry) => entry.scale,
+  page: (entry) => entry.page,
+  read: (entry) => entry.readNumber,
+  early: (entry) => entry.early,
+  note: (entry) => entry.note,
+  place: (entry) => entry.placeName,
+  latitude: (entry) => entry.lat,
+  longitude: (entry) => entry.lng,
+  photos: (entry) => entry.photoCount,
+  saved: (entry) => localIso(entry.createdAt),
+  id: (entry) => entry.id,
+};
+
+/** The byte order mark is what makes Excel read the file as UTF-8. */
+export const CSV_HEADER = `\uFEFF${Object.keys(COLUMNS).join(',')}`;
+
+/** Papa Parse's own pattern lets through a formula that has a second line. */
+const FORMULA_START = /^\s*[=+\-@]|^[\t\r]/;
+
+export function toCsvRows(entries: LogEntry[]): string {
+  const readers = Object.values(COLUMNS);
+  const rows = entries.map((entry) => readers.map((read) => read(entry)));
+  return `\r\n${unparse(rows, { escapeFormulae: FORMULA_START })}`;
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { NothingFound } from '@/components/EmptyState';
+import { SearchField } from '@/components/fields/TextField';
+import { RowGroup } from '@/components/Section';
+import { Page } from '@/layouts/Page.layout';
+import { search } from '@/lib/search';
+import { TransferProgress } from '@/screens/app/backups/components/TransferProgress';
+import { useStatus } from '@/stores/useApp';
+import { SETTINGS } from './settingsList';
+
+export function SettingsScreen() {
+  const [text, setText] = useState('');
+  const transfer = useStatus('transfer');
+  const matches = search(
+    Object.values(SETTINGS).flat(),
+    text,
+    ({ title, keywords }) => `${title} ${keywords}`,
+  );
+
+  return (
+    <Page title="Settings" footer={transfer && <TransferProgress {...transfer} />}>
+      <SearchField label="Search settings" value={text} onChange={setText} />
+      {Object.entries(SETTINGS).map(([caption, settings]) => (
+        <RowGroup key={caption} caption={caption}>
+          {settings
+            .filter((setting) => matches.includes(setting))
+            .map(({ title, Row }) => (
+              <Row key={title} title={title} />
+            ))}
+        </RowGroup>
+      ))}
+      {matches.length === 0 && <NothingFound onClear={() => setText('')} />}
+    </Page>
+  );
+}

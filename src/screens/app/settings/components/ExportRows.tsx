@@ -1,0 +1,72 @@
+import Share from 'lucide-react-native/icons/share';
+import Sheet from 'lucide-react-native/icons/sheet';
+import { ChoiceSheet } from '@/components/overlays/Choice.sheet';
+import { useSheets } from '@/components/overlays/sheets';
+import { Row } from '@/components/Row';
+import { ProRow } from '@/screens/app/pro/components/ProRow';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import {
+  exportBackup,
+  exportCsv,
+  exportForAi,
+  isBackupExportFree,
+} from '@/services/export.service';
+import { useApp } from '@/stores/useApp';
+import type { SettingProps } from '../settingsList';
+
+const PERIODS = [
+  ...[7, 30, 90, 365].map((days) => ({ value: days, title: `Last ${days} days` })),
+  { value: null, title: 'Everything' },
+];
+
+export function ExportBackupRow({ title }: SettingProps) {
+  const app = useApp();
+  const attempt = useAttempt();
+  const row = {
+    icon: Share,
+    title,
+    detail: 'Everything, in one file',
+    onPress: () => attempt(() => exportBackup(app)),
+  };
+  return isBackupExportFree(app) ? <Row {...row} /> : <ProRow feature="exports" {...row} />;
+}
+
+export function ExportCsvRow({ title }: SettingProps) {
+  const app = useApp();
+  const attempt = useAttempt();
+  return (
+    <ProRow
+      feature="exports"
+      icon={Sheet}
+      title={title}
+      detail="For a spreadsheet"
+      onPress={() => attempt(() => exportCsv(app))}
+    />
+  );
+}
+
+export function ExportForAiRow({ title }: SettingProps) {
+  const app = useApp();
+  const sheets = useSheets();
+  const attempt = useAttempt();
+
+  const choosePeriod = () =>
+    sheets.open(
+      <ChoiceSheet
+        title={title}
+        detail="Logs and notes, with no photos or coordinates. Awhile sends it nowhere."
+        choices={PERIODS}
+        onChoose={(days) => attempt(() => exportForAi(app, days))}
+      />,
+    );
+
+  return (
+    <ProRow
+      feature="exports"
+      icon="sparkles"
+      title={title}
+      detail="Text to paste where you like"
+      onPress={choosePeriod}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ComponentType } from 'react';
+import { BackUpRow, EarlierBackupsRow, RestoreRow } from './components/BackupRows';
+import { ExportBackupRow, ExportCsvRow, ExportForAiRow } from './components/ExportRows';
+import { DayStartRow, NotificationsRow, PlanRow, PrivacyRow } from './components/GeneralRows';
+import { FollowPhoneRow, ThemeRow } from './components/LookRows';
+
+export interface SettingProps {
+  title: string;
+}
+
+interface Setting extends SettingProps {
+  /** Other words that the search finds it by. */
+  keywords: string;
+  Row: ComponentType<SettingProps>;
+}
+
+/** Every setting, under its caption. */
+export const SETTINGS: Record<string, Setting[]> = {
+  General: [
+    { title: 'Plan', keywords: 'pro free slots subscription purchase upgrade', Row: PlanRow },
+    { title: 'My day starts at', keywords: 'midnight late bedtime hour', Row: DayStartRow },
+    { title: 'Notifications', keywords: 'reminders alerts permission', Row: NotificationsRow },
+  ],
+  Look: [
+    { title: 'Theme', keywords: 'look appearance colors light dark mode', Row: ThemeRow },
+    { title: 'Follow my phone', keywords: 'theme system automatic dark mode', Row: FollowPhoneRow },
+  ],
+  Backups: [
+    { title: 'Back up now', keywords: 'backups daily save download', Row: BackUpRow },
+    { title: 'Restore', keywords: 'backups import reinstall', Row: RestoreRow },
+    { title: 'Earlier backups', keywords: 'restore undo safety copy', Row: EarlierBackupsRow },
+  ],
+  Exports: [
+    { title: 'Export backup', keywords: 'share file zip copy', Row: ExportBackupRow },
+    { title: 'Export CSV', keywords: 'share spreadsheet excel', Row: ExportCsvRow },
+    { title: 'Export for AI', keywords: 'share markdown text', Row: ExportForAiRow },
+  ],
+  About: [{ title: 'Privacy', keywords: 'data account cloud', Row: PrivacyRow }],
+};

@@ -1,0 +1,131 @@
+import { Uniwind } from 'uniwind';
+import { addItem } from '@/services/item.service';
+import { appWithLogs } from '../support/backups';
+import {
+  button,
+  fill,
+  heading,
+  openApp,
+  openFromMenu,
+  openTab,
+  press,
+  returnToApp,
+  text,
+} from '../support/screens';
+import { createTestApp } from '../support/testApp';
+
+async function openSettings(app = createTestApp()) {
+  await openApp(app);
+  await openFromMenu('Settings');
+  return app;
+}
+
+test.each([
+  ['bakup', 'Back up now'],
+  ['thme', 'Theme'],
+  ['notifcations', 'Notifications'],
+])('searching "%s" finds %s, and leaves other rows out', async (query, title) => {
+  await openSettings();
+
+  await fill('Search settings', query);
+
+  expect(text(title)).toBeOnTheScreen();
+  expect(text('Plan')).toBeNull();
+});
+
+test('a row works in place in the results', async () => {
+  const app = await openSettings();
+  await fill('Search settings', 'midnigt');
+
+  await press('My day starts at, Midnight');
+  await press('04:00', 'radio');
+
+  expect(app.settings.getState().dayStartHour).toBe(4);
+});
+
+test('the plan shows the slots in use', async () => {
+  const app = createTestApp();
+  [...'abcd'].forEach((name) => addItem(app, { name }));
+
+  await openSettings(app);
+
+  expect(text('Free · 4 of 5 slots')).toBeOnTheScreen();
+});
+
+test('a Pro theme falls back when Pro ends, and returns with it', async () => {
+  const app = await openSettings(createTestApp({ plan: 'pro' }));
+  await press('Dusk', 'radio');
+  const themes = [Uniwind.currentTheme];
+
+  for (const plan of ['free', 'pro']) {
+    app.device.billing.status = plan;
+    await returnToApp();
+    themes.push(Uniwind.currentTheme);
+  }
+
+  expect(themes).toEqual(['dusk', 'dark', 'dusk']);
+});
+
+describe('the paywall', () => {
+  test.each([
+    ['Stats are part of Pro.', () => openFromMenu('Stats')],
+    ['Journeys are part of Pro.', () => openFromMenu('Journeys')],
+    ['The map of your logs is part of Pro.', () => openTab('Map')],
+  ])('says why it opened: %s', async (reason, open) => {
+    await openApp(createTestApp());
+
+    await open();
+
+    expect(text(reason)).toBeOnTheScreen();
+  });
+
+  test('unlocks the feature after a purchase at the store’s price', async () => {
+    await openApp(createTestApp());
+    await openFromMenu('Stats');
+
+    await press('Get Pro for $14.99 a year');
+    await press(/^Stats/);
+
+    expect(heading('Stats')).toBeOnTheScreen();
+  });
+
+  test('says when a purchase is pending', async () => {
+    const app = createTestApp();
+    app.device.billing.purchaseResult = 'pending';
+    await openApp(app);
+    await openFromMenu('Stats');
+
+    await press(/^Get Pro/);
+
+    expect(text(/waiting for approval/)).toBeOnTheScreen();
+  });
+});
+
+test('a restore shows the backup’s date and counts before it asks', async () => {
+  await openSettings(appWithLogs(3, { now: '2027-02-14T09:30' }));
+
+  await press(/^Earlier backups/);
+  await press(/^Daily backup/);
+
+  expect(text(/^From Feb 14, 2027, 09:30, with 1 item, 3 logs and 1 photo/)).toBeOnTheScreen();
+});
+
+test('Restore says when a file cannot be read', async () => {
+  const app = await openSettings();
+  app.device.files.picked = new Uint8Array(100);
+
+  await press(/^Restore/);
+
+  expect(text("This backup can't be read")).toBeOnTheScreen();
+});
+
+test('a failed daily backup shows on Today until a retry works', async () => {
+  const app = appWithLogs(1);
+  jest.spyOn(app.device.backupFolder, 'add').mockRejectedValueOnce(new Error('ENOSPC'));
+  await openApp(app);
+  expect(text('The backup failed')).toBeOnTheScreen();
+
+  await press('Retry');
+
+  expect(button('Retry')).toBeNull();
+});
