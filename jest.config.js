@@ -24,6 +24,7 @@ function phoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{acceptance,screens,device}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
     moduleNameMapper: {

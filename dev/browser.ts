@@ -7,6 +7,9 @@ import type { Device } from '@/types/device.types';
 import { createFakeBackupFolder } from '../test/fakes/backupFolder';
 import { createFakeLocator } from '../test/fakes/locator';
 import { createFakeNetwork } from '../test/fakes/network';
+import { createFakeSleep } from '../test/fakes/sleep';
+import { createFakeWidgets } from '../test/fakes/widgets';
+import { lastNights } from './sample/habits';
 import { loadSample } from './sample/load';
 import { fakeAddressSearch } from './standIns/addressSearch';
 import { createDevBilling } from './standIns/billing';
@@ -45,6 +48,9 @@ async function startPreview() {
     locator: createFakeLocator(),
     addressSearch: fakeAddressSearch,
     network,
+    sleep: createFakeSleep(lastNights(Date.now())),
+    widgets: createFakeWidgets(),
+    onBackgroundRun: () => {},
     DatePicker: BrowserDatePicker,
     WebPage: BrowserWebPage,
   };

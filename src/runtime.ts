@@ -3,6 +3,7 @@ import { migrate } from '@/db/migrate';
 import { oneAtATime } from '@/lib/oneAtATime';
 import { markChanged } from '@/services/commit';
 import { runFollowUps } from '@/services/followUp.service';
+import { readCachedSleep } from '@/services/sleep.service';
 import { createSettingsStore } from '@/stores/settings.store';
 import type { AppRuntime, Status } from '@/types/app.types';
 import type { Device } from '@/types/device.types';
@@ -21,6 +22,8 @@ export function createRuntime(device: Device): AppRuntime {
     status: createStore<Status>(() => ({
       ...device.calendarStyle(),
       reminderBlock: null,
+      lastSleep: readCachedSleep(device.files),
+      sleepObstacle: null,
       failedFollowUps: [],
       transfer: null,
       screenRequest: null,

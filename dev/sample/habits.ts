@@ -1,4 +1,5 @@
 import type { NewItem } from '@/types/item.types';
+import type { SleepSession } from '@/types/sleep.types';
 import { HOME } from '../../test/fakes/locator';
 
 export interface Habit {
@@ -96,3 +97,8 @@ export const PLACES = [
   { name: 'Corner café', lat: 52.5302, lng: 13.4125 },
   { name: 'Riverside park', lat: 52.5275, lng: 13.4352, radiusM: 400 },
 ];
+
+export function lastNights(now: number): SleepSession[] {
+  const clock = (hour: number, minute: number) => new Date(now).setHours(hour, minute, 0, 0);
+  return [-24, 0].map((shift) => ({ start: clock(shift - 1, 25), end: clock(shift + 6, 35) }));
+}

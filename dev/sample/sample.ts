@@ -22,7 +22,7 @@ import { type CreatedHabit, type HistorySize, writeHistory } from './history';
 
 /** Fills an empty app, on Pro, with every feature and a history that ends now. */
 export async function fillSample(app: AppRuntime, size: HistorySize): Promise<void> {
-  app.settings.setState({ onboarded: true, isPro: true });
+  app.settings.setState({ onboarded: true, isPro: true, healthEnabled: true });
   commit(app, () => {
     const places = PLACES.map((place) => savePlace(app, toPlaceDraft(place)));
     const habits = HABITS.map((habit) => createHabit(app, habit, places));

@@ -1,6 +1,10 @@
 import type { Database } from '@/types/database.types';
+import { getNumber } from './sql';
 
-/** False when this press has been claimed before. */
-export function claimPress(db: Database, id: string): boolean {
-  return db.runSync('INSERT OR IGNORE INTO handledPresses VALUES (?)', id).changes > 0;
+export function isPressClaimed(db: Database, id: string): boolean {
+  return getNumber(db, 'SELECT 1 FROM handledPresses WHERE id = ?', id) !== null;
+}
+
+export function claimPress(db: Database, id: string): void {
+  db.runSync('INSERT INTO handledPresses VALUES (?)', id);
 }

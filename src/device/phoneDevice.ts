@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Device } from '@/types/device.types';
 import type { CalendarStyle, Weekday } from '@/types/time.types';
+import { onBackgroundRun } from './backgroundTask';
 import { createBackupFolder } from './backupFolder';
 import { storeBilling } from './billing';
 import { openDatabase, openScratchDatabase, openSnapshot } from './database';
@@ -15,7 +16,9 @@ import { phoneAddressSearch, phoneLocator } from './location';
 import { network } from './network';
 import { createPictures } from './pictures';
 import { createNotificationScheduler } from './scheduler';
+import { sleepSource } from './sleep';
 import { PhoneWebPage } from './WebPage';
+import { widgets } from './widgets';
 
 export function createPhoneDevice(): Device {
   return {
@@ -37,6 +40,9 @@ export function createPhoneDevice(): Device {
     locator: phoneLocator,
     addressSearch: phoneAddressSearch,
     network,
+    sleep: sleepSource,
+    widgets,
+    onBackgroundRun,
     DatePicker: PhoneDatePicker,
     WebPage: PhoneWebPage,
   };

@@ -1,10 +1,9 @@
 import { selectLog } from '@/db/log.queries';
-import { claimPress } from '@/db/press.queries';
 import { parseAlertId } from '@/lib/alertId';
 import type { AppRuntime } from '@/types/app.types';
 import type { ScreenRequest } from '@/types/reminder.types';
 import type { AlertResponse } from '@/types/scheduler.types';
-import { commit } from './commit';
+import { commitOnce } from './commit';
 import { stopDuration } from './duration.service';
 import { changeLog, logItem } from './logging.service';
 import { isFastLogOn } from './plan.service';
@@ -20,8 +19,7 @@ export function respondToAlert(
 ): ScreenRequest | null {
   const { source, subjectId } = parseAlertId(alertId);
 
-  return commit(app, () => {
-    if (!claimPress(app.db, `${alertId}/${shownAt}/${action}`)) return null;
+  return commitOnce(app, `${alertId}/${shownAt}/${action}`, () => {
     if (source === 'reminder') return respondToReminder(app, subjectId, action);
     if (source === 'running') return respondToStillRunning(app, subjectId, action);
     return source === 'journey' ? { kind: 'openJourney', id: subjectId } : null;

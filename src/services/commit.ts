@@ -1,3 +1,4 @@
+import { claimPress, isPressClaimed } from '@/db/press.queries';
 import type { AppRuntime } from '@/types/app.types';
 
 /** Makes the screens in view read again, and starts the follow-ups. */
@@ -18,4 +19,13 @@ export function commit<T>(app: AppRuntime, write: () => T): T {
   });
   markChanged(app);
   return result;
+}
+
+/** Commits a press from outside the app, which the system can deliver twice. Null the second time. */
+export function commitOnce<T>(app: AppRuntime, pressId: string, write: () => T): T | null {
+  if (isPressClaimed(app.db, pressId)) return null;
+  return commit(app, () => {
+    claimPress(app.db, pressId);
+    return write();
+  });
 }

@@ -1,9 +1,11 @@
 import type { AppRuntime, FollowUp } from '@/types/app.types';
 import { syncAlerts } from './alertSync.service';
 import { deleteDiscardedPhotos } from './photo.service';
+import { syncWidgets } from './widget.service';
 
 const FOLLOW_UPS: [FollowUp, (app: AppRuntime) => Promise<void> | void][] = [
   ['reminders', syncAlerts],
+  ['widgets', syncWidgets],
   ['photos', deleteDiscardedPhotos],
 ];
 

@@ -4,6 +4,7 @@ import { refreshPlan } from './billing.service';
 import { markChanged } from './commit';
 import { currentDay, dayAt } from './day.service';
 import { rebuildAlerts } from './reminderAccess.service';
+import { refreshSleep } from './sleep.service';
 
 /** The minute's tick. It runs no query unless the day has turned. */
 export function tick(app: AppRuntime): void {
@@ -11,10 +12,16 @@ export function tick(app: AppRuntime): void {
   else markChanged(app);
 }
 
-/** Catches up with what happened while the app was away. Runs on launch and on every resume. */
+/** Runs on launch and on every resume. */
 export async function wake(app: AppRuntime): Promise<void> {
   app.status.setState(app.device.calendarStyle());
   markChanged(app);
-  await Promise.all([rebuildAlerts(app), refreshPlan(app), backUpIfDue(app)]);
+  await Promise.all([catchUp(app), refreshPlan(app), refreshSleep(app)]);
+  await app.settled();
+}
+
+/** The part of waking that the background task does too: the due backup, and every alert afresh. */
+export async function catchUp(app: AppRuntime): Promise<void> {
+  await Promise.all([rebuildAlerts(app), backUpIfDue(app)]);
   await app.settled();
 }

@@ -3,6 +3,7 @@ import { selectReminders } from '@/db/reminder.queries';
 import { latest } from '@/lib/collections';
 import { finishedAt } from '@/lib/pace';
 import { PRO_REMINDERS } from '@/lib/plan';
+import { recentSleep } from '@/lib/sleep';
 import type { AppRuntime } from '@/types/app.types';
 import type { Reminder, ReminderFacts } from '@/types/reminder.types';
 import { dayAt, rangeOfDay } from './day.service';
@@ -22,6 +23,7 @@ export function withFacts(
   items = listWithReadings(app),
 ): ReminderFacts[] {
   const groups = listGroups(app);
+  const sleep = recentSleep(app.status.getState().lastSleep, app.now());
 
   return reminders.flatMap((reminder) => {
     const own = items.find(({ item }) => item.id === reminder.itemId);
@@ -39,7 +41,7 @@ export function withFacts(
       lastAt: latest(watched.map(({ lastAt }) => lastAt)),
       lastSavedAt: latest(watched.map(({ lastSavedAt }) => lastSavedAt)),
       goalMet: own && reminder.restAtGoal ? findGoalMet(app, own) : null,
-      awakeSince: null,
+      awakeSince: sleep?.end ?? null,
     };
   });
 }

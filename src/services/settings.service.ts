@@ -12,6 +12,11 @@ export function setDayStart(app: AppRuntime, dayStartHour: number): void {
   app.settings.setState({ dayStartHour });
 }
 
+export function setSuperFastLog(app: AppRuntime, superFastLog: boolean): void {
+  requirePro(app, 'superFastLog');
+  app.settings.setState({ superFastLog });
+}
+
 export function finishOnboarding(app: AppRuntime): void {
   app.settings.setState({ onboarded: true });
 }

@@ -5,14 +5,17 @@ import type { Device } from './device.types';
 import type { ScreenRequest } from './reminder.types';
 import type { ReminderBlock } from './scheduler.types';
 import type { Settings } from './settings.types';
+import type { SleepObstacle, SleepSession } from './sleep.types';
 import type { CalendarStyle } from './time.types';
 
 /** What is brought up to date after every change. */
 export type FollowUp = 'reminders' | 'widgets' | 'photos';
 
-/** What the phone last reported, and what is under way. None of it is stored. */
+/** What the phone last reported, and what is under way. */
 export interface Status extends CalendarStyle {
   reminderBlock: ReminderBlock | null;
+  lastSleep: SleepSession | null;
+  sleepObstacle: SleepObstacle | null;
   failedFollowUps: FollowUp[];
   transfer: Transfer | null;
   /** Waits here until the screens are up. */

@@ -7,7 +7,9 @@ import type { Files } from './files.types';
 import type { Pictures } from './photo.types';
 import type { AddressSearch, Locator, Network, WebPageProps } from './place.types';
 import type { ReminderScheduler } from './scheduler.types';
+import type { SleepSource } from './sleep.types';
 import type { CalendarStyle } from './time.types';
+import type { Widgets } from './widget.types';
 
 export interface DatePickerProps {
   mode: 'date' | 'time';
@@ -44,6 +46,10 @@ export interface Device {
   locator: Locator;
   addressSearch: AddressSearch;
   network: Network;
+  sleep: SleepSource;
+  widgets: Widgets;
+  /** The system calls `run` now and then, if it pleases. Nothing may depend on it. */
+  onBackgroundRun(run: () => Promise<void>): void;
   DatePicker: ComponentType<DatePickerProps>;
   WebPage: ComponentType<WebPageProps>;
 }

@@ -14,6 +14,8 @@ import { createFakeFiles } from './files';
 import { createFakeLocator } from './locator';
 import { createFakeNetwork } from './network';
 import { createFakeScheduler } from './scheduler';
+import { createFakeSleep } from './sleep';
+import { createFakeWidgets } from './widgets';
 
 /** A whole phone in memory. Its views draw nothing, and keep their props for tests to use. */
 export function createFakeDevice(sqlJs: SqlJsStatic, now: number, platform: Device['platform']) {
@@ -45,6 +47,9 @@ export function createFakeDevice(sqlJs: SqlJsStatic, now: number, platform: Devi
     locator: createFakeLocator(),
     addressSearch: { ...fakeAddressSearch },
     network: createFakeNetwork(),
+    sleep: createFakeSleep(),
+    widgets: createFakeWidgets(),
+    onBackgroundRun: (_run) => {},
     WebPage: (props: WebPageProps) => createElement('WebPage', { testID: 'web-page', ...props }),
     DatePicker: (props: DatePickerProps) =>
       createElement('DatePicker', { testID: 'date-picker', ...props }),

@@ -3,6 +3,7 @@ import { BackUpRow, EarlierBackupsRow, RestoreRow } from './components/BackupRow
 import { ExportBackupRow, ExportCsvRow, ExportForAiRow } from './components/ExportRows';
 import { DayStartRow, NotificationsRow, PlanRow, PrivacyRow } from './components/GeneralRows';
 import { FollowPhoneRow, ThemeRow } from './components/LookRows';
+import { SleepRow, SuperFastLogRow } from './components/PhoneRows';
 
 export interface SettingProps {
   title: string;
@@ -20,6 +21,8 @@ export const SETTINGS: Record<string, Setting[]> = {
     { title: 'Plan', keywords: 'pro free slots subscription purchase upgrade', Row: PlanRow },
     { title: 'My day starts at', keywords: 'midnight late bedtime hour', Row: DayStartRow },
     { title: 'Notifications', keywords: 'reminders alerts permission', Row: NotificationsRow },
+    { title: 'Sleep', keywords: 'health awake', Row: SleepRow },
+    { title: 'Super Fast Log', keywords: 'widget button quick', Row: SuperFastLogRow },
   ],
   Look: [
     { title: 'Theme', keywords: 'look appearance colors light dark mode', Row: ThemeRow },

@@ -5,6 +5,7 @@ import { BackupBanner } from '@/screens/app/backups/components/BackupBanner';
 import { BlockedBanner } from '@/screens/app/reminders/components/BlockedBanner';
 import { getToday } from '@/services/today.service';
 import { useRead } from '@/stores/useRead';
+import { AwakeCard } from './components/AwakeCard';
 import { FollowUpBanner } from './components/FollowUpBanner';
 import { GroupSection } from './components/GroupSection';
 import { NoTiles } from './components/NoTiles';
@@ -26,6 +27,7 @@ export function TodayScreen() {
         <FollowUpBanner />
         <BackupBanner />
         <NowCard tiles={tiles} />
+        <AwakeCard />
         {sections.map((section) => (
           <GroupSection key={section.group?.id ?? 'other'} section={section} />
         ))}

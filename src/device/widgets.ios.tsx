@@ -1,0 +1,88 @@
+'use no memo';
+
+import { Button, HStack, Link, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import {
+  buttonStyle,
+  containerBackground,
+  font,
+  foregroundStyle,
+  lineLimit,
+  tint,
+} from '@expo/ui/swift-ui/modifiers';
+import { createWidget, type WidgetEnvironment } from 'expo-widgets';
+import type { WidgetEntry, WidgetPress, Widgets } from '@/types/widget.types';
+
+type Props = WidgetEntry & { presses: WidgetPress[] };
+
+// This function runs in the widget's own process, from its source text. It can use its arguments and
+// the SwiftUI imports, and nothing else: no constant of ours, and no React Compiler.
+function TodayWidget(props: Props, environment: WidgetEnvironment) {
+  'widget';
+  const isDark = environment.colorScheme === 'dark';
+  const accent = isDark ? '#34d3bd' : '#0a6b62';
+  const small = [font({ size: 13 }), foregroundStyle(isDark ? '#a6a6af' : '#5f5f69')];
+
+  return (
+    <VStack
+      alignment="leading"
+      spacing={6}
+      modifiers={[
+        containerBackground(isDark ? '#18181b' : '#ffffff', 'widget'),
+        tint(accent),
+        lineLimit(1),
+      ]}
+    >
+      <HStack alignment="top" spacing={16}>
+        <VStack alignment="leading" spacing={0}>
+          <Text modifiers={[font({ size: 34, weight: 'bold' }), foregroundStyle(accent)]}>
+            {String(props.count + props.presses.length)}
+          </Text>
+          <Text modifiers={small}>{props.countLabel}</Text>
+        </VStack>
+        <VStack alignment="leading" spacing={2}>
+          {props.latest.map((log, index) => (
+            <Text key={index} modifiers={[font({ size: 14 })]}>{`${log.when}  ${log.name}`}</Text>
+          ))}
+        </VStack>
+        <Spacer />
+      </HStack>
+      {props.sleep && (
+        <HStack spacing={4}>
+          <Text modifiers={small}>{`${props.sleep.slept} · Awake`}</Text>
+          <Text modifiers={small} date={new Date(props.sleep.wokeAt)} dateStyle="relative" />
+        </HStack>
+      )}
+      <HStack
+        spacing={8}
+        modifiers={[buttonStyle('bordered'), font({ size: 14, weight: 'semibold' })]}
+      >
+        {props.buttons.map((button) =>
+          props.buttonsLog ? (
+            <Button
+              key={button.itemId}
+              label={button.name}
+              target={button.itemId}
+              // What the handler returns is merged into this entry's props.
+              onPress={() => ({
+                presses: props.presses.concat({ itemId: button.itemId, at: Date.now() }),
+              })}
+            />
+          ) : (
+            <Link key={button.itemId} label={button.name} destination="awhile://" />
+          ),
+        )}
+      </HStack>
+    </VStack>
+  );
+}
+
+const widget = createWidget('Today', TodayWidget);
+
+export const widgets: Widgets = {
+  show: async (timeline) =>
+    widget.updateTimeline(
+      timeline.map((entry) => ({ date: new Date(entry.from), props: { ...entry, presses: [] } })),
+    ),
+  queuedPresses: async () => (await widget.getTimeline()).flatMap(({ props }) => props.presses),
+  onWake: () => {},
+};

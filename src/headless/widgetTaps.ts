@@ -1,0 +1,16 @@
+import { markChanged } from '@/services/commit';
+import { notifyNotSaved } from '@/services/notice.service';
+import { logWidgetPress } from '@/services/widget.service';
+import type { AppRuntime } from '@/types/app.types';
+
+export function handleWidgetTaps(app: AppRuntime): void {
+  app.device.widgets.onWake(async (press) => {
+    try {
+      if (press) logWidgetPress(app, press);
+    } catch {
+      await notifyNotSaved(app);
+    }
+    markChanged(app);
+    await app.settled();
+  });
+}

@@ -1,0 +1,31 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import type { SleepSession } from '@/types/sleep.types';
+
+/** A shorter waking belongs to the night around it. */
+const LONGEST_BREAK = minutesToMilliseconds(60);
+
+/** After a day, a night has gone unrecorded, and the time awake would be wrong. */
+export const staleFrom = (session: SleepSession) => session.end + millisecondsInDay;
+
+export function recentSleep(session: SleepSession | null, now: number): SleepSession | null {
+  return session && now < staleFrom(session) ? session : null;
+}
+
+/** Joins HealthKit's samples. Time in bed stands in only for a night without any time asleep. */
+export function toSessions(asleep: SleepSession[], inBed: SleepSession[]): SleepSession[] {
+  const slept = join(asleep);
+  const overlapsSleep = (bed: SleepSession) =>
+    slept.some(({ start, end }) => start <= bed.end && end >= bed.start);
+  return [...slept, ...join(inBed).filter((bed) => !overlapsSleep(bed))];
+}
+
+function join(samples: SleepSession[]): SleepSession[] {
+  const sessions: SleepSession[] = [];
+  for (const sample of [...samples].sort((a, b) => a.start - b.start)) {
+    const last = sessions.at(-1);
+    if (last && sample.start - last.end <= LONGEST_BREAK) last.end = Math.max(last.end, sample.end);
+    else sessions.push({ ...sample });
+  }
+  return sessions;
+}

@@ -1,0 +1,84 @@
+import { format } from 'date-fns/format';
+import { countLogsPerRange } from '@/db/activity.queries';
+import { formatClock, formatMoment } from '@/lib/dateText';
+import { dateOf } from '@/lib/day';
+import { formatGap } from '@/lib/elapsed';
+import { recentSleep, staleFrom } from '@/lib/sleep';
+import type { AppRuntime } from '@/types/app.types';
+import type { WidgetEntry, WidgetPress } from '@/types/widget.types';
+import { commitOnce } from './commit';
+import { currentDay, dayAt, rangeOfDay } from './day.service';
+import { findItem } from './item.service';
+import { logItem } from './logging.service';
+import { isFastLogOn } from './plan.service';
+import { getSuggestions } from './suggestion.service';
+import { listEntries } from './timeline.service';
+
+const LATEST_SHOWN = 3;
+const DAYS_AHEAD = 7;
+
+/** What both platforms' widgets show: now, when the sleep goes stale, and at each day's turn for a week. */
+export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEntry[]] {
+  const { uses24h, lastSleep } = app.status.getState();
+  const now = app.now();
+  const today = currentDay(app);
+  const [todayCount = 0] = countLogsPerRange(app.db, [rangeOfDay(app, today)]);
+  const latest = listEntries(app, {}, LATEST_SHOWN);
+  // In name order, so that a press does not shuffle the buttons.
+  const buttons = getSuggestions(app)
+    .filter(({ item }) => item.kind === 'item')
+    .map(({ item }) => ({ itemId: item.id, name: item.name }))
+    .sort((a, b) => a.name.localeCompare(b.name));
+
+  function entryFrom(from: number): WidgetEntry {
+    const day = dayAt(app, from);
+    const count = day === today ? todayCount : 0;
+    const sleep = recentSleep(lastSleep, from);
+    return {
+      from,
+      count,
+      countLabel: `${count === 1 ? 'log' : 'logs'} on ${format(dateOf(day), 'EEE')}`,
+      latest: latest.map(({ itemName, at }) => ({
+        name: itemName,
+        when: dayAt(app, at) === day ? formatClock(at, uses24h) : formatMoment(at, from, uses24h),
+      })),
+      ...(sleep && {
+        sleep: {
+          wokeAt: sleep.end,
+          awakeSince: `Awake since ${formatClock(sleep.end, uses24h)}`,
+          slept: `Slept ${formatGap(sleep.start, sleep.end)}`,
+        },
+      }),
+      buttons,
+      buttonsLog: isFastLogOn(app),
+    };
+  }
+
+  const dayTurns = Array.from(
+    { length: DAYS_AHEAD },
+    (_, ahead) => rangeOfDay(app, today + ahead).to,
+  );
+  const changes = lastSleep ? [...dayTurns, staleFrom(lastSleep)] : dayTurns;
+  return [
+    entryFrom(now),
+    ...changes
+      .filter((at) => at > now)
+      .sort((a, b) => a - b)
+      .map(entryFrom),
+  ];
+}
+
+/** Logs at the time of the press, once however often the press arrives. */
+export function logWidgetPress(app: AppRuntime, { itemId, at }: WidgetPress): void {
+  if (!findItem(app, itemId)) return;
+  commitOnce(app, `widget/${itemId}/${at}`, () =>
+    logItem(app, itemId, { at: Math.min(at, app.now()) }),
+  );
+}
+
+export async function syncWidgets(app: AppRuntime): Promise<void> {
+  const { widgets } = app.device;
+  // Showing empties the queue, so it waits until every press is saved.
+  for (const press of await widgets.queuedPresses()) logWidgetPress(app, press);
+  await widgets.show(buildWidgetTimeline(app));
+}
