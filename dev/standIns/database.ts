@@ -21,7 +21,7 @@ export async function openBrowserDatabases() {
   const runSync: Database['runSync'] = (sql, ...params) => {
     if (!isSavePlanned) setTimeout(save, 20);
     isSavePlanned = true;
-    return db.runSync(sql, ...params);
+    db.runSync(sql, ...params);
   };
 
   return { ...databases, openDatabase: () => ({ ...db, runSync }) };

@@ -29,15 +29,17 @@ export function selectLastTimeBefore(db: Database, itemId: string, before: numbe
   return getNumber(db, 'SELECT max(at) FROM logs WHERE itemId = ? AND at < ?', itemId, before);
 }
 
-export function selectFirstTimeFrom(db: Database, itemId: string, from: number): number | null {
-  return getNumber(db, 'SELECT min(at) FROM logs WHERE itemId = ? AND at >= ?', itemId, from);
-}
-
 /** Oldest first. One JSON array crosses into JavaScript much faster than a row for each log. */
-export function selectLogTimes(db: Database, itemId: string): number[] {
+export function selectLogTimes(
+  db: Database,
+  itemId: string,
+  from = Number.MIN_SAFE_INTEGER,
+): number[] {
   const row = db.getFirstSync<{ times: string }>(
-    'SELECT json_group_array(at) AS times FROM (SELECT at FROM logs WHERE itemId = ? ORDER BY at)',
+    `SELECT json_group_array(at) AS times
+     FROM (SELECT at FROM logs WHERE itemId = ? AND at >= ? ORDER BY at)`,
     itemId,
+    from,
   );
   return JSON.parse(row?.times ?? '[]') as number[];
 }

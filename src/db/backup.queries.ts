@@ -42,14 +42,15 @@ export function countRecords(db: Database, ...tables: Table[]): number {
 
 /** A table in order, a slice at a time, as JSON objects without their nulls and with commas between. */
 export function* readSlices(db: Database, table: Table): Generator<{ json: string; rows: number }> {
-  // SQLite's JSON rounds a number to 15 digits, and quote() does not.
-  const fields = columnsOf(db, table).map(({ name, type }) =>
-    type === 'REAL' ? `'${name}', json(nullif(quote(${name}), 'NULL'))` : `'${name}', ${name}`,
-  );
+  const fields = columnsOf(db, table).map(({ name, type }) => {
+    // SQLite's JSON functions round a number to 15 digits, and quote() does not.
+    const value = type === 'TEXT' ? `json_quote(${name})` : `quote(${name})`;
+    return `iif(${name} IS NULL, NULL, '"${name}":' || ${value})`;
+  });
   const readAfter = (rowId: number) =>
     db.getFirstSync<{ json: string; rows: number; lastRowId: number }>(
       `SELECT group_concat(json, ',' || char(10)) AS json, count(*) AS rows, max(rowId) AS lastRowId
-       FROM (SELECT rowid AS rowId, json_patch('{}', json_object(${fields})) AS json
+       FROM (SELECT rowid AS rowId, '{' || concat_ws(',', ${fields}) || '}' AS json
              FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${SLICE_ROWS})`,
       rowId,
     );
@@ -60,8 +61,10 @@ export function* readSlices(db: Database, table: Table): Generator<{ json: strin
 /** Returns a function that appends a JSON array of rows. It throws for a row that breaks a constraint. */
 export function prepareInsert(db: Database, table: Table): (jsonArray: string) => void {
   const names = columnsOf(db, table).map(({ name }) => name);
-  const values = names.map((name) => `value ->> '${name}'`);
-  const sql = `INSERT INTO ${table} (${names}) SELECT ${values} FROM json_each(?)`;
+  const values = names.map((name) => `record ->> '$.${name}'`);
+  // Materialized, so that a row is parsed once rather than once for each column.
+  const sql = `WITH records AS MATERIALIZED (SELECT jsonb(value) AS record FROM json_each(?))
+               INSERT INTO ${table} (${names}) SELECT ${values} FROM records`;
   return (jsonArray) => void db.runSync(sql, jsonArray);
 }
 

@@ -3,8 +3,21 @@ import type { Item, ItemActivity, ItemChanges } from '@/types/item.types';
 import type { TimeRange } from '@/types/time.types';
 import { insertRow, updateRow } from './sql';
 
+/** Field by field: this runs for every tile on every tap, and a spread costs several times as much. */
 function toItem(row: Row<Item>): Item {
-  return { ...row, hidden: row.hidden === 1, askWhere: row.askWhere === 1 };
+  return {
+    id: row.id,
+    name: row.name,
+    icon: row.icon,
+    groupId: row.groupId,
+    kind: row.kind,
+    hidden: row.hidden === 1,
+    askWhere: row.askWhere === 1,
+    cooldownMin: row.cooldownMin,
+    goalPerDay: row.goalPerDay,
+    unit: row.unit,
+    createdAt: row.createdAt,
+  };
 }
 
 /** In the order they were created, which is their order on Today. */
@@ -30,12 +43,12 @@ export function selectItemActivity(db: Database, today: TimeRange): ItemActivity
     today.from,
     today.to,
   );
-  return rows.map(({ lastAt, lastSavedAt, todayCount, runningSince, ...item }) => ({
-    item: toItem(item),
-    lastAt,
-    lastSavedAt,
-    todayCount,
-    runningSince,
+  return rows.map((row) => ({
+    item: toItem(row),
+    lastAt: row.lastAt,
+    lastSavedAt: row.lastSavedAt,
+    todayCount: row.todayCount,
+    runningSince: row.runningSince,
   }));
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
+import { openDatabaseSync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Device } from '@/types/device.types';
@@ -9,7 +10,7 @@ import type { CalendarStyle, Weekday } from '@/types/time.types';
 import { onBackgroundRun } from './backgroundTask';
 import { createBackupFolder } from './backupFolder';
 import { storeBilling } from './billing';
-import { openDatabase, openScratchDatabase, openSnapshot } from './database';
+import { createDatabases } from './database';
 import { PhoneDatePicker } from './DatePicker';
 import { phoneFiles, takeBytes } from './files';
 import { phoneAddressSearch, phoneLocator } from './location';
@@ -23,9 +24,8 @@ import { widgets } from './widgets';
 export function createPhoneDevice(): Device {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
-    openDatabase,
-    openSnapshot,
-    openScratchDatabase,
+    // Android closes a shared connection as soon as any one of its users is garbage collected.
+    ...createDatabases((name) => openDatabaseSync(name, { useNewConnection: true }), 'awhile.db'),
     preferences: createPreferences(),
     now: () => Date.now(),
     newId: randomUUID,

@@ -2,15 +2,16 @@ import { format } from 'date-fns/format';
 import type { Item } from '@/types/item.types';
 import type { JourneyEntry } from '@/types/journey.types';
 import type { LogEntry } from '@/types/log.types';
+import { dayOf } from './day';
 import { formatInterval } from './interval';
 import { describeDetails } from './logText';
 import { joinParts, tidy } from './text';
+import { timeOfDayAt } from './timeOfDay';
 
 // The AI export: Markdown that explains itself, with no photos or coordinates. Names and notes are
 // quoted, so that none can pass for a heading or an instruction.
 
 const quoted = (text: string) => JSON.stringify(tidy(text));
-const dateOfLog = ({ at }: { at: number }) => new Date(at).toDateString();
 
 export function toMarkdownHead(items: Item[], days: number | null, now: number): string {
   return [
@@ -45,7 +46,7 @@ export function toMarkdownJourney(title: string, entries: JourneyEntry[]): strin
 export function toMarkdownLines(entries: LogEntry[], above: LogEntry | undefined): string {
   const lines = entries.map((entry, index) => {
     const previous = entries[index - 1] ?? above;
-    const isNewDay = !previous || dateOfLog(previous) !== dateOfLog(entry);
+    const isNewDay = !previous || dayOf(previous.at, 0) !== dayOf(entry.at, 0);
     const heading = isNewDay ? `\n\n## ${format(entry.at, 'yyyy-MM-dd EEE')}` : '';
     const parts = [
       quoted(entry.itemName),
@@ -53,7 +54,7 @@ export function toMarkdownLines(entries: LogEntry[], above: LogEntry | undefined
       entry.early && 'early',
       entry.note && quoted(entry.note),
     ];
-    return `${heading}\n- ${format(entry.at, 'HH:mm')} ${joinParts(parts)}`;
+    return `${heading}\n- ${timeOfDayAt(entry.at)} ${joinParts(parts)}`;
   });
   return lines.join('');
 }

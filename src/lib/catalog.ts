@@ -1,4 +1,5 @@
 import type { CatalogEntry } from '@/types/item.types';
+import { findByName, fold } from './text';
 
 type Entry = [name: string, icon: string, kind?: CatalogEntry['kind']];
 
@@ -191,6 +192,11 @@ export const CATALOG: CatalogEntry[] = [
     ['Vape', 'cloud'],
   ]),
 ];
+
+/** The icon of the catalog's thing with this name, or the icon that is itself called so. */
+export function suggestIcon(name: string): string | undefined {
+  return (findByName(CATALOG, name) ?? CATALOG.find(({ icon }) => icon === fold(name)))?.icon;
+}
 
 const POPULAR_NAMES = [
   'Coffee',

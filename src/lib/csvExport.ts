@@ -1,20 +1,18 @@
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { unparse } from 'papaparse';
 import type { LogEntry } from '@/types/log.types';
 import { describeMix } from './logText';
 
 type Cell = string | number | boolean | null;
 
-const localIso = (at: number) => format(at, "yyyy-MM-dd'T'HH:mm:ssxxx");
-
 const COLUMNS: Record<string, (entry: LogEntry) => Cell> = {
-  time: (entry) => localIso(entry.at),
+  time: (entry) => formatISO(entry.at),
   item: (entry) => entry.itemName,
   kind: (entry) => entry.kind,
   group: (entry) => entry.groupName,
   member: (entry) => entry.memberName,
   mix: describeMix,
-  end: (entry) => (entry.endAt === null ? null : localIso(entry.endAt)),
+  end: (entry) => (entry.endAt === null ? null : formatISO(entry.endAt)),
   running: (entry) => entry.state === 'running',
   amount: (entry) => entry.amount,
   unit: (entry) => entry.unit,
@@ -27,7 +25,7 @@ const COLUMNS: Record<string, (entry: LogEntry) => Cell> = {
   latitude: (entry) => entry.lat,
   longitude: (entry) => entry.lng,
   photos: (entry) => entry.photoCount,
-  saved: (entry) => localIso(entry.createdAt),
+  saved: (entry) => formatISO(entry.createdAt),
   id: (entry) => entry.id,
 };
 

@@ -6,14 +6,17 @@ import { fold } from './text';
  */
 export function search<T>(things: T[], query: string, textOf: (thing: T) => string): T[] {
   const wanted = fold(query);
-  const scored = things.map((thing) => {
-    const text = fold(textOf(thing));
-    return { thing, typos: countTypos(wanted, text), rank: rank(wanted, text) };
-  });
+  const all = things.map((thing) => ({ thing, text: fold(textOf(thing)) }));
+  const asTyped = all.filter(({ text }) => text.includes(wanted));
+  const scored = (asTyped.length > 0 ? asTyped : all).map((match) => ({
+    ...match,
+    typos: countTypos(wanted, match.text),
+  }));
+
   const fewest = Math.min(...scored.map(({ typos }) => typos));
   return scored
     .filter(({ typos }) => typos === fewest && Number.isFinite(typos))
-    .sort((a, b) => a.rank - b.rank)
+    .sort((a, b) => rank(wanted, a.text) - rank(wanted, b.text))
     .map(({ thing }) => thing);
 }
 
@@ -44,21 +47,24 @@ function allowedEdits(typed: string): number {
 
 /** The edit distance from `typed` to the closest prefix of `word`. A swap is one edit. */
 function editsToPrefix(typed: string, word: string): number {
-  if (typed.length - word.length > allowedEdits(typed)) return Infinity;
-  const cell = (row: number[], column: number) => row[column] ?? Infinity;
+  const limit = allowedEdits(typed);
+  const columns = Math.min(word.length, typed.length + limit);
+  // Before the first letter, reaching a column takes that many edits, hence the fallbacks below.
   let twoAbove: number[] = [];
-  let above = Array.from({ length: word.length + 1 }, (_, column) => column);
+  let above: number[] = [];
+
   for (let i = 1; i <= typed.length; i++) {
     const row = [i];
-    for (let j = 1; j <= word.length; j++) {
-      const swapped = typed[i - 1] === word[j - 2] && typed[i - 2] === word[j - 1];
+    for (let j = 1; j <= columns; j++) {
+      const swapped = i > 1 && typed[i - 1] === word[j - 2] && typed[i - 2] === word[j - 1];
       row[j] = Math.min(
-        cell(above, j) + 1,
-        cell(row, j - 1) + 1,
-        cell(above, j - 1) + (typed[i - 1] === word[j - 1] ? 0 : 1),
-        swapped ? cell(twoAbove, j - 2) + 1 : Infinity,
+        (above[j] ?? j) + 1,
+        (row[j - 1] ?? i) + 1,
+        (above[j - 1] ?? j - 1) + (typed[i - 1] === word[j - 1] ? 0 : 1),
+        swapped ? (twoAbove[j - 2] ?? j - 2) + 1 : Infinity,
       );
     }
+    if (Math.min(...row) > limit) return Infinity;
     twoAbove = above;
     above = row;
   }

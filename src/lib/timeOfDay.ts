@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { FireAt } from '@/types/scheduler.types';
 
 // A time of day is stored as "HH:mm", which sorts as text, and follows the phone's zone.
 
 export function timeOfDayAt(at: number): string {
-  return format(at, 'HH:mm');
+  return lightFormat(at, 'HH:mm');
 }
 
 export function splitTimeOfDay(timeOfDay: string): { hour: number; minute: number } {

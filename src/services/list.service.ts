@@ -1,5 +1,5 @@
 import { insertMember, replaceMixParts, selectMembers, updateMember } from '@/db/list.queries';
-import { CATALOG } from '@/lib/catalog';
+import { suggestIcon } from '@/lib/catalog';
 import { Refusal } from '@/lib/errors';
 import { parseDecimal } from '@/lib/numbers';
 import { FREE_LIST_MEMBERS } from '@/lib/slots';
@@ -43,7 +43,7 @@ export function setMembers(app: AppRuntime, listId: string, drafts: MemberDraft[
   commit(app, () => {
     dropped.forEach(({ id }) => updateMember(app.db, id, { removed: true }));
     wanted.forEach(({ memberId, name }, sortOrder) => {
-      const icon = findByName(CATALOG, name)?.icon ?? getItem(app, listId).icon;
+      const icon = suggestIcon(name) ?? getItem(app, listId).icon;
       const member = { listId, name, icon, sortOrder, removed: false };
       const id = memberId ?? findByName(dropped, name)?.id;
       if (id) updateMember(app.db, id, member);

@@ -32,14 +32,15 @@ export function findMatches(app: AppRuntime, text: string): Matches {
     return { own: recent, catalog: POPULAR.filter(isNew), custom: null };
   }
 
-  const matches = search([...own, ...CATALOG.filter(isNew)], name, (match) =>
+  const matches = search([...own, ...CATALOG], name, (match) =>
     'item' in match ? match.item.name : match.name,
   );
+  const catalog = matches.filter((match) => 'name' in match);
   const custom: CatalogEntry = { name, icon: ITEM_KINDS.item.icon, kind: 'item', group: null };
   return {
     own: matches.filter((match) => 'item' in match),
-    catalog: matches.filter((match) => 'name' in match).slice(0, MAX_FROM_CATALOG),
-    custom: isNew(custom) && !findByName(CATALOG, name) ? custom : null,
+    catalog: catalog.filter(isNew).slice(0, MAX_FROM_CATALOG),
+    custom: isNew(custom) && !findByName(catalog, name) ? custom : null,
   };
 }
 

@@ -1,28 +1,33 @@
-import { selectFirstTimeFrom, countLogsPerRange } from '@/db/activity.queries';
+import { selectLogTimes } from '@/db/activity.queries';
 import { selectReminders } from '@/db/reminder.queries';
 import { latest } from '@/lib/collections';
 import { finishedAt } from '@/lib/pace';
 import { PRO_REMINDERS } from '@/lib/plan';
 import { recentSleep } from '@/lib/sleep';
 import type { AppRuntime } from '@/types/app.types';
+import type { Group } from '@/types/item.types';
 import type { Reminder, ReminderFacts } from '@/types/reminder.types';
 import { dayAt, rangeOfDay } from './day.service';
 import { listGroups } from './group.service';
 import { isPro } from './plan.service';
 import { listWithReadings, logsInOneTap, type WithReading } from './reading.service';
 
-/** A caller that has already read the items hands them in. */
-export function listReminders(app: AppRuntime, items?: WithReading[]): ReminderFacts[] {
+/** A caller that has already read the items and groups hands them in. */
+export function listReminders(
+  app: AppRuntime,
+  items?: WithReading[],
+  groups?: Group[],
+): ReminderFacts[] {
   const reminders = selectReminders(app.db);
-  return reminders.length > 0 ? withFacts(app, reminders, items) : [];
+  return reminders.length > 0 ? withFacts(app, reminders, items, groups) : [];
 }
 
 export function withFacts(
   app: AppRuntime,
   reminders: Reminder[],
   items = listWithReadings(app),
+  groups = listGroups(app),
 ): ReminderFacts[] {
-  const groups = listGroups(app);
   const sleep = recentSleep(app.status.getState().lastSleep, app.now());
 
   return reminders.flatMap((reminder) => {
@@ -55,7 +60,8 @@ function pauseOfItem({ item, reading }: WithReading): ReminderFacts['pausedByIte
 function findGoalMet(app: AppRuntime, { item, lastAt }: WithReading): ReminderFacts['goalMet'] {
   if (lastAt === null || item.goalPerDay === null) return null;
   const day = rangeOfDay(app, dayAt(app, lastAt));
-  const [count = 0] = countLogsPerRange(app.db, [day], item.id);
-  if (count < item.goalPerDay) return null;
-  return { firstAt: selectFirstTimeFrom(app.db, item.id, day.from) ?? lastAt, dayEndsAt: day.to };
+  const times = selectLogTimes(app.db, item.id, day.from);
+  return times.length >= item.goalPerDay
+    ? { firstAt: Math.min(...times), dayEndsAt: day.to }
+    : null;
 }

@@ -17,7 +17,8 @@ export interface Today {
 export function getToday(app: AppRuntime): Today {
   const items = listWithReadings(app);
   const stepsByRoutine = getStepsByRoutine(app, items);
-  const allReminders = listReminders(app, items);
+  const groups = listGroups(app);
+  const allReminders = listReminders(app, items, groups);
 
   function toTile(member: WithReading): Tile {
     const { id, kind } = member.item;
@@ -44,6 +45,6 @@ export function getToday(app: AppRuntime): Today {
     };
   }
 
-  const sections = [...listGroups(app), null].map(toSection);
+  const sections = [...groups, null].map(toSection);
   return { sections: sections.filter(({ tiles }) => tiles.length > 0), hasItems: items.length > 0 };
 }

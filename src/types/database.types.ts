@@ -3,7 +3,7 @@ export type SqlValue = string | number | boolean | null;
 /** The part of expo-sqlite's connection that the app uses. */
 export interface Database {
   execSync(sql: string): void;
-  runSync(sql: string, ...params: SqlValue[]): { changes: number };
+  runSync(sql: string, ...params: SqlValue[]): void;
   getFirstSync<T>(sql: string, ...params: SqlValue[]): T | null;
   getAllSync<T>(sql: string, ...params: SqlValue[]): T[];
   /** Does not nest. */

@@ -49,7 +49,7 @@ function wrapSqlJs(sqlite: SqlJsDatabase): TemporaryDatabase {
     getFirstSync: <T>(sql: string, ...params: SqlValue[]) =>
       getAllSync<T>(sql, ...params)[0] ?? null,
     execSync: (sql) => void sqlite.exec(sql),
-    runSync: (sql, ...params) => ({ changes: sqlite.run(sql, bindable(params)).getRowsModified() }),
+    runSync: (sql, ...params) => void sqlite.run(sql, bindable(params)),
     closeSync: () => sqlite.close(),
     isInTransactionSync: () => isInTransaction,
     withTransactionSync(task) {

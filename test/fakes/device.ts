@@ -1,7 +1,5 @@
 import { strToU8 } from 'fflate';
-import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
-import type { SqlJsStatic } from 'sql.js';
 import type { DatePickerProps, Device } from '@/types/device.types';
 import type { WebPageProps } from '@/types/place.types';
 import type { CalendarStyle } from '@/types/time.types';
@@ -9,7 +7,6 @@ import { fakeAddressSearch } from '../../dev/standIns/addressSearch';
 import { createFakeBackupFolder } from './backupFolder';
 import { createFakeBilling } from './billing';
 import { createFakeClock } from './clock';
-import { createSqlJsDatabases } from './database';
 import { createFakeFiles } from './files';
 import { createFakeLocator } from './locator';
 import { createFakeNetwork } from './network';
@@ -18,21 +15,25 @@ import { createFakeSleep } from './sleep';
 import { createFakeWidgets } from './widgets';
 
 /** A whole phone in memory. Its views draw nothing, and keep their props for tests to use. */
-export function createFakeDevice(sqlJs: SqlJsStatic, now: number, platform: Device['platform']) {
+export function createFakeDevice(
+  databases: Pick<Device, 'openDatabase' | 'openSnapshot' | 'openScratchDatabase'>,
+  now: number,
+  platform: Device['platform'],
+) {
   const clock = createFakeClock(now);
   const files = createFakeFiles();
   const stored = new Map<string, string>();
 
   return {
     platform,
-    ...createSqlJsDatabases(sqlJs),
+    ...databases,
     preferences: {
       getItem: (key) => stored.get(key) ?? null,
       setItem: (key, value) => stored.set(key, value),
       removeItem: (key) => stored.delete(key),
     },
     now: clock.now,
-    newId: (): string => randomUUID(),
+    newId: (): string => crypto.randomUUID(),
     calendarStyle: (): CalendarStyle => ({ uses24h: true, firstWeekday: 1 }),
     haptic: () => {},
     scheduler: createFakeScheduler(clock),

@@ -21,7 +21,7 @@ export function createTestApp({
   onboarded = true,
   platform = process.env.EXPO_OS ?? 'android',
 } = {}) {
-  const device = createFakeDevice(sqlJs, at(now), platform);
+  const device = createFakeDevice(createSqlJsDatabases(sqlJs), at(now), platform);
   device.billing.status = plan;
   const app = launch(device);
   app.settings.setState({ onboarded, isPro: plan === 'pro' });
