@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+import { control, tap, test } from './preview';
+
+test('an exported backup restores on a fresh install, photos included', async ({ page }) => {
+  await page.goto('/?sample=month');
+  await tap(page, 'Menu', /^Settings/);
+  await expect(page.getByText(/Last backup/)).toBeVisible();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tap(page, /^Export backup/),
+  ]);
+
+  const devTools = await page.context().newCDPSession(page);
+  const { origin } = new URL(page.url());
+  await page.goto('about:blank');
+  await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await page.goto('/');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, 'Restore a backup'),
+  ]);
+  await chooser.setFiles(await download.path());
+  await tap(
+    page,
+    'Restore backup',
+    'Not now',
+    'Menu',
+    /^Journeys/,
+    /^Get Pro/,
+    /^Journeys/,
+    /^Bruised knee/,
+  );
+
+  await expect(control(page, /^View photo/).locator('img')).toHaveJSProperty('naturalWidth', 400);
+});
+
+test('a place whose name is markup shows on the map as that text', async ({ page }) => {
+  const name = '</script><b>x';
+  await page.goto('/?sample=month');
+
+  await tap(page, 'Menu', /^Places/, 'Edit Home');
+  await control(page, 'Name', 'textbox').fill(name);
+  await tap(page, 'Save place');
+
+  await expect(page.frameLocator('iframe').getByText(name, { exact: true })).toBeVisible();
+});
