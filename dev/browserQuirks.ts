@@ -6,6 +6,19 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 Object.assign(AccessibilityInfo, { getRecommendedTimeoutMillis: async (ms: number) => ms });
 Object.assign(BackHandler, { addEventListener: () => ({ remove: () => {} }) });
 
+// Focusing a field in a sheet that is still sliding in would scroll the whole app out of place.
+const { focus } = HTMLElement.prototype;
+HTMLElement.prototype.focus = function () {
+  focus.call(this, { preventScroll: true });
+};
+
+// The sheet library asks any view for its scrolling node, and warns when there is none.
+Object.assign(HTMLElement.prototype, {
+  getScrollableNode() {
+    return this;
+  },
+});
+
 // In a browser, Uniwind ties our light and dark colours to the root, so a theme's miniature would
 // show HeroUI's own.
 for (const style of document.querySelectorAll('style')) {

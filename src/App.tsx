@@ -1,5 +1,6 @@
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import type { PropsWithChildren } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,9 +13,11 @@ import type { AppRuntime } from '@/types/app.types';
 export function App({ app }: { app: AppRuntime }) {
   return (
     <Providers>
-      <AppContext value={app}>
-        <Navigation />
-      </AppContext>
+      <ErrorBoundary FallbackComponent={DataErrorScreen}>
+        <AppContext value={app}>
+          <Navigation />
+        </AppContext>
+      </ErrorBoundary>
     </Providers>
   );
 }

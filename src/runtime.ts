@@ -22,6 +22,7 @@ export function createRuntime(device: Device): AppRuntime {
     status: createStore<Status>(() => ({
       ...device.calendarStyle(),
       reminderBlock: null,
+      areAlertsInDoubt: true,
       lastSleep: readCachedSleep(device.files),
       sleepObstacle: null,
       failedFollowUps: [],

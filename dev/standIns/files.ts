@@ -34,10 +34,10 @@ export async function openBrowserFiles(): Promise<Files> {
       photoUrls.set(path, url);
       return url;
     },
-    async pick(to) {
+    async pick() {
       const chosen = await chooseFile();
       files.picked = chosen ? new Uint8Array(await chosen.arrayBuffer()) : null;
-      return files.pick(to);
+      return files.pick();
     },
     async share(path, mimeType) {
       const link = { href: urlOf(path, mimeType), download: path.split('/')[1] };

@@ -13,9 +13,9 @@ interface BannerProps {
 /** Something that needs the user's attention, with the button that deals with it. */
 export function Banner({ icon, title, message, action }: BannerProps) {
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-3 rounded-3xl border border-warning/30 bg-warning/10 p-4">
+    <View className="flex-row flex-wrap items-center justify-end gap-3 rounded-3xl border border-warning/60 bg-surface p-4">
       <Icon icon={icon} tone="warning" />
-      <View accessible role="alert" className="min-w-36 flex-1">
+      <View accessible role="alert" className="min-w-32 flex-1">
         <Text className="font-semibold">{title}</Text>
         <Text variant="detail">{message}</Text>
       </View>

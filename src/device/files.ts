@@ -46,11 +46,12 @@ export const phoneFiles: Files = {
   },
   uri: (path) => fileAt(path).uri,
   freeSpace: () => Paths.availableDiskSpace,
-  async pick(to) {
+  async pick() {
     // No type filter, so that a file can be picked whatever it was renamed to.
     const { result } = await File.pickFileAsync({ mimeTypes: '*/*' });
-    await result?.copy(fileAt(to), { overwrite: true });
-    return result !== null;
+    return (
+      result && { size: result.size, copyTo: (to) => result.copy(fileAt(to), { overwrite: true }) }
+    );
   },
   share: (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),
 };

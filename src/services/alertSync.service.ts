@@ -1,4 +1,5 @@
 import {
+  doubtScheduledAlerts,
   forgetScheduledAlert,
   recordScheduledAlert,
   selectScheduledAlerts,
@@ -36,6 +37,12 @@ export function getAlertPlan(app: AppRuntime): Plan {
 
 /** Makes the system's alerts match the plan, touching only what differs. */
 export async function syncAlerts(app: AppRuntime): Promise<void> {
+  if (app.status.getState().areAlertsInDoubt) {
+    doubtScheduledAlerts(app.db);
+    app.status.setState({ areAlertsInDoubt: false });
+    await refreshReminderBlock(app);
+  }
+
   const plan = getAlertPlan(app);
   const scheduled = selectScheduledAlerts(app.db);
 

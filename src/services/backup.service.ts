@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { selectItems } from '@/db/item.queries';
 import { dailiesToPrune, dailyName } from '@/lib/backupFormat';
 import { Refusal } from '@/lib/errors';
@@ -32,7 +32,7 @@ export async function backUp(app: AppRuntime): Promise<void> {
     } catch (error) {
       const why =
         error instanceof Refusal ? error.message : 'Check that your phone has free space.';
-      app.settings.setState({ backupFailure: why });
+      app.settings.setState({ backupFailure: { at, why } });
     } finally {
       files.remove(DRAFT);
     }
@@ -40,7 +40,9 @@ export async function backUp(app: AppRuntime): Promise<void> {
 }
 
 export async function backUpIfDue(app: AppRuntime): Promise<void> {
-  const { lastBackupAt } = app.settings.getState();
+  const { lastBackupAt, backupFailure } = app.settings.getState();
+  // A refused permission prompt ends in a resume, so trying again at once would ask forever.
+  if (backupFailure && Math.abs(app.now() - backupFailure.at) < millisecondsInHour) return;
   const isDone = lastBackupAt !== null && dayAt(app, lastBackupAt) === currentDay(app);
   if (!isDone && !app.status.getState().transfer && hasRecords(app)) await backUp(app);
 }

@@ -41,7 +41,7 @@ export async function unpackBackup(
     size: files.size(path) ?? 0,
     read: (offset, length) => files.read(path, offset, length),
   };
-  checkLimits({ totalBytes: zip.size });
+
   if (files.freeSpace() < zip.size) throw new Refusal('Your phone is too full for this backup.');
 
   try {

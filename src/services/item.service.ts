@@ -10,14 +10,13 @@ import { countLogs } from '@/db/log.queries';
 import { Refusal } from '@/lib/errors';
 import { ITEM_KINDS } from '@/lib/itemKinds';
 import { search } from '@/lib/search';
-import { FREE_SLOTS, usesSlot } from '@/lib/slots';
 import { findByName, parseName } from '@/lib/text';
 import type { AppRuntime } from '@/types/app.types';
 import type { CatalogEntry, Item, ItemActivity, ItemChanges, NewItem } from '@/types/item.types';
 import { commit } from './commit';
 import { currentDay, rangeOfDay } from './day.service';
 import { ensureGroup } from './group.service';
-import { countUsedSlots, requirePro } from './plan.service';
+import { requireRoomFor } from './plan.service';
 
 export function findItem(app: AppRuntime, id: string): Item | null {
   return selectItem(app.db, id);
@@ -44,7 +43,7 @@ export function countItemLogs(app: AppRuntime, ...ids: string[]): number {
   return countLogs(app.db, ids);
 }
 
-/** Every way of creating an item ends here, so this is the one place that guards the slots. */
+/** Every way of creating an item ends here. */
 export function addItem(app: AppRuntime, { kind = 'item', name, ...settings }: NewItem): Item {
   const item: Item = {
     id: app.device.newId(),
@@ -60,7 +59,7 @@ export function addItem(app: AppRuntime, { kind = 'item', name, ...settings }: N
     createdAt: app.now(),
     ...settings,
   };
-  if (usesSlot(kind) && countUsedSlots(app) >= FREE_SLOTS) requirePro(app, 'slots');
+  requireRoomFor(app, kind);
   commit(app, () => insertItem(app.db, item));
   return item;
 }

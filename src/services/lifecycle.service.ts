@@ -15,13 +15,13 @@ export function tick(app: AppRuntime): void {
 /** Runs on launch and on every resume. */
 export async function wake(app: AppRuntime): Promise<void> {
   app.status.setState(app.device.calendarStyle());
-  markChanged(app);
   await Promise.all([catchUp(app), refreshPlan(app), refreshSleep(app)]);
   await app.settled();
 }
 
 /** The part of waking that the background task does too: the due backup, and every alert afresh. */
 export async function catchUp(app: AppRuntime): Promise<void> {
-  await Promise.all([rebuildAlerts(app), backUpIfDue(app)]);
+  rebuildAlerts(app);
+  await backUpIfDue(app);
   await app.settled();
 }

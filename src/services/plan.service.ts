@@ -1,8 +1,9 @@
 import { selectItems } from '@/db/item.queries';
 import { ProRequired } from '@/lib/errors';
 import type { ProFeature } from '@/lib/plan';
-import { usesSlot } from '@/lib/slots';
+import { FREE_SLOTS, usesSlot } from '@/lib/slots';
 import type { AppRuntime } from '@/types/app.types';
+import type { ItemKind } from '@/types/item.types';
 
 export function isPro(app: AppRuntime): boolean {
   return app.settings.getState().isPro;
@@ -19,4 +20,8 @@ export function requirePro(app: AppRuntime, feature: ProFeature): void {
 /** Hidden items keep their slot. */
 export function countUsedSlots(app: AppRuntime): number {
   return selectItems(app.db).filter((item) => usesSlot(item.kind)).length;
+}
+
+export function requireRoomFor(app: AppRuntime, kind: ItemKind): void {
+  if (usesSlot(kind) && countUsedSlots(app) >= FREE_SLOTS) requirePro(app, 'slots');
 }

@@ -1,7 +1,6 @@
-import { doubtScheduledAlerts } from '@/db/alert.queries';
 import type { AppRuntime } from '@/types/app.types';
 import type { ReminderBlock } from '@/types/scheduler.types';
-import { commit } from './commit';
+import { markChanged } from './commit';
 
 export async function refreshReminderBlock(app: AppRuntime): Promise<void> {
   const state = await app.device.scheduler.permissionState();
@@ -12,9 +11,9 @@ export async function refreshReminderBlock(app: AppRuntime): Promise<void> {
  * Has every pending alert scheduled afresh. A force stop or a permission change erases alarms that
  * the system goes on listing, so there is no telling which are left.
  */
-export async function rebuildAlerts(app: AppRuntime): Promise<void> {
-  commit(app, () => doubtScheduledAlerts(app.db));
-  await refreshReminderBlock(app);
+export function rebuildAlerts(app: AppRuntime): void {
+  app.status.setState({ areAlertsInDoubt: true });
+  markChanged(app);
 }
 
 /** Asks if the system still lets us, and otherwise opens the page where the block is lifted. */
@@ -22,5 +21,5 @@ export async function fixReminderBlock(app: AppRuntime, block: ReminderBlock): P
   const { scheduler } = app.device;
   if (block === 'notifications') await scheduler.requestPermission();
   if ((await scheduler.permissionState()) === block) await scheduler.openSettings(block);
-  await rebuildAlerts(app);
+  rebuildAlerts(app);
 }

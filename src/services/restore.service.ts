@@ -1,11 +1,12 @@
 import { countRecords, replaceRecords } from '@/db/backup.queries';
-import { dailiesAmong, dailyName } from '@/lib/backupFormat';
+import { checkLimits, dailiesAmong, dailyName } from '@/lib/backupFormat';
 import type { AppRuntime } from '@/types/app.types';
 import type { BackupSummary } from '@/types/backup.types';
 import { unpackBackup } from './backupReader.service';
 import { hasRecords, writeBackup } from './backupWriter.service';
 import { commit } from './commit';
 import { sweepPhotoFiles } from './photo.service';
+import { refreshSleep } from './sleep.service';
 import { runTransfer, type Stage } from './transfer.service';
 
 const INCOMING = 'scratch/restore.zip';
@@ -55,6 +56,8 @@ export function restoreBackup(
         commit(app, () => replaceRecords(app.db, staging));
         app.settings.setState(settings);
       });
+      if (source === 'pickFile') app.settings.setState({ lastExportAt: createdAt });
+      await refreshSleep(app);
       return true;
     } finally {
       staging.closeSync();
@@ -66,9 +69,16 @@ export function restoreBackup(
 
 async function fetchBackup(app: AppRuntime, source: StoredBackup | 'pickFile'): Promise<boolean> {
   const { files, backupFolder } = app.device;
-  if (source === 'pickFile') return files.pick(INCOMING);
-  if (source.kind === 'safety') await files.copy(`safety/${source.name}`, INCOMING);
-  else await backupFolder.copyOut(source.name, INCOMING);
+  if (source === 'pickFile') {
+    const picked = await files.pick();
+    if (!picked) return false;
+    checkLimits({ totalBytes: picked.size });
+    await picked.copyTo(INCOMING);
+  } else if (source.kind === 'safety') {
+    await files.copy(`safety/${source.name}`, INCOMING);
+  } else {
+    await backupFolder.copyOut(source.name, INCOMING);
+  }
   return true;
 }
 

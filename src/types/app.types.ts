@@ -14,6 +14,8 @@ export type FollowUp = 'reminders' | 'widgets' | 'photos';
 /** What the phone last reported, and what is under way. */
 export interface Status extends CalendarStyle {
   reminderBlock: ReminderBlock | null;
+  /** Set when the system may have lost alerts, until they have all been scheduled afresh. */
+  areAlertsInDoubt: boolean;
   lastSleep: SleepSession | null;
   sleepObstacle: SleepObstacle | null;
   failedFollowUps: FollowUp[];

@@ -21,7 +21,7 @@ export interface Files {
   uri(path: FilePath): string;
   /** In bytes. */
   freeSpace(): number;
-  /** Lets the user choose any file, and copies it to `to`. False when they chose none. */
-  pick(to: FilePath): Promise<boolean>;
+  /** Lets the user choose any file. Null when they chose none. */
+  pick(): Promise<{ size: number; copyTo(path: FilePath): Promise<void> } | null>;
   share(path: FilePath, mimeType: string): Promise<void>;
 }

@@ -12,8 +12,8 @@ export interface Settings extends Preferences {
   onboarded: boolean;
   isPro: boolean;
   lastBackupAt: number | null;
-  /** Why the latest backup failed, until one succeeds. */
-  backupFailure: string | null;
+  /** Set until a backup succeeds. */
+  backupFailure: { at: number; why: string } | null;
   /** When a backup last left the phone. */
   lastExportAt: number | null;
 }

@@ -42,9 +42,9 @@ export function createFakeFiles(stored = new Map<FilePath, Uint8Array[]>()): Fak
     remove: (path) => void stored.delete(path),
     uri: (path) => `file:///app/${path}`,
     freeSpace: () => Infinity,
-    async pick(to) {
-      if (files.picked) stored.set(to, [files.picked]);
-      return files.picked !== null;
+    async pick() {
+      const { picked } = files;
+      return picked && { size: picked.length, copyTo: async (to) => void stored.set(to, [picked]) };
     },
     share: async (path) => void files.shared.push({ name: nameOf(path), bytes: contents(path) }),
   };

@@ -86,6 +86,18 @@ test('a failed write keeps all 7 backups and the old time', async () => {
   expect(app.settings.getState().lastBackupAt).toBe(at('2027-03-07T08:00'));
 });
 
+test('after a failure, the daily backup waits an hour before it tries again', async () => {
+  const app = appWithLogs(1, { now: '2027-03-01T08:00' });
+  jest.spyOn(app.device.backupFolder, 'add').mockRejectedValueOnce(new Error('ENOSPC'));
+
+  for (const time of ['08:00', '08:59', '09:00']) {
+    app.advanceTo(`2027-03-01T${time}`);
+    await backUpIfDue(app);
+  }
+
+  expect(namesIn(app)).toEqual(['awhile-2027-03-01-090000.zip']);
+});
+
 test('a single failed write, at any point, fails the backup', async () => {
   const app = appWithLogs(3);
   const { append } = app.device.files;

@@ -88,6 +88,15 @@ test.each([
   expect(everythingIn(app)).toEqual(before);
 });
 
+test('a file over 4 GB is refused before it is copied', async () => {
+  const app = createTestApp();
+  const copyTo = jest.fn();
+  app.device.files.pick = async () => ({ size: 4_000_000_001, copyTo });
+
+  await expect(restore(app, null)).rejects.toThrow('at most 4 GB');
+  expect(copyTo).not.toHaveBeenCalled();
+});
+
 test('a restore that is called off changes nothing', async () => {
   const app = appWithLogs(10);
   const before = everythingIn(app);

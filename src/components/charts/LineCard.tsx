@@ -33,6 +33,7 @@ export function LineCard({ points, projection, max, reference, ...words }: LineC
         lineSegments={projection && [dashes]}
         width={width}
         initialSpacing={INSET}
+        endSpacing={INSET}
         thickness={2.5}
         dataPointsColor={plot.color}
         dataPointsRadius={3}

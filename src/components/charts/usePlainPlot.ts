@@ -8,7 +8,7 @@ export function usePlainPlot(max: number, reference?: number) {
     color: accent,
     height: PLOT_HEIGHT,
     maxValue: max,
-    yAxisExtraHeight: 0,
+    yAxisExtraHeight: 8,
     yAxisLabelWidth: 0,
     yAxisThickness: 0,
     xAxisColor: border,

@@ -56,7 +56,7 @@ export function SearchField(props: InputProps) {
         placeholder={props.label}
         autoCorrect={false}
         returnKeyType="search"
-        className="px-11"
+        className={cn('pl-11', props.value !== '' && 'pr-11')}
         {...props}
       />
       <View className="pointer-events-none absolute left-4">

@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, View } from 'react-native';
@@ -6,11 +7,13 @@ import type { Action } from '../Button';
 import { ActionChips } from '../Chip';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useIsCramped } from '../useIsCramped';
 import { type Toast, useToasts } from './toasts';
 
 export function ToastCard({ toast }: { toast: Toast }) {
   const { title, detail, mark, isError, actions = [], chipRows = [] } = toast;
   const { hide } = useToasts();
+  const isCramped = useIsCramped();
 
   // Hiding comes first, since the action may show a toast of its own.
   const closing = ({ label, onPress }: Action): Action => ({
@@ -25,7 +28,10 @@ export function ToastCard({ toast }: { toast: Toast }) {
     <View className="gap-1.5 rounded-3xl border border-muted/40 bg-surface p-2.5 shadow-overlay">
       <View className="min-h-11 flex-row flex-wrap items-center justify-end pl-1.5">
         <Icon icon={isError ? CircleAlert : CircleCheck} tone={isError ? 'danger' : 'accent'} />
-        <View role={isError ? 'alert' : 'status'} className="min-w-32 flex-1 px-2.5">
+        <View
+          role={isError ? 'alert' : 'status'}
+          className={cn('flex-1 px-2.5', isCramped && 'min-w-4/5')}
+        >
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text className="shrink font-semibold">{title}</Text>
             {mark !== undefined && <Badge label={mark} tone="warning" />}

@@ -1,5 +1,8 @@
-import { Button } from '@/components/Button';
+import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { Button, IconButton } from '@/components/Button';
 import { Page } from '@/layouts/Page.layout';
+import { useProGate } from '@/screens/app/pro/hooks/usePaywall';
 import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
 import { SummaryCard } from '@/screens/app/stats/components/SummaryCard';
 import { Deleted } from '@/screens/shared/components/Deleted';
@@ -23,9 +26,12 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
 
 function ItemPage({ item }: { item: Item }) {
   const app = useApp();
+  const navigation = useNavigation();
+  const withPro = useProGate();
   const form = useDraft(() => getItemDraft(app, item.id));
   useLeaveGuard(form.isDirty);
 
+  const openStats = () => withPro('stats', () => navigation.navigate('Stats', { itemId: item.id }));
   const save = () =>
     form.submit((draft) => {
       saveItemDraft(app, draft);
@@ -33,7 +39,11 @@ function ItemPage({ item }: { item: Item }) {
     });
 
   return (
-    <Page title={item.name} footer={form.isDirty && <Button label="Save" onPress={save} />}>
+    <Page
+      title={item.name}
+      headerAction={<IconButton icon={ChartColumn} label="Stats" onPress={openStats} />}
+      footer={form.isDirty && <Button label="Save" onPress={save} />}
+    >
       <SummaryCard itemId={item.id} />
       <RemindersSection owner={item} />
       <ItemFields form={form} />

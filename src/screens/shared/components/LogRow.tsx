@@ -47,7 +47,7 @@ export function LogRow({ entry, isSelected = false, onPress }: LogRowProps) {
             {entry.itemName}
           </Text>
           {entry.early && <Badge label="early" tone="warning" />}
-          <Text variant="detail" tone="muted" className="ml-auto tabular-nums">
+          <Text variant="detail" tone="muted" className="ml-auto shrink-0 tabular-nums">
             {clock}
           </Text>
         </View>

@@ -23,7 +23,7 @@ export function BackupBanner() {
       <Banner
         icon={Archive}
         title="The backup failed"
-        message={failure}
+        message={failure.why}
         action={actionOf('Retry', backUp)}
       />
     );

@@ -27,7 +27,7 @@ export function BackUpRow({ title }: SettingProps) {
     <Row
       icon={Archive}
       title={title}
-      detail={`${last}\n${failure === null ? where : `The backup failed. ${failure}`}`}
+      detail={`${last}\n${failure === null ? where : `The backup failed. ${failure.why}`}`}
       detailTone={failure === null ? 'muted' : 'warning'}
       onPress={() => attempt(() => backUp(app))}
     />
