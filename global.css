@@ -1,4 +1,4 @@
-@import 'tailwindcss';
+@import 'tailwindcss' source('./src');
 @import 'uniwind';
 @import 'heroui-native/styles';
 

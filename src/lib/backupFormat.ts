@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import type { Preferences, Settings } from '@/types/settings.types';
 import { LATEST_DAY_START_HOUR } from './day';
 import { Refusal } from './errors';
 import { THEME_NAMES } from './themes';
@@ -27,30 +28,37 @@ export function checkLimits(measures: Partial<Record<Measure, number>>): void {
   }
 }
 
-export const preferencesSchema = z.object({
-  theme: z.enum(['system', ...THEME_NAMES]),
-  dayStartHour: z.int().check(z.gte(0), z.lte(LATEST_DAY_START_HOUR)),
-  healthEnabled: z.boolean(),
-  superFastLog: z.boolean(),
+const wholeNumber = v.pipe(v.number(), v.integer(), v.minValue(0));
+
+const preferencesSchema = v.object({
+  theme: v.picklist(['system', ...THEME_NAMES]),
+  dayStartHour: v.pipe(wholeNumber, v.maxValue(LATEST_DAY_START_HOUR)),
+  healthEnabled: v.boolean(),
+  superFastLog: v.boolean(),
 });
 
-const headerSchema = z.object({ app: z.literal('awhile'), version: z.int().check(z.positive()) });
+const headerSchema = v.object({ app: v.literal('awhile'), version: wholeNumber });
 
 /** The rows are checked by loading them, against the database's own constraints. */
-const dataSchema = z.extend(headerSchema, {
-  createdAt: z.int(),
+const dataSchema = v.object({
+  ...headerSchema.entries,
+  createdAt: wholeNumber,
   settings: preferencesSchema,
-  tables: z.record(z.string(), z.custom<Record<string, unknown>[]>(Array.isArray)),
+  tables: v.record(v.string(), v.custom<unknown[]>(Array.isArray)),
 });
 
-export type BackupData = z.infer<typeof dataSchema>;
+export type BackupData = v.InferOutput<typeof dataSchema>;
+
+/** Only the settings that travel in a backup. */
+export const preferencesOf = (settings: Settings): Preferences =>
+  v.parse(preferencesSchema, settings);
 
 export function parseBackupData(text: string, newestVersion: number): BackupData {
   const json: unknown = JSON.parse(text);
-  if (headerSchema.parse(json).version > newestVersion) {
+  if (v.parse(headerSchema, json).version > newestVersion) {
     throw new Refusal('This backup is from a newer Awhile. Update the app to restore it.');
   }
-  return dataSchema.parse(json);
+  return v.parse(dataSchema, json);
 }
 
 const BACKUPS_KEPT = 7;

@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 import { BACKUP_TABLES, countRecords, readSlices } from '@/db/backup.queries';
 import { MIGRATIONS } from '@/db/migrate';
 import { selectAllPhotos } from '@/db/photo.queries';
-import { checkLimits, DATA_ENTRY, photoEntry, preferencesSchema } from '@/lib/backupFormat';
+import { checkLimits, DATA_ENTRY, photoEntry, preferencesOf } from '@/lib/backupFormat';
 import { crc32 } from '@/lib/checksum';
 import { sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors';
@@ -87,7 +87,7 @@ async function writeData(
     push(bytes, isLast);
   }
 
-  const settings = JSON.stringify(preferencesSchema.parse(app.settings.getState()));
+  const settings = JSON.stringify(preferencesOf(app.settings.getState()));
   write(`{"app":"awhile","version":${MIGRATIONS.length},"createdAt":${app.now()},\n`);
   write(`"settings":${settings},\n"tables":{\n`);
 
