@@ -19,6 +19,13 @@ Object.assign(HTMLElement.prototype, {
   },
 });
 
+// A switch's thumb is moved by the style `start`, which CSS calls something else.
+Object.defineProperty(CSSStyleDeclaration.prototype, 'start', {
+  set(this: CSSStyleDeclaration, value: string) {
+    this.insetInlineStart = value;
+  },
+});
+
 // In a browser, Uniwind ties our light and dark colours to the root, so a theme's miniature would
 // show HeroUI's own.
 for (const style of document.querySelectorAll('style')) {

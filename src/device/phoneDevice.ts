@@ -24,7 +24,7 @@ import { widgets } from './widgets';
 export function createPhoneDevice(): Device {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
-    // Android closes a shared connection as soon as any one of its users is garbage collected.
+    // Android closes a shared connection when the first of its users is garbage collected.
     ...createDatabases((name) => openDatabaseSync(name, { useNewConnection: true }), 'awhile.db'),
     preferences: createPreferences(),
     now: () => Date.now(),

@@ -8,7 +8,7 @@ export function describeGap({ at, previousAt }: Log): string | null {
 }
 
 /** "Page 80 · +60". The first page of a read has nothing to count from. */
-export function describePage(page: number, previousPage: number | null): string {
+function describePage(page: number, previousPage: number | null): string {
   return joinParts([`Page ${page}`, previousPage !== null && `+${page - previousPage}`]);
 }
 

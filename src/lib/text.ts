@@ -1,7 +1,7 @@
 import { Refusal } from './errors';
 
-export const MAX_NAME_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 10_000;
+const MAX_NAME_LENGTH = 80;
+const MAX_NOTE_LENGTH = 10_000;
 
 export function tidy(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
@@ -40,9 +40,13 @@ export function parseOptionalText(text: string, maxLength: number, field: string
   return trimmed || null;
 }
 
+// Made once, because Hermes builds a new one for every toLocaleString and localeCompare.
+const countFormat = new Intl.NumberFormat('en-US');
+export const alphabet = new Intl.Collator();
+
 /** "1 log", "2,500 logs". */
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : plural}`;
+  return `${countFormat.format(count)} ${count === 1 ? noun : plural}`;
 }
 
 /** Joins the parts that are there: "2 cups · Home". */

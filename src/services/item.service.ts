@@ -10,7 +10,7 @@ import { countLogs } from '@/db/log.queries';
 import { Refusal } from '@/lib/errors';
 import { ITEM_KINDS } from '@/lib/itemKinds';
 import { search } from '@/lib/search';
-import { findByName, parseName } from '@/lib/text';
+import { alphabet, findByName, parseName } from '@/lib/text';
 import type { AppRuntime } from '@/types/app.types';
 import type { CatalogEntry, Item, ItemActivity, ItemChanges, NewItem } from '@/types/item.types';
 import { commit } from './commit';
@@ -35,7 +35,7 @@ export function listActivity(app: AppRuntime): ItemActivity[] {
 
 /** By name, so that with nothing typed the list is alphabetical. */
 export function searchItems(app: AppRuntime, text: string): ItemActivity[] {
-  const all = listActivity(app).sort((a, b) => a.item.name.localeCompare(b.item.name));
+  const all = listActivity(app).sort((a, b) => alphabet.compare(a.item.name, b.item.name));
   return search(all, text, ({ item }) => item.name);
 }
 

@@ -1,7 +1,7 @@
 import { latest } from '@/lib/collections';
 import type { AppRuntime } from '@/types/app.types';
 import type { Group } from '@/types/item.types';
-import type { Tile, TodaySection } from '@/types/today.types';
+import type { RunningDuration, Tile, TodaySection } from '@/types/today.types';
 import { listGroups } from './group.service';
 import { isOnToday, listWithReadings, type WithReading } from './reading.service';
 import { listReminders } from './reminderFacts.service';
@@ -9,6 +9,8 @@ import { getStepsByRoutine } from './routine.service';
 
 export interface Today {
   sections: TodaySection[];
+  /** Hidden ones too, or they could not be stopped. */
+  running: RunningDuration[];
   /** True with no sections when everything is hidden. */
   hasItems: boolean;
 }
@@ -46,5 +48,11 @@ export function getToday(app: AppRuntime): Today {
   }
 
   const sections = [...groups, null].map(toSection);
-  return { sections: sections.filter(({ tiles }) => tiles.length > 0), hasItems: items.length > 0 };
+  return {
+    sections: sections.filter(({ tiles }) => tiles.length > 0),
+    running: items.flatMap(({ item, runningSince: since }) =>
+      since === null ? [] : { item, since },
+    ),
+    hasItems: items.length > 0,
+  };
 }

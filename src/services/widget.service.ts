@@ -4,6 +4,7 @@ import { formatClock, formatMoment } from '@/lib/dateText';
 import { dateOf } from '@/lib/day';
 import { formatGap } from '@/lib/elapsed';
 import { recentSleep, staleFrom } from '@/lib/sleep';
+import { alphabet } from '@/lib/text';
 import type { AppRuntime } from '@/types/app.types';
 import type { WidgetEntry, WidgetPress } from '@/types/widget.types';
 import { commitOnce } from './commit';
@@ -28,7 +29,7 @@ export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEnt
   const buttons = getSuggestions(app)
     .filter(({ item }) => item.kind === 'item')
     .map(({ item }) => ({ itemId: item.id, name: item.name }))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => alphabet.compare(a.name, b.name));
 
   function entryFrom(from: number): WidgetEntry {
     const day = dayAt(app, from);

@@ -1,5 +1,5 @@
 import type { Reading } from './book.types';
-import type { Group, ItemActivity } from './item.types';
+import type { Group, Item, ItemActivity } from './item.types';
 import type { ReminderFacts } from './reminder.types';
 
 /** All that a tile on Today shows. */
@@ -9,6 +9,11 @@ export interface Tile extends ItemActivity {
   /** Set for a routine, whose `todayCount` is the steps done and `lastAt` its steps' latest log. */
   stepCount: number | null;
   reminders: ReminderFacts[];
+}
+
+export interface RunningDuration {
+  item: Item;
+  since: number;
 }
 
 export interface TodaySection {

@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { addItem } from '@/services/item.service';
 import { addList, logAt } from '../support/fixtures';
 import { button, heading, openApp, openTab, press, text, wait } from '../support/screens';
@@ -35,6 +37,19 @@ test('tapping a list offers its members, each with its own elapsed time', async 
   expect(text('Logged Snack: Apple')).toBeOnTheScreen();
 });
 
+test('Android’s back button closes a sheet', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const app = createTestApp();
+  addList(app, 'Snack', ['Apple']);
+  await openApp(app);
+  await press(/^Snack/);
+
+  const [, pressBack] = listen.mock.lastCall;
+  await act(async () => pressBack());
+
+  expect(heading('Snack')).toBeNull();
+});
+
 describe('a duration', () => {
   async function reopenWithNapRunning() {
     const before = createTestApp({ now: '2027-03-01T08:00' });
@@ -50,6 +65,15 @@ describe('a duration', () => {
     await wait(app, 2000);
 
     expect(text('0:40:02')).toBeOnTheScreen();
+  });
+
+  test('can be stopped even when its item is hidden', async () => {
+    const app = createTestApp();
+    logAt(app, addItem(app, { name: 'Nap', kind: 'duration', hidden: true }), '2027-03-01T07:20');
+
+    await openApp(app);
+
+    expect(button('Stop Nap')).toBeOnTheScreen();
   });
 
   test('stops on a second tap', async () => {

@@ -13,7 +13,16 @@ beforeEach(() => {
 const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
 /** Lets promises and short timers run out. */
-const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
+async function settle() {
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(looseText(screen.root)).toEqual([]);
+}
+
+/** Text outside a Text is an error on a phone, and the test renderer lets it pass. */
+function looseText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : node.children.flatMap(looseText);
+}
 
 export async function openApp(app) {
   render(<App app={app} />);

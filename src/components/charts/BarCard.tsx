@@ -1,10 +1,10 @@
 import { BarChart } from 'react-native-gifted-charts';
-import { ChartCard, type ChartWords } from './ChartCard';
+import { PlotCard, type PlotWords } from './PlotCard';
 import { usePlainPlot } from './usePlainPlot';
 
 const BAR_SHARE = 0.7;
 
-interface BarCardProps extends Omit<ChartWords, 'summary' | 'axisLabels'> {
+interface BarCardProps extends Omit<PlotWords, 'summary' | 'axisLabels'> {
   bars: { label: string; value: number }[];
   reference?: number;
   /** By default, the labels of the first and the last bar. */
@@ -19,7 +19,7 @@ export function BarCard({ bars, reference, axisLabels, ...words }: BarCardProps)
   const spoken = bars.filter((bar) => bar.value > 0).map((bar) => `${bar.label}: ${bar.value}`);
 
   return (
-    <ChartCard
+    <PlotCard
       {...words}
       summary={`${words.title}. ${spoken.join(', ') || 'Nothing in this period'}.`}
       axisLabels={axisLabels ?? [bars[0]?.label ?? '', bars.at(-1)?.label ?? '']}

@@ -1,12 +1,12 @@
 import { LineChart } from 'react-native-gifted-charts';
 import { type Point, spacingByTime } from '@/lib/plot';
-import { ChartCard, type ChartWords } from './ChartCard';
+import { PlotCard, type PlotWords } from './PlotCard';
 import { usePlainPlot } from './usePlainPlot';
 
 /** Keeps the first and the last dot inside the plot. */
 const INSET = 5;
 
-interface LineCardProps extends ChartWords {
+interface LineCardProps extends PlotWords {
   /** Oldest first. */
   points: Point[];
   /** Where the line is heading, joined to it by dashes. */
@@ -41,5 +41,5 @@ export function LineCard({ points, projection, max, reference, ...words }: LineC
     );
   }
 
-  return <ChartCard {...words} renderPlot={renderPlot} />;
+  return <PlotCard {...words} renderPlot={renderPlot} />;
 }

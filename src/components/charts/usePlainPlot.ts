@@ -1,5 +1,5 @@
 import { useThemeColor } from 'heroui-native/hooks';
-import { PLOT_HEIGHT } from './ChartCard';
+import { PLOT_HEIGHT } from './PlotCard';
 
 /** The chart library's settings for a plot with a baseline, a dashed reference line and no grid. */
 export function usePlainPlot(max: number, reference?: number) {

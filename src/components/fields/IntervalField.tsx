@@ -34,6 +34,7 @@ export function IntervalField({ units, value, onChange, children, ...field }: In
       <View className="flex-row gap-2">
         <Input
           label={field.label}
+          error={field.error}
           placeholder="None"
           inputMode="decimal"
           className="min-w-0 flex-1"

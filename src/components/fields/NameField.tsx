@@ -27,12 +27,7 @@ export function NameField({ label = 'Name', name, icon }: NameFieldProps) {
         >
           <Icon icon={icon.value} size={24} tone="accent" />
         </Pressable>
-        <Input
-          label={label}
-          className="min-w-0 flex-1"
-          value={name.value}
-          onChange={name.onChange}
-        />
+        <Input label={label} className="min-w-0 flex-1" {...name} />
       </View>
     </Field>
   );

@@ -46,10 +46,10 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
     <ConfirmContext value={confirm}>
       {children}
       {asked && (
-        <Dialog isOpen onOpenChange={() => answer(false)}>
+        <Dialog isOpen animation="disable-all" onOpenChange={() => answer(false)}>
           <Dialog.Portal>
             <Dialog.Overlay />
-            <Dialog.Content isSwipeable={false} className="gap-2">
+            <Dialog.Content isSwipeable={false} className="gap-2 border border-border">
               <Dialog.Title className="font-bold text-xl">{asked.title}</Dialog.Title>
               <Dialog.Description>{asked.message}</Dialog.Description>
               <View className="mt-3 gap-2">

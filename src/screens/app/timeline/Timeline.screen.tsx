@@ -1,6 +1,8 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useDeferredValue, useState } from 'react';
+import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { useIsCramped } from '@/components/useIsCramped';
 import { Page } from '@/layouts/Page.layout';
 import { LogList } from '@/screens/shared/components/LogList';
 import type { LogFilter } from '@/types/log.types';
@@ -15,12 +17,13 @@ export function TimelineScreen() {
   // Typing stays ahead of a search through years of notes.
   const listFilter = useDeferredValue(filter);
   const measure = useMeasure();
+  const MeasureButton = useIsCramped() ? IconButton : Chip;
 
   return (
     <Page
       title="Timeline"
       scrolls={false}
-      headerAction={<Chip icon={Ruler} label="Measure" onPress={measure.toggle} />}
+      headerAction={<MeasureButton icon={Ruler} label="Measure" onPress={measure.toggle} />}
     >
       <FindBar filter={filter} onChange={setFilter} />
       <LogList

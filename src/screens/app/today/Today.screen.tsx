@@ -16,7 +16,7 @@ import { RunningDock } from './components/RunningDock';
 const MIN_END_SPACE = 104;
 
 export function TodayScreen() {
-  const { sections, hasItems } = useRead(getToday);
+  const { sections, running, hasItems } = useRead(getToday);
   const [dockHeight, setDockHeight] = useState(0);
   const tiles = sections.flatMap((section) => section.tiles);
 
@@ -37,7 +37,7 @@ export function TodayScreen() {
           <View style={{ height: Math.max(dockHeight, MIN_END_SPACE) }} />
         )}
       </Page>
-      <RunningDock tiles={tiles} height={dockHeight} onHeight={setDockHeight} />
+      <RunningDock running={running} height={dockHeight} onHeight={setDockHeight} />
     </>
   );
 }

@@ -46,7 +46,7 @@ export function LogList({ filter, header, empty, hasDayHeadings = true, renderRo
 }
 
 /** Names the day of `at`, unless the row above is of the same day. */
-export function DayHeading({ at, above }: { at: number; above: number | undefined }) {
+function DayHeading({ at, above }: { at: number; above: number | undefined }) {
   const startHour = useSetting('dayStartHour');
   const today = useCurrentDay();
   const day = dayOf(at, startHour);

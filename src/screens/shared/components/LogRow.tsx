@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { IconChip } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsCramped } from '@/components/useIsCramped';
 import { formatClock } from '@/lib/dateText';
 import { describeDetails, describeGap } from '@/lib/logText';
 import { countOf, joinParts } from '@/lib/text';
@@ -22,6 +23,7 @@ interface LogRowProps {
 export function LogRow({ entry, isSelected = false, onPress }: LogRowProps) {
   const { edit } = useLogActions();
   const clock = formatClock(entry.at, useStatus('uses24h'));
+  const isCramped = useIsCramped();
   const ago = useAgo(entry.at);
   const gap = describeGap(entry);
   const photos = entry.photoCount > 0 && countOf(entry.photoCount, 'photo');
@@ -42,7 +44,7 @@ export function LogRow({ entry, isSelected = false, onPress }: LogRowProps) {
     >
       <IconChip icon={isSelected ? Check : entry.icon} isSolid={isSelected} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
+        <View className={cn('flex-row items-center gap-x-2', isCramped && 'flex-wrap')}>
           <Text numberOfLines={2} className="shrink font-semibold">
             {entry.itemName}
           </Text>

@@ -5,7 +5,7 @@ import { useIsInSheet, useSheets } from '@/components/overlays/sheets';
 import { describeOutlook } from '@/lib/bookText';
 import { toWholeNumber } from '@/lib/numbers';
 import { currentPage } from '@/lib/pace';
-import { countOf } from '@/lib/text';
+import { countOf, joinParts } from '@/lib/text';
 import { useAnnounceLogs } from '@/screens/shared/hooks/useAnnounceLogs';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
@@ -37,10 +37,11 @@ export function PageForm({ book, reading }: { book: Item; reading: Reading }) {
   }));
 
   function describeProgress() {
-    const now = getReading(app, book.id);
-    if (lastPage === 0) return 'Log again later to get a finish date';
-    const outlook = describeOutlook(now, currentDay(app), dayStartHour(app));
-    return `+${countOf(currentPage(now) - lastPage, 'page')} · ${outlook}`;
+    const after = getReading(app, book.id);
+    return joinParts([
+      lastPage > 0 && `+${countOf(currentPage(after) - lastPage, 'page')}`,
+      describeOutlook(after, currentDay(app), dayStartHour(app)),
+    ]);
   }
 
   const save = () =>

@@ -21,6 +21,7 @@ export function MembersField({ value: members, onChange, error }: Binding<Member
         <View key={index} className="flex-row items-center">
           <Input
             label={`Member ${index + 1}`}
+            placeholder={`Member ${index + 1}`}
             className="min-w-0 flex-1"
             value={name}
             onChange={(typed) => rename(index, typed)}

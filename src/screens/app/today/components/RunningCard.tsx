@@ -9,9 +9,9 @@ import { Text } from '@/components/Text';
 import { formatTimer } from '@/lib/elapsed';
 import { useItemActions } from '@/screens/shared/hooks/useItemActions';
 import { useApp } from '@/stores/useApp';
-import type { Item } from '@/types/item.types';
+import type { RunningDuration } from '@/types/today.types';
 
-export function RunningCard({ item, since }: { item: Item; since: number }) {
+export function RunningCard({ item, since }: RunningDuration) {
   const { tap } = useItemActions();
   return (
     <BounceShield className="mb-2 rounded-3xl bg-surface">

@@ -2,17 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useToasts } from '@/components/overlays/toasts';
-import type { Tile } from '@/types/today.types';
+import type { RunningDuration } from '@/types/today.types';
 import { RunningCard } from './RunningCard';
 
 interface RunningDockProps {
-  tiles: Tile[];
+  running: RunningDuration[];
   height: number;
   onHeight: (height: number) => void;
 }
 
 /** Running durations float above the tab bar. At the top, starting one would push the tiles down. */
-export function RunningDock({ tiles, height, onHeight }: RunningDockProps) {
+export function RunningDock({ running, height, onHeight }: RunningDockProps) {
   const { setLift } = useToasts();
   const isFocused = useIsFocused();
   useEffect(() => setLift(isFocused ? height : 0), [setLift, isFocused, height]);
@@ -23,10 +23,9 @@ export function RunningDock({ tiles, height, onHeight }: RunningDockProps) {
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
       <ScrollView className="max-h-56" alwaysBounceVertical={false}>
-        {tiles.map(
-          ({ item, runningSince }) =>
-            runningSince !== null && <RunningCard key={item.id} item={item} since={runningSince} />,
-        )}
+        {running.map((duration) => (
+          <RunningCard key={duration.item.id} {...duration} />
+        ))}
       </ScrollView>
     </View>
   );

@@ -59,21 +59,21 @@ export function TileFace({ tile, text, isPressed }: TileFaceProps) {
         </View>
       )}
       {canWarn && <Warning {...text} />}
-      {text.hasReminder && (
-        <View className="absolute top-3 left-3">
+      <View className="absolute top-2.5 min-h-4 w-full max-w-36 flex-row items-center px-2.5">
+        {text.hasReminder && (
           <Icon icon={Bell} size={13} tone={text.overdue ? 'warning' : 'muted'} />
-        </View>
-      )}
-      {!reading && text.count !== '0' && (
-        <Text
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={1.5}
-          className="absolute top-2.5 right-3 font-bold"
-        >
-          {text.count}
-        </Text>
-      )}
+        )}
+        {!reading && text.count !== '0' && (
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={1.5}
+            className="ml-auto font-bold"
+          >
+            {text.count}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

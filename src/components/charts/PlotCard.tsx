@@ -7,7 +7,7 @@ import { useIsCramped } from '../useIsCramped';
 
 export const PLOT_HEIGHT = 96;
 
-export interface ChartWords {
+export interface PlotWords {
   title: string;
   detail: string;
   figure: { label: string; value: string };
@@ -19,11 +19,11 @@ export interface ChartWords {
   isWide?: boolean;
 }
 
-interface ChartCardProps extends ChartWords {
+interface PlotCardProps extends PlotWords {
   renderPlot: (width: number) => ReactNode;
 }
 
-export function ChartCard({
+export function PlotCard({
   title,
   detail,
   figure,
@@ -31,7 +31,7 @@ export function ChartCard({
   axisLabels,
   isWide,
   renderPlot,
-}: ChartCardProps) {
+}: PlotCardProps) {
   const isStacked = useIsCramped() || isWide;
   const [width, setWidth] = useState(0);
 
