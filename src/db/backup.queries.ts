@@ -35,6 +35,11 @@ function columnsOf(db: Database, table: Table) {
     .filter(({ name }) => !DERIVED_COLUMNS.includes(name));
 }
 
+/** A database of an older version lacks the tables that came later. */
+export function backupTablesIn(db: Database): Table[] {
+  return BACKUP_TABLES.filter((table) => columnsOf(db, table).length > 0);
+}
+
 export function countRecords(db: Database, ...tables: Table[]): number {
   const counts = tables.map((table) => `(SELECT count(*) FROM ${table})`);
   return getNumber(db, `SELECT ${counts.join(' + ')}`) ?? 0;

@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 import {
-  BACKUP_TABLES,
+  backupTablesIn,
   hasMismatchedRecords,
   prepareInsert,
   SLICE_ROWS,
@@ -86,7 +86,7 @@ async function loadRecords(
   const totalRows = sum(Object.values(tables).map((rows) => rows.length));
   let rowsDone = 0;
 
-  for (const table of BACKUP_TABLES) {
+  for (const table of backupTablesIn(staging)) {
     const rows = tables[table];
     if (!rows) throw new Error(`The table ${table} is missing.`);
     const insert = prepareInsert(staging, table);
