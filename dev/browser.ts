@@ -36,6 +36,7 @@ async function startPreview() {
     ...(await openBrowserDatabases()),
     preferences: localStorage,
     now: () => Date.now(),
+    giveWay: () => new Promise((resolve) => setTimeout(resolve)),
     newId: () => crypto.randomUUID(),
     calendarStyle: () => ({ uses24h: !hour12, firstWeekday: hour12 ? 0 : 1 }),
     haptic: () => {},

@@ -42,6 +42,7 @@ export async function openBrowserFiles(): Promise<Files> {
     async share(path, mimeType) {
       const link = { href: urlOf(path, mimeType), download: path.split('/')[1] };
       Object.assign(document.createElement('a'), link).click();
+      return true;
     },
   };
 }

@@ -1,9 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import { useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
-
-/** A second tap this soon after the first was not meant. */
-export const BOUNCE_MS = 500;
+import { BOUNCE_MS } from '@/lib/bounce';
 
 /** For something that a tap can bring up under the finger: a bounce passes through it. */
 export function BounceShield({ className, ...props }: ViewProps) {

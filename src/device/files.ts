@@ -1,5 +1,6 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 import type { FilePath, Files, Folder } from '@/types/files.types';
 
 function directoryOf(folder: Folder): Directory {
@@ -14,6 +15,14 @@ export function fileAt(path: FilePath): File {
   return new File(directoryOf(folder), name);
 }
 
+function withHandle<T>(handle: FileHandle, work: (handle: FileHandle) => T): T {
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
+}
+
 export const phoneFiles: Files = {
   list: (folder) =>
     directoryOf(folder)
@@ -25,18 +34,16 @@ export const phoneFiles: Files = {
   },
   read(path, offset = 0, length = Infinity) {
     const file = fileAt(path);
-    const handle = file.open(FileMode.ReadOnly);
-    try {
+    return withHandle(file.open(FileMode.ReadOnly), (handle) => {
       handle.offset = offset;
       return handle.readBytes(Math.max(0, Math.min(length, file.size - offset)));
-    } finally {
-      handle.close();
-    }
+    });
   },
   append(path, bytes) {
     const file = fileAt(path);
     if (!file.exists) file.create();
-    file.write(bytes, { append: true });
+    // On iOS, `File.write` appends with a call that crashes on a full disk. A handle throws.
+    withHandle(file.open(FileMode.Append), (handle) => handle.writeBytes(bytes));
   },
   copy: (from, to) => fileAt(from).copy(fileAt(to), { overwrite: true }),
   move: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
@@ -53,7 +60,14 @@ export const phoneFiles: Files = {
       result && { size: result.size, copyTo: (to) => result.copy(fileAt(to), { overwrite: true }) }
     );
   },
-  share: (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),
+  async share(path, mimeType) {
+    const { uri } = fileAt(path);
+    // React Native's own sheet says whether it was cancelled, but takes files only on iOS.
+    if (Platform.OS === 'ios')
+      return (await Share.share({ url: uri })).action === Share.sharedAction;
+    await shareAsync(uri, { mimeType });
+    return true;
+  },
 };
 
 /** Reads a temporary file, and deletes it. */

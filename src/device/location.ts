@@ -4,8 +4,9 @@ import type { AddressSearch, Locator } from '@/types/place.types';
 
 export const phoneLocator: Locator = {
   async isDenied() {
-    const { status } = await Location.getForegroundPermissionsAsync();
-    return status === 'denied';
+    // Android also says "denied" once "Only this time" has run out, and then it will ask again.
+    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    return !granted && !canAskAgain;
   },
   requestAccess: async () => (await Location.requestForegroundPermissionsAsync()).granted,
   async getFix() {

@@ -28,6 +28,8 @@ export function createPhoneDevice(): Device {
     ...createDatabases((name) => openDatabaseSync(name, { useNewConnection: true }), 'awhile.db'),
     preferences: createPreferences(),
     now: () => Date.now(),
+    // Not a timer: Android stops those when the app leaves the screen, and a backup would stall.
+    giveWay: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
     newId: randomUUID,
     calendarStyle,
     haptic: () => void impactAsync(ImpactFeedbackStyle.Medium),

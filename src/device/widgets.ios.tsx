@@ -22,16 +22,13 @@ function TodayWidget(props: Props, environment: WidgetEnvironment) {
   const accent = isDark ? '#34d3bd' : '#0a6b62';
   const small = [font({ size: 13 }), foregroundStyle(isDark ? '#a6a6af' : '#5f5f69')];
 
+  const ground = containerBackground(isDark ? '#18181b' : '#ffffff', 'widget');
+
+  // The gallery's placeholder, and a widget added before the app has run, get no props.
+  if (!props.buttons) return <Text modifiers={[ground, foregroundStyle(accent)]}>Open Awhile</Text>;
+
   return (
-    <VStack
-      alignment="leading"
-      spacing={6}
-      modifiers={[
-        containerBackground(isDark ? '#18181b' : '#ffffff', 'widget'),
-        tint(accent),
-        lineLimit(1),
-      ]}
-    >
+    <VStack alignment="leading" spacing={6} modifiers={[ground, tint(accent), lineLimit(1)]}>
       <HStack alignment="top" spacing={16}>
         <VStack alignment="leading" spacing={0}>
           <Text modifiers={[font({ size: 34, weight: 'bold' }), foregroundStyle(accent)]}>

@@ -1,19 +1,20 @@
 import type { AlertSource } from '@/types/reminder.types';
 import type { FireAt } from '@/types/scheduler.types';
 
-// An alert's id says what it is about and when it fires. So an alert that moves is a new alert, and a
-// response needs no other data.
+// An alert's id says what it is about and when it fires. So an alert that moves is a new alert, and
+// a response needs no other data.
 
 export function alertId(source: AlertSource, subjectId: string, fireAt: FireAt): string {
-  return [source, subjectId, typeof fireAt === 'number' ? fireAt : 'daily'].join('/');
+  const time = typeof fireAt === 'number' ? fireAt : `daily.${fireAt.hour}.${fireAt.minute}`;
+  return [source, subjectId, time].join('/');
 }
 
 /** A daily alert always has a showing ahead, so its `firesAt` is Infinity. */
 export function parseAlertId(id: string) {
-  const [source, subjectId = '', time] = id.split('/');
+  const [source, subjectId = '', time = ''] = id.split('/');
   return {
     source: source as AlertSource,
     subjectId,
-    firesAt: time === 'daily' ? Infinity : Number(time),
+    firesAt: time.startsWith('daily') ? Infinity : Number(time),
   };
 }

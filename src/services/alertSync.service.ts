@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import {
   doubtScheduledAlerts,
   forgetScheduledAlert,
@@ -7,6 +8,7 @@ import {
 import { selectRunningLogs } from '@/db/log.queries';
 import { parseAlertId } from '@/lib/alertId';
 import { type Plan, planAlerts } from '@/lib/reminderPlan';
+import { nextFireTime } from '@/lib/timeOfDay';
 import type { AppRuntime } from '@/types/app.types';
 import type { Alert } from '@/types/reminder.types';
 import { getItem } from './item.service';
@@ -69,8 +71,9 @@ async function send(app: AppRuntime, alert: Alert, lastSent: string | undefined)
   const json = JSON.stringify([fireAt, text, actions]);
   const earliest = app.now() + MIN_LEAD_MS;
   const isImminent = parseAlertId(id).firesAt < earliest;
-  // Sending an alert again just as it fires could show it twice.
-  if (json === lastSent || (isImminent && lastSent !== undefined)) return;
+  if (json === lastSent) return;
+  // Sending an alert again just as it fires could show it twice, or not at all.
+  if (lastSent !== undefined && (isImminent || mayBeRunningLate(app, alert))) return;
 
   // Noted first, so that the alert can be cancelled even if the app dies during the call.
   recordScheduledAlert(app.db, id, '');
@@ -82,6 +85,13 @@ async function send(app: AppRuntime, alert: Alert, lastSent: string | undefined)
   );
   recordScheduledAlert(app.db, id, json);
   if (result === 'blocked') await refreshReminderBlock(app);
+}
+
+/** Without exact alarms, today's showing of a daily alert can still be on its way an hour later. */
+function mayBeRunningLate(app: AppRuntime, { fireAt, answeredAt }: Alert): boolean {
+  if (app.status.getState().reminderBlock !== 'exactAlarms') return false;
+  const due = nextFireTime(fireAt, app.now() - millisecondsInHour);
+  return due <= app.now() && (answeredAt ?? -Infinity) < due;
 }
 
 async function clearAnsweredFromTray(app: AppRuntime, plan: Plan): Promise<void> {

@@ -6,7 +6,7 @@ import type { AppRuntime } from '@/types/app.types';
 import { hasRecords, requireRecords, writeBackup } from './backupWriter.service';
 import { currentDay, dayAt } from './day.service';
 import { sweepPhotoFiles } from './photo.service';
-import { runTransfer } from './transfer.service';
+import { runTransfer, transferEnd } from './transfer.service';
 
 const DRAFT = 'scratch/backup.zip';
 const EXPORT_NUDGE_AFTER = 30 * millisecondsInDay;
@@ -44,7 +44,9 @@ export async function backUpIfDue(app: AppRuntime): Promise<void> {
   // A refused permission prompt ends in a resume, so trying again at once would ask forever.
   if (backupFailure && Math.abs(app.now() - backupFailure.at) < millisecondsInHour) return;
   const isDone = lastBackupAt !== null && dayAt(app, lastBackupAt) === currentDay(app);
-  if (!isDone && !app.status.getState().transfer && hasRecords(app)) await backUp(app);
+  if (isDone || !hasRecords(app)) return;
+  // Waiting keeps a background run alive for the backup that the last visit left unfinished.
+  await (app.status.getState().transfer ? transferEnd(app) : backUp(app));
 }
 
 /** On iOS the daily backups go when the app does, so a copy should leave the phone now and then. */

@@ -27,8 +27,10 @@ export const isBackupExportFree = (app: AppRuntime) => app.device.platform === '
 export async function exportBackup(app: AppRuntime): Promise<void> {
   if (!isBackupExportFree(app)) requirePro(app, 'exports');
   requireRecords(app);
-  await writeAndShare(app, 'zip', (path, progress) => writeBackup(app, path, progress));
-  app.settings.setState({ lastExportAt: app.now() });
+  const isShared = await writeAndShare(app, 'zip', (path, progress) =>
+    writeBackup(app, path, progress),
+  );
+  if (isShared) app.settings.setState({ lastExportAt: app.now() });
 }
 
 export function exportCsv(app: AppRuntime): Promise<void> {
@@ -91,8 +93,8 @@ async function writeAndShare(
   app: AppRuntime,
   extension: keyof typeof MIME_TYPES,
   write: (path: FilePath, progress: Progress) => Promise<void>,
-): Promise<void> {
+): Promise<boolean> {
   const path = `scratch/awhile-export-${format(app.now(), 'yyyy-MM-dd')}.${extension}` as const;
   await runTransfer(app, (stage) => write(path, stage('Exporting')));
-  await app.device.files.share(path, MIME_TYPES[extension]);
+  return app.device.files.share(path, MIME_TYPES[extension]);
 }

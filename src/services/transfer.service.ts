@@ -23,7 +23,7 @@ export async function runTransfer<T>(
     const isNewStage = app.status.getState().transfer?.label !== label;
     if (!isNewStage && performance.now() - sliceStart < SLICE_MS) return;
     app.status.setState({ transfer: { label, fraction } });
-    await new Promise((resolve) => setTimeout(resolve));
+    await app.device.giveWay();
     sliceStart = performance.now();
   };
 
@@ -35,4 +35,15 @@ export async function runTransfer<T>(
     app.status.setState({ transfer: null });
     markChanged(app);
   }
+}
+
+/** Resolves when the transfer under way ends. */
+export function transferEnd(app: AppRuntime): Promise<void> {
+  return new Promise((resolve) => {
+    const stop = app.status.subscribe(({ transfer }) => {
+      if (transfer) return;
+      stop();
+      resolve();
+    });
+  });
 }

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
-import { countLogsPerRange } from '@/db/activity.queries';
+import { countLogsPerRange, selectLastTimeBefore } from '@/db/activity.queries';
+import { isBounce } from '@/lib/bounce';
 import { formatClock, formatMoment } from '@/lib/dateText';
 import { dateOf } from '@/lib/day';
 import { formatGap } from '@/lib/elapsed';
@@ -71,7 +72,7 @@ export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEnt
 
 /** Logs at the time of the press, once however often the press arrives. */
 export function logWidgetPress(app: AppRuntime, { itemId, at }: WidgetPress): void {
-  if (!findItem(app, itemId)) return;
+  if (!findItem(app, itemId) || isBounce(at, selectLastTimeBefore(app.db, itemId, at))) return;
   commitOnce(app, `widget/${itemId}/${at}`, () =>
     logItem(app, itemId, { at: Math.min(at, app.now()) }),
   );

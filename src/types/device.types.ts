@@ -32,6 +32,8 @@ export interface Device {
   openScratchDatabase(): TemporaryDatabase;
   preferences: StateStorage;
   now(): number;
+  /** Resolves once waiting taps and drawing have had their turn. */
+  giveWay(): Promise<void>;
   newId(): string;
   calendarStyle(): CalendarStyle;
   /** The short buzz that confirms a log. */

@@ -23,5 +23,6 @@ export interface Files {
   freeSpace(): number;
   /** Lets the user choose any file. Null when they chose none. */
   pick(): Promise<{ size: number; copyTo(path: FilePath): Promise<void> } | null>;
-  share(path: FilePath, mimeType: string): Promise<void>;
+  /** False when the user called it off, which only iOS tells. */
+  share(path: FilePath, mimeType: string): Promise<boolean>;
 }

@@ -20,7 +20,7 @@ export interface Fix extends Coordinates {
 }
 
 export interface Locator {
-  /** False before the user has been asked. */
+  /** False for as long as the system will still ask. */
   isDenied(): Promise<boolean>;
   /** Asks if need be. */
   requestAccess(): Promise<boolean>;

@@ -47,14 +47,15 @@ test('iOS has a text for only the permissions that the app uses', () => {
     (key) => key.match(/^NS(.+)UsageDescription$/)?.[1] ?? [],
   );
 
-  // The store demands HealthUpdate even of an app that only reads. LocalNetwork is the development
-  // client's, which takes it out of release builds.
+  // The store demands HealthUpdate and Motion, which are never asked for, because libraries link
+  // that code. LocalNetwork is the development client's, which takes it out of release builds.
   expect(asked.sort()).toEqual([
     'Camera',
     'HealthShare',
     'HealthUpdate',
     'LocalNetwork',
     'LocationWhenInUse',
+    'Motion',
     'PhotoLibrary',
   ]);
 });

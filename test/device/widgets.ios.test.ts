@@ -45,6 +45,10 @@ test('the widget draws the count, the latest logs and sleep', () => {
   ]);
 });
 
+test('with no data yet, the widget says to open the app', () => {
+  expect(draw({})).toMatchObject([{ children: 'Open Awhile' }]);
+});
+
 test('a press on a later entry of the timeline is queued for the app', async () => {
   await widgets.show([WIDGET_ENTRY, { ...WIDGET_ENTRY, from: 2000 }]);
   const [, { props }] = await widget.getTimeline();

@@ -33,6 +33,7 @@ export function createFakeDevice(
       removeItem: (key) => stored.delete(key),
     },
     now: clock.now,
+    giveWay: () => new Promise<void>((resolve) => setTimeout(resolve)),
     newId: (): string => crypto.randomUUID(),
     calendarStyle: (): CalendarStyle => ({ uses24h: true, firstWeekday: 1 }),
     haptic: () => {},

@@ -46,7 +46,10 @@ export function createFakeFiles(stored = new Map<FilePath, Uint8Array[]>()): Fak
       const { picked } = files;
       return picked && { size: picked.length, copyTo: async (to) => void stored.set(to, [picked]) };
     },
-    share: async (path) => void files.shared.push({ name: nameOf(path), bytes: contents(path) }),
+    async share(path) {
+      files.shared.push({ name: nameOf(path), bytes: contents(path) });
+      return true;
+    },
   };
   return files;
 }

@@ -88,6 +88,16 @@ test('the same press imported twice makes one log, at the time of the press', as
   expect(listEntries(app)).toMatchObject([press]);
 });
 
+test('a second press within half a second is a bounce', async () => {
+  const app = createTestApp();
+  const itemId = addItem(app, { name: 'Coffee' }).id;
+  app.device.widgets.queue = [2000, 1800, 1000].map((ago) => ({ itemId, at: app.now() - ago }));
+
+  await wake(app);
+
+  expect(listEntries(app).map((log) => app.now() - log.at)).toEqual([1000, 2000]);
+});
+
 test('a press keeps to the cooldown', async () => {
   const { app, coffee } = fourCoffees();
 

@@ -50,6 +50,24 @@ test.each([
   expect(cancels.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });
 
+test.each([
+  ['09:20', 0],
+  ['10:20', 1],
+])(
+  'without exact alarms, a resume at %s resends a daily 09:00 alert %i time(s)',
+  async (time, count) => {
+    const app = createTestApp({ now: '2027-03-01T08:00', plan: 'pro' });
+    app.device.scheduler.permission = 'exactAlarms';
+    addReminder(app, addItem(app, { name: 'Pill' }), { type: 'dailyAt', timeOfDay: '09:00' });
+    await runUntil(app, time);
+    const schedule = jest.spyOn(app.device.scheduler, 'schedule');
+
+    await wake(app);
+
+    expect(schedule).toHaveBeenCalledTimes(count);
+  },
+);
+
 test('a log clears its own shown alert, and an unrelated one does not', async () => {
   const { app, pill, water, scheduler } = await pillDueAt1400();
   await runUntil(app, '14:05');

@@ -105,3 +105,12 @@ test('on iOS, exporting a backup is free', async () => {
 
   expect(app.device.files.shared).toMatchObject([{ name: 'awhile-export-2027-03-01.zip' }]);
 });
+
+test('an export that is called off does not count as a copy', async () => {
+  const app = appWithLogs(1, { platform: 'ios' });
+  app.device.files.share = async () => false;
+
+  await exportBackup(app);
+
+  expect(app.settings.getState().lastExportAt).toBeNull();
+});

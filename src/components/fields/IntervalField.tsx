@@ -6,7 +6,7 @@ import { Button } from '../Button';
 import { ChoiceSheet } from '../overlays/Choice.sheet';
 import { useSheets } from '../overlays/sheets';
 import { Field, type FieldText } from './Field';
-import { Input } from './TextField';
+import { Input } from './Input';
 
 interface IntervalFieldProps extends PropsWithChildren<FieldText> {
   units: IntervalUnit[];

@@ -3,7 +3,7 @@ import { Icon } from '../Icon';
 import { useSheets } from '../overlays/sheets';
 import { Field } from './Field';
 import { IconPickerSheet } from './IconPicker.sheet';
-import { Input } from './TextField';
+import { Input } from './Input';
 
 interface NameFieldProps {
   label?: string;

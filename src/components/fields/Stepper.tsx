@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { stepDecimal } from '@/lib/numbers';
 import { IconButton } from '../Button';
-import { Input } from './TextField';
+import { Input } from './Input';
 
 interface StepperProps {
   /** What is being counted. */

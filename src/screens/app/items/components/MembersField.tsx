@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Field } from '@/components/fields/Field';
-import { Input } from '@/components/fields/TextField';
+import { Input } from '@/components/fields/Input';
 import { FREE_LIST_MEMBERS } from '@/lib/slots';
 import { useProGate } from '@/screens/app/pro/hooks/usePaywall';
 import type { Binding } from '@/screens/shared/hooks/useDraft';

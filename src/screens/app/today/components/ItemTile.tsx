@@ -26,11 +26,15 @@ export const ItemTile = memo(function ItemTile({ tile, isSuggestion = false }: I
     <Pressable
       accessibilityRole="button"
       accessibilityLabel={isSuggestion ? `${text.label}, suggested` : text.label}
-      accessibilityActions={[{ name: 'activate' }, { name: 'longpress', label: 'More' }]}
+      accessibilityActions={[
+        { name: 'activate', label: 'Log' },
+        { name: 'longpress', label: 'More' },
+      ]}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === 'activate' ? tap() : hold()
       }
       style={{ flexGrow: 1 }}
+      onAccessibilityTap={tap}
       onPress={tap}
       onLongPress={hold}
     >
