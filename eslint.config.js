@@ -35,6 +35,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

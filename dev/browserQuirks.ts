@@ -30,6 +30,7 @@ Object.defineProperty(CSSStyleDeclaration.prototype, 'start', {
 // show HeroUI's own.
 for (const style of document.querySelectorAll('style')) {
   const rootOnly = /:root:where\((\.light|\.dark), [^)]*\)/g;
-  if (style.textContent.match(rootOnly))
+  if (style.textContent.match(rootOnly)) {
     style.textContent = style.textContent.replace(rootOnly, '$1');
+  }
 }

@@ -43,6 +43,16 @@ test('a bounce does not press the toast that comes up under the finger', async (
   await expect(tile).toHaveAccessibleName(/just now/);
 });
 
+test('a bounce on Stop does not log the tile that was behind it', async ({ page }) => {
+  await page.goto('/?sample=month');
+  await tap(page, /^Walk the dog/);
+  await control(page, /^Laundry/).evaluate((element) => element.scrollIntoView({ block: 'end' }));
+
+  await control(page, 'Stop Walk the dog').dblclick({ delay: 60 });
+
+  await expect(page.getByText('Stopped Walk the dog')).toBeVisible();
+});
+
 test('scrolling far down a decade loses and repeats no row', async ({ page }) => {
   await page.clock.setFixedTime('2027-02-20T12:00Z');
   await page.goto('/?sample=decade');

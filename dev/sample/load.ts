@@ -10,11 +10,12 @@ export async function loadSample(device: Device, options: URLSearchParams): Prom
   await fillSample(app, options.get('sample') === 'decade' ? { logs: 100_000 } : { days: 31 });
 
   for (const entry of listJourneys(app).flatMap(({ id }) => listJourneyEntries(app, id))) {
-    if (entry.note)
+    if (entry.note) {
       await saveJourneyEntry(app, {
         ...entry,
         photos: [{ photoId: null, uri: drawBruise(entry.severity) }],
       });
+    }
   }
 
   if (options.get('plan') !== 'free') await device.billing.purchase();

@@ -53,12 +53,13 @@ function createHabit(app: AppRuntime, habit: Habit, places: Place[]): CreatedHab
     groupId: group && ensureGroup(app, group).id,
     ...habit.item,
   });
-  if (habit.members)
+  if (habit.members) {
     setMembers(
       app,
       item.id,
       habit.members.map((name) => ({ memberId: null, name })),
     );
+  }
   return {
     ...habit,
     item,

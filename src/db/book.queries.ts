@@ -58,6 +58,12 @@ export function selectNeighbourPages(db: Database, reading: Reading, { at, seq }
   return { before: nearest('max(page)', '<'), after: nearest('min(page)', '>') };
 }
 
+/** The read that the first page logged after `at` belongs to. */
+export function selectReadNumberAfter(db: Database, itemId: string, at: number): number | null {
+  const sql = 'SELECT readNumber FROM logs WHERE itemId = ? AND at > ? ORDER BY at LIMIT 1';
+  return getNumber(db, sql, itemId, at);
+}
+
 export function insertBook(db: Database, book: Book): void {
   insertRow(db, 'books', book);
 }

@@ -63,8 +63,9 @@ export const phoneFiles: Files = {
   async share(path, mimeType) {
     const { uri } = fileAt(path);
     // React Native's own sheet says whether it was cancelled, but takes files only on iOS.
-    if (Platform.OS === 'ios')
+    if (Platform.OS === 'ios') {
       return (await Share.share({ url: uri })).action === Share.sharedAction;
+    }
     await shareAsync(uri, { mimeType });
     return true;
   },

@@ -14,8 +14,9 @@ const includesSleep = (granted: { recordType: string }[]) =>
 export const sleepSource: SleepSource = {
   async connect() {
     if (!(await isAvailable())) return;
-    if (!includesSleep(await HealthConnect.requestPermission([READ_SLEEP])))
+    if (!includesSleep(await HealthConnect.requestPermission([READ_SLEEP]))) {
       HealthConnect.openHealthConnectSettings();
+    }
   },
 
   async readSessions({ from, to }) {

@@ -20,6 +20,10 @@ export function formatDate(day: Day, today: Day): string {
 export function formatDay(day: Day, today: Day): string {
   if (day === today) return 'Today';
   if (day === today - 1) return 'Yesterday';
+  return formatWeekdayDate(day, today);
+}
+
+export function formatWeekdayDate(day: Day, today: Day): string {
   return `${format(dateOf(day), 'EEE')}, ${formatDate(day, today)}`;
 }
 

@@ -15,8 +15,9 @@ export function checkNotInFuture(
 }
 
 export function checkEndsAfterStart({ at, endAt }: Pick<LogRecord, 'at' | 'endAt'>): void {
-  if (endAt !== null && endAt < at)
+  if (endAt !== null && endAt < at) {
     throw new Refusal('The end can’t be before the start.', 'endAt');
+  }
 }
 
 /**

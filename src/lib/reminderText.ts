@@ -37,6 +37,9 @@ export function describeRule(
 
 export function describeState(state: ReminderState, now: number, uses24h: boolean): string {
   if (state.kind === 'paused') return PAUSES[state.why];
+  if (state.snoozedUntil !== null && state.snoozedUntil > now) {
+    return `Snoozed until ${formatClock(state.snoozedUntil, uses24h)}`;
+  }
   if (state.kind === 'overdue') return `Overdue by ${formatElapsed(state.at, now)}`;
   return `Next: ${formatMoment(state.at, now, uses24h)}`;
 }

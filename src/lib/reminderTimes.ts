@@ -18,9 +18,9 @@ function dueAt(reminder: ReminderFacts): number | null {
   if (since === null || minutes === null) return null;
 
   const due = since + minutesToMilliseconds(minutes);
-  // A rest ends a day after that day's first log. Midnight would be no time for the next dose.
-  const rests = restAtGoal && goalMet !== null && due < goalMet.dayEndsAt;
-  return rests ? addDays(goalMet.firstAt, 1).getTime() : due;
+  // A rest takes in the night too, and ends a day after the first log: no dose is due at 00:14.
+  const rests = restAtGoal && goalMet !== null && due < goalMet.nightEndsAt;
+  return rests ? Math.max(due, addDays(goalMet.firstAt, 1).getTime()) : due;
 }
 
 function afterQuietHours({ quietFrom, quietTo }: ReminderFacts, at: number): number {
@@ -62,14 +62,18 @@ export function alertTimes(reminder: ReminderFacts): number[] {
 export function stateOf(reminder: ReminderFacts, now: number): ReminderState {
   const why = pauseOf(reminder);
   if (why) return { kind: 'paused', why };
-  if (reminder.timeOfDay !== null)
-    return { kind: 'next', at: nextTimeOfDay(reminder.timeOfDay, now) };
-
   const due = dueAt(reminder);
+  const snoozedUntil = snoozeEnd(reminder, due);
+  if (reminder.timeOfDay !== null) {
+    return { kind: 'next', at: nextTimeOfDay(reminder.timeOfDay, now), snoozedUntil };
+  }
+
   const at = due === null ? null : afterQuietHours(reminder, due);
-  if (at !== null && at > now) return { kind: 'next', at };
+  if (at !== null && at > now) return { kind: 'next', at, snoozedUntil };
   const isSpent = reminder.type === 'awake' && isLoggedSince(reminder, reminder.awakeSince ?? now);
-  return at === null || isSpent ? { kind: 'paused', why: 'noSleep' } : { kind: 'overdue', at };
+  return at === null || isSpent
+    ? { kind: 'paused', why: 'noSleep' }
+    : { kind: 'overdue', at, snoozedUntil };
 }
 
 /** Overdue ones first, and paused ones last. */

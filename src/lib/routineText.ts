@@ -14,7 +14,9 @@ export function describeRun({ skipped, early }: RoutineRun): string {
 
 export function describeStep(step: RoutineStep, now: number) {
   const cooldown = describeCooldown(step, now);
-  const state = step.runningSince === null ? 'Done today' : 'Running';
+  const { goalPerDay } = step.item;
+  const done = goalPerDay === null ? 'Done today' : `${step.todayCount}/${goalPerDay} today`;
+  const state = step.runningSince === null ? done : 'Running';
   return {
     title: joinParts([step.item.name, step.memberName], ': '),
     detail: joinParts([

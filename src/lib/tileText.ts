@@ -13,6 +13,17 @@ export function describeCooldown({ item, lastAt }: Pick<Tile, 'item' | 'lastAt'>
   return minutes > 0 ? `${formatMinutes(minutes)} left` : null;
 }
 
+/** A routine has no time of its own until its last step is done. */
+function describeElapsed(
+  { runningSince, stepCount, todayCount, lastAt }: Tile,
+  now: number,
+): string {
+  if (runningSince !== null) return 'running';
+  if (stepCount === 0) return 'no steps yet';
+  if (stepCount !== null && todayCount < stepCount) return `${stepCount - todayCount} to go`;
+  return formatLastLog(lastAt, now);
+}
+
 /** All the text on a tile. */
 export function describeTile(tile: Tile, now: number) {
   const { item, todayCount, reading } = tile;
@@ -20,7 +31,7 @@ export function describeTile(tile: Tile, now: number) {
   const isMet = reading
     ? finishedAt(reading) !== null
     : target !== null && target > 0 && todayCount >= target;
-  const elapsed = tile.runningSince === null ? formatLastLog(tile.lastAt, now) : 'running';
+  const elapsed = describeElapsed(tile, now);
   const count = target === null ? String(todayCount) : `${todayCount}/${target}`;
   const cooldown = describeCooldown(tile, now);
   const { hasReminder, overdue } = summarizeReminders(tile.reminders, now);

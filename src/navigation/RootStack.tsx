@@ -30,6 +30,12 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+/**
+ * For screens with a form. Another subject then opens above the form and does not replace it, and
+ * navigating with `pop` returns to a form that is already open, so no record has two.
+ */
+const bySubject = ({ params }: { params: object }) => JSON.stringify(params);
+
 export function RootStack() {
   const isOnboarded = useSetting('onboarded');
   const animation = useReducedMotion() ? 'none' : 'default';
@@ -44,14 +50,14 @@ export function RootStack() {
             component={QuickLogScreen}
             options={{ animation: 'none' }}
           />
-          <Stack.Screen name="LogEditor" component={LogEditorScreen} />
+          <Stack.Screen name="LogEditor" component={LogEditorScreen} getId={bySubject} />
           <Stack.Screen name="Photo" component={PhotoScreen} />
           <Stack.Screen name="Logs" component={LogsScreen} />
           <Stack.Screen name="Menu" component={MenuScreen} />
           <Stack.Screen name="MyItems" component={MyItemsScreen} />
           <Stack.Screen name="NewItem" component={NewItemScreen} />
-          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-          <Stack.Screen name="Group" component={GroupScreen} />
+          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} getId={bySubject} />
+          <Stack.Screen name="Group" component={GroupScreen} getId={bySubject} />
           <Stack.Screen name="Books" component={BooksScreen} />
           <Stack.Screen name="NewBook" component={NewBookScreen} />
           <Stack.Screen name="BookDetail" component={BookDetailScreen} />

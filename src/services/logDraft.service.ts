@@ -1,3 +1,4 @@
+import { selectReadNumberAfter } from '@/db/book.queries';
 import { replaceMixParts } from '@/db/list.queries';
 import { decimalToText, parseDecimal } from '@/lib/numbers';
 import { parsePage } from '@/lib/pages';
@@ -99,7 +100,12 @@ export async function saveLogDraft(app: AppRuntime, draft: LogDraft): Promise<vo
 }
 
 function parsePageOf(app: AppRuntime, { itemId, at, page }: LogDraft, saved?: Log): LogChanges {
-  const reading = findReading(app, itemId, saved?.readNumber);
+  // A forgotten page joins the read that was under way at its time.
+  const reading = findReading(
+    app,
+    itemId,
+    saved?.readNumber ?? selectReadNumberAfter(app.db, itemId, at),
+  );
   if (page === null || !reading) return {};
   const range = allowedPages(app, reading, at, saved?.seq);
   return { page: parsePage(page, range), readNumber: reading.readNumber };

@@ -1,6 +1,7 @@
 import { selectLogTimes } from '@/db/activity.queries';
 import { selectReminders } from '@/db/reminder.queries';
 import { latest } from '@/lib/collections';
+import { dayStart, LATEST_DAY_START_HOUR } from '@/lib/day';
 import { finishedAt } from '@/lib/pace';
 import { PRO_REMINDERS } from '@/lib/plan';
 import { recentSleep } from '@/lib/sleep';
@@ -59,9 +60,9 @@ function pauseOfItem({ item, reading }: WithReading): ReminderFacts['pausedByIte
 /** Judged on the day of the latest log rather than today, so that a rest holds over midnight. */
 function findGoalMet(app: AppRuntime, { item, lastAt }: WithReading): ReminderFacts['goalMet'] {
   if (lastAt === null || item.goalPerDay === null) return null;
-  const day = rangeOfDay(app, dayAt(app, lastAt));
-  const times = selectLogTimes(app.db, item.id, day.from);
+  const day = dayAt(app, lastAt);
+  const times = selectLogTimes(app.db, item.id, rangeOfDay(app, day).from);
   return times.length >= item.goalPerDay
-    ? { firstAt: Math.min(...times), dayEndsAt: day.to }
+    ? { firstAt: Math.min(...times), nightEndsAt: dayStart(day + 1, LATEST_DAY_START_HOUR) }
     : null;
 }

@@ -49,7 +49,7 @@ export function getToday(app: AppRuntime): Today {
 
   const sections = [...groups, null].map(toSection);
   return {
-    sections: sections.filter(({ tiles }) => tiles.length > 0),
+    sections: sections.filter(({ tiles, reminders }) => tiles.length + reminders.length > 0),
     running: items.flatMap(({ item, runningSince: since }) =>
       since === null ? [] : { item, since },
     ),

@@ -14,8 +14,9 @@ export async function runTransfer<T>(
   app: AppRuntime,
   job: (stage: Stage) => Promise<T>,
 ): Promise<T> {
-  if (app.status.getState().transfer)
+  if (app.status.getState().transfer) {
     throw new Refusal('A backup is under way. Try again in a moment.');
+  }
   const { files } = app.device;
   let sliceStart = -Infinity;
 

@@ -41,14 +41,15 @@ export interface ReminderFacts extends Reminder {
   lastAt: number | null;
   lastSavedAt: number | null;
   /** Set when the goal was met on the day of the latest log. */
-  goalMet: { firstAt: number; dayEndsAt: number } | null;
+  goalMet: { firstAt: number; nightEndsAt: number } | null;
   awakeSince: number | null;
 }
 
 export type ReminderPause = 'off' | 'plan' | 'hidden' | 'finished' | 'noSleep';
 
 export type ReminderState =
-  { kind: 'next' | 'overdue'; at: number } | { kind: 'paused'; why: ReminderPause };
+  | { kind: 'next' | 'overdue'; at: number; snoozedUntil: number | null }
+  | { kind: 'paused'; why: ReminderPause };
 
 export type AlertSource = 'reminder' | 'running' | 'journey' | 'notice';
 

@@ -10,7 +10,7 @@ test('a routine of 3 with 1 logged today makes exactly 2 logs, and Undo removes 
   const loggedNames = () => listEntries(app).map((entry) => entry.itemName);
   await openApp(app);
 
-  await press('Morning, just now, 1/3 today');
+  await press('Morning, 2 to go, 1/3 today');
   expect(loggedNames()).toEqual(['Teeth', 'Water', 'Pill']);
 
   await press('Undo');

@@ -26,8 +26,9 @@ export function connectNatively(name: string): Connection {
       statement.setReturnArrays(true);
       function toRow(values: unknown[]) {
         const row: Record<string, unknown> = {};
-        for (let index = 0; index < columns.length; index++)
+        for (let index = 0; index < columns.length; index++) {
           row[columns[index] as string] = values[index];
+        }
         return row;
       }
 

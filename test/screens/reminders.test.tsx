@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ensureGroup } from '@/services/group.service';
 import { addItem } from '@/services/item.service';
 import { logAt } from '../support/fixtures';
@@ -119,6 +119,33 @@ describe('from a cold start', () => {
 
     expect(countRows(app, 'logs')).toBe(1);
   });
+});
+
+test('tapping an alert keeps what was typed in another item’s form', async () => {
+  const { app, pill } = appWithPill();
+  addItem(app, { name: 'Coffee' });
+  addReminder(app, pill, { minutes: 180 });
+  await runUntil(app, '13:10');
+  await openApp(app);
+  await hold(/^Coffee/);
+  await fill('Name', 'Espresso');
+
+  await act(() => pressLastAlert(app, 'open'));
+  await press('Back');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Espresso');
+});
+
+test('a snoozed reminder says until when', async () => {
+  const { app, pill } = appWithPill();
+  addReminder(app, pill, { minutes: 180 });
+  await runUntil(app, '13:10');
+  await pressLastAlert(app, 'snooze');
+  await openApp(app);
+
+  await hold(/^Pill/);
+
+  expect(text('Snoozed until 13:20')).toBeOnTheScreen();
 });
 
 test('the Reminders screen lists them by next time', async () => {

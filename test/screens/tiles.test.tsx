@@ -93,6 +93,16 @@ describe('a duration', () => {
     expect(text('0:40:00')).toBeOnTheScreen();
   });
 
+  test('keeps its Undo when a chip would end it before its start', async () => {
+    await reopenWithNapRunning();
+    await press('Stop Nap');
+
+    await press('1h ago');
+
+    expect(text('The end can’t be before the start.')).toBeOnTheScreen();
+    expect(button('Undo')).toBeOnTheScreen();
+  });
+
   test('has its end moved by the chips after a stop', async () => {
     await reopenWithNapRunning();
     await press('Stop Nap');

@@ -59,6 +59,17 @@ test('the toast stays longer where the accessibility timeout asks', async () => 
   expect(button('Undo')).toBeOnTheScreen();
 });
 
+test('an old Undo does not come back when an unrelated sheet closes', async () => {
+  const app = await openWithCoffee();
+  await press(/^Coffee/);
+  await press('Map', 'tab');
+  await wait(app, MINUTE);
+
+  await press('Close');
+
+  expect(button('Undo')).toBeNull();
+});
+
 test('a chip on the toast moves the log back', async () => {
   const app = await openWithCoffee();
   await wait(app, 40_000);

@@ -164,6 +164,15 @@ describe('the last page', () => {
     expect(getToday(app).sections).toEqual([]);
   });
 
+  test('keeps a forgotten page in the old read, after a fresh one has begun', async () => {
+    const { app, book, detail } = finish();
+    readAgain(app, book.id);
+
+    await saveLogDraft(app, { ...newLogDraft(app, book.id, at('2027-03-05T12:00')), page: '60' });
+
+    expect([countRows(app, 'logs'), detail().entries.length]).toEqual([3, 0]);
+  });
+
   test('can be undone', () => {
     const { app, logs } = finish();
 

@@ -8,11 +8,13 @@ import { ActionChips } from '../Chip';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useIsCramped } from '../useIsCramped';
+import { useTapShield } from './tapShield';
 import { type Toast, useToasts } from './toasts';
 
 export function ToastCard({ toast }: { toast: Toast }) {
   const { title, detail, mark, isError, actions = [], chipRows = [] } = toast;
   const { hide } = useToasts();
+  const shield = useTapShield();
   const isCramped = useIsCramped();
 
   // Hiding comes first, since the action may show a toast of its own.
@@ -20,13 +22,14 @@ export function ToastCard({ toast }: { toast: Toast }) {
     label,
     onPress: () => {
       hide();
+      shield();
       onPress();
     },
   });
 
   return (
     <View className="gap-1.5 rounded-3xl border border-muted/40 bg-surface p-2.5 shadow-overlay">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-end pl-1.5">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-end pl-1.5">
         <Icon icon={isError ? CircleAlert : CircleCheck} tone={isError ? 'danger' : 'accent'} />
         <View
           role={isError ? 'alert' : 'status'}

@@ -19,10 +19,8 @@ export function ToastHost() {
   const isKeyboardUp = useKeyboardState((keyboard) => keyboard.isVisible);
   const insets = useSafeAreaInsets();
 
-  // Good news waits for a sheet to close, so that its Undo is still there afterwards.
-  const shown = isSheetOpen && !toast?.isError ? null : toast;
-  useTimedShowing(shown);
-  if (!shown) return null;
+  useTimedShowing(isSheetOpen && toast?.waitsForSheet ? null : toast);
+  if (!toast || (isSheetOpen && !toast.isError)) return null;
 
   const position =
     isSheetOpen || isKeyboardUp
@@ -30,7 +28,7 @@ export function ToastHost() {
       : { bottom: insets.bottom + BOTTOM_CLEARANCE + lift };
   return (
     <BounceShield className="absolute inset-x-3" style={position}>
-      <ToastCard toast={shown} />
+      <ToastCard toast={toast} />
     </BounceShield>
   );
 }

@@ -1,5 +1,13 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { Keyboard, View } from 'react-native';
+import { useTapShield } from './tapShield';
 
 interface Sheets {
   /** Shows a sheet above any that are open. */
@@ -36,6 +44,16 @@ export const useIsAnySheetOpen = () => use(AnyOpenContext);
 export function SheetProvider({ above, children }: PropsWithChildren<{ above: ReactElement }>) {
   const [{ stack }, setState] = useState({ stack: [] as OpenSheet[], opened: 0 });
 
+  const shield = useTapShield();
+  const isAnyOpen = stack.length > 0;
+
+  // Once when the first sheet comes, and once when the last goes.
+  useLayoutEffect(() => {
+    if (!isAnyOpen) return;
+    shield();
+    return shield;
+  }, [isAnyOpen, shield]);
+
   function keepOnly(shouldStay: (open: OpenSheet) => boolean) {
     Keyboard.dismiss();
     setState((state) => ({ ...state, stack: state.stack.filter(shouldStay) }));
@@ -54,7 +72,7 @@ export function SheetProvider({ above, children }: PropsWithChildren<{ above: Re
 
   return (
     <SheetsContext value={sheets}>
-      <View aria-hidden={stack.length > 0} collapsable={false} className="flex-1 bg-background">
+      <View aria-hidden={isAnyOpen} collapsable={false} className="flex-1 bg-background">
         {children}
       </View>
       {stack.map(({ key, sheet }, index) => (
@@ -68,7 +86,7 @@ export function SheetProvider({ above, children }: PropsWithChildren<{ above: Re
           </View>
         </CloseContext>
       ))}
-      <AnyOpenContext value={stack.length > 0}>{above}</AnyOpenContext>
+      <AnyOpenContext value={isAnyOpen}>{above}</AnyOpenContext>
     </SheetsContext>
   );
 }

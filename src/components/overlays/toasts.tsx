@@ -7,6 +7,8 @@ export interface Toast {
   /** A warning beside the title, such as "early". */
   mark?: string;
   isError?: boolean;
+  /** Its time starts only when the sheet that opened with it has closed. */
+  waitsForSheet?: boolean;
   /** Buttons beside the title. */
   actions?: Action[];
   /** Lines of chips under the title. */

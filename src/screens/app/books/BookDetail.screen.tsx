@@ -29,7 +29,7 @@ export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'
         <IconButton
           icon={Pencil}
           label="Edit book"
-          onPress={() => navigation.navigate('ItemDetail', { itemId })}
+          onPress={() => navigation.navigate('ItemDetail', { itemId }, { pop: true })}
         />
       }
     >

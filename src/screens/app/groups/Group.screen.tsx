@@ -21,7 +21,7 @@ import { GroupOrder } from './components/GroupOrder';
 
 export function GroupScreen({ route }: ScreenProps<'Group'>) {
   const group = useRead(listGroups).find(({ id }) => id === route.params.groupId);
-  return group ? <GroupPage key={group.id} group={group} /> : <Deleted />;
+  return group ? <GroupPage group={group} /> : <Deleted />;
 }
 
 function GroupPage({ group }: { group: Group }) {

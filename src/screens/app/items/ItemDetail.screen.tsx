@@ -21,7 +21,7 @@ import { RecentLogs } from './components/RecentLogs';
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
   const item = useRead(findItem, route.params.itemId);
-  return item ? <ItemPage key={item.id} item={item} /> : <Deleted />;
+  return item ? <ItemPage item={item} /> : <Deleted />;
 }
 
 function ItemPage({ item }: { item: Item }) {

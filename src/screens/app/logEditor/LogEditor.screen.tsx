@@ -24,11 +24,7 @@ import { TimesCard } from './components/TimesCard';
 
 export function LogEditorScreen({ route }: ScreenProps<'LogEditor'>) {
   const item = useRead(findItemOf, route.params);
-  return item ? (
-    <LogEditor key={JSON.stringify(route.params)} item={item} target={route.params} />
-  ) : (
-    <Deleted />
-  );
+  return item ? <LogEditor item={item} target={route.params} /> : <Deleted />;
 }
 
 function LogEditor({ item, target }: { item: Item; target: LogTarget }) {

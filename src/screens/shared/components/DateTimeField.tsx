@@ -4,11 +4,11 @@ import { type PropsWithChildren, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field, type FieldText } from '@/components/fields/Field';
-import { formatClock, formatDay } from '@/lib/dateText';
+import { formatClock, formatDay, formatWeekdayDate } from '@/lib/dateText';
 import { dayOf } from '@/lib/day';
 import { withPicked } from '@/lib/logTimes';
-import { useApp, useStatus } from '@/stores/useApp';
-import { useClock } from '@/stores/useClock';
+import { useApp, useSetting, useStatus } from '@/stores/useApp';
+import { useClock, useCurrentDay } from '@/stores/useClock';
 import { useTheme } from '@/stores/useTheme';
 import type { DatePickerProps } from '@/types/device.types';
 import type { Binding } from '../hooks/useDraft';
@@ -23,11 +23,15 @@ export function DateTimeField({ value, onChange, only, children, ...field }: Dat
   const { DatePicker } = useApp().device;
   const { isDark } = useTheme();
   const uses24h = useStatus('uses24h');
+  const startHour = useSetting('dayStartHour');
   const today = useClock((now) => dayOf(now, 0));
   const [open, setOpen] = useState<Part | null>(null);
 
   const parts: Part[] = only ? [only] : ['date', 'time'];
-  const texts = { date: formatDay(dayOf(value, 0), today), time: formatClock(value, uses24h) };
+  // The picker works in calendar dates, which before the day's start are not the user's "Today".
+  const isSmallHours = useCurrentDay() !== today || dayOf(value, startHour) !== dayOf(value, 0);
+  const formatDate = isSmallHours ? formatWeekdayDate : formatDay;
+  const texts = { date: formatDate(dayOf(value, 0), today), time: formatClock(value, uses24h) };
 
   function toggle(part: Part) {
     Keyboard.dismiss();

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Action } from '@/components/Button';
 import { useSheets } from '@/components/overlays/sheets';
-import { useToasts } from '@/components/overlays/toasts';
+import { type Toast, useToasts } from '@/components/overlays/toasts';
 import { BACKDATES } from '@/lib/backdating';
 import { formatClock } from '@/lib/dateText';
 import { describeGap } from '@/lib/logText';
@@ -13,6 +12,7 @@ import { placeLogs } from '@/services/place.service';
 import { useApp } from '@/stores/useApp';
 import type { Log } from '@/types/log.types';
 import { useAttempt } from './useAttempt';
+import { useLogActions } from './useLogActions';
 
 interface Announcement {
   title: string;
@@ -27,53 +27,58 @@ interface Announcement {
 /** Confirms logs that were just saved: a haptic, and a toast with Undo, Edit and the time chips. */
 export function useAnnounceLogs() {
   const app = useApp();
-  const navigation = useNavigation();
   const sheets = useSheets();
   const toasts = useToasts();
   const attempt = useAttempt();
+  const logActions = useLogActions();
 
-  function showToast(logs: Log[], announcement: Announcement, movedTo?: number) {
+  function toToast(logs: Log[], announcement: Announcement, news?: string): Toast {
     const [first] = logs;
-    if (!first) return;
-
     const ids = logs.map((log) => log.id);
-    const undo = announcement.undo ?? (() => removeLogs(app, ids));
-    const edit = announcement.edit ?? (() => navigation.navigate('LogEditor', { logId: first.id }));
-    const moveTo = announcement.moveTo ?? ((at: number) => moveLogs(app, ids, at));
-    const backdate = (at: number) => attempt(() => showToast(moveTo(at), announcement, at));
+    const {
+      describe = describeGap,
+      undo = () => removeLogs(app, ids),
+      edit = () => first && logActions.edit(first.id),
+      moveTo = (at: number) => moveLogs(app, ids, at),
+    } = announcement;
+
+    function backdate(at: number) {
+      const moved = `Moved to ${formatClock(at, app.status.getState().uses24h)}`;
+      return attempt(
+        () => toasts.show(toToast(moveTo(at), announcement, moved)),
+        ({ message }) =>
+          toasts.show({ ...toToast(logs, announcement), isError: true, detail: message }),
+      );
+    }
     const backdates = BACKDATES.map(({ label, ms }) => ({
       label,
       onPress: () => backdate(app.now() - ms),
     }));
 
-    toasts.show({
+    return {
       title: announcement.title,
-      detail: joinParts([
-        movedTo !== undefined && `Moved to ${formatClock(movedTo, app.status.getState().uses24h)}`,
-        (announcement.describe ?? describeGap)(first),
-      ]),
+      detail: joinParts([news, first && describe(first)]),
       mark: logs.some((log) => log.early) ? 'early' : undefined,
       actions: [
         { label: 'Undo', onPress: () => attempt(undo) },
         { label: 'Edit', onPress: edit },
       ],
       chipRows: announcement.extras ? [announcement.extras, backdates] : [backdates],
-    });
-  }
-
-  /** Asks once for all the logs. A duration is asked about when it starts, not when it stops. */
-  function askWhere(logs: Log[], title: string) {
-    const ids = logs
-      .filter((log) => log.endAt === null && getItem(app, log.itemId).askWhere)
-      .map(({ id }) => id);
-    if (ids.length === 0) return;
-    const save = (placeId: string) => attempt(() => placeLogs(app, ids, placeId));
-    sheets.open(<PlacePickerSheet detail={title} onPick={save} />);
+    };
   }
 
   return (logs: Log[], announcement: Announcement) => {
+    // A duration is asked about when it starts, not when it stops.
+    const idsToPlace = logs
+      .filter((log) => log.endAt === null && getItem(app, log.itemId).askWhere)
+      .map(({ id }) => id);
+    const asksWhere = idsToPlace.length > 0;
+
     app.device.haptic();
-    showToast(logs, announcement);
-    askWhere(logs, announcement.title);
+    toasts.show({ ...toToast(logs, announcement), waitsForSheet: asksWhere });
+    if (asksWhere) {
+      const save = (placeId: string) => attempt(() => placeLogs(app, idsToPlace, placeId));
+      sheets.open(<PlacePickerSheet detail={announcement.title} onPick={save} />);
+    }
   };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTapShield } from '@/components/overlays/tapShield';
 import { useToasts } from '@/components/overlays/toasts';
 import { tidy } from '@/lib/text';
 
@@ -6,8 +7,10 @@ import { tidy } from '@/lib/text';
 export function useGoToToday() {
   const navigation = useNavigation();
   const toasts = useToasts();
+  const shield = useTapShield();
 
   return (newTileName?: string) => {
+    shield();
     navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
     if (newTileName) toasts.show({ title: `Added ${tidy(newTileName)} to Today` });
   };

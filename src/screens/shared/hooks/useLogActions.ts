@@ -23,5 +23,8 @@ export function useLogActions() {
     });
   }
 
-  return { edit: (logId: string) => navigation.navigate('LogEditor', { logId }), remove };
+  return {
+    edit: (logId: string) => navigation.navigate('LogEditor', { logId }, { pop: true }),
+    remove,
+  };
 }

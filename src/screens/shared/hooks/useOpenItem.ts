@@ -11,6 +11,6 @@ export function useOpenItem() {
     sheets.closeAll();
     if (kind === 'book') navigation.navigate('BookDetail', { itemId: id });
     else if (kind === 'routine') navigation.navigate('Routine', { routineId: id });
-    else navigation.navigate('ItemDetail', { itemId: id });
+    else navigation.navigate('ItemDetail', { itemId: id }, { pop: true });
   };
 }

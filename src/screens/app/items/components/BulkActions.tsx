@@ -38,8 +38,9 @@ export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => vo
       message: `${logs} will move to ${target.name}, and ${countOf(sourceIds.length, 'other item')} will be deleted, with any reminders. This can’t be undone.`,
       confirmLabel: 'Merge items',
     });
-    if (isSure)
+    if (isSure) {
       await run(`Merged into ${target.name}`, () => mergeItems(app, target.id, sourceIds));
+    }
   }
 
   function chooseTarget() {

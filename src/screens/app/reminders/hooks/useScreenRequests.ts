@@ -33,7 +33,7 @@ export function useScreenRequests(): void {
       case 'tapItem':
         return tap(getItem(app, request.id));
       case 'openGroup':
-        return navigation.navigate('Group', { groupId: request.id });
+        return navigation.navigate('Group', { groupId: request.id }, { pop: true });
       case 'openJourney':
         return navigation.navigate('Journey', { journeyId: request.id });
       case 'announceLog': {

@@ -22,8 +22,9 @@ export function PlanRow({ title }: SettingProps) {
   const openPaywall = usePaywall();
   const used = useRead(countUsedSlots);
 
-  if (useSetting('isPro'))
+  if (useSetting('isPro')) {
     return <Row icon={Gem} title={title} detail={`Pro · Manage it in ${store}`} />;
+  }
   return (
     <Row
       icon={Gem}

@@ -50,9 +50,13 @@ export function FindBar({ filter: { text = '', itemId = '', groupId }, onChange 
         </View>
         <IconButton icon={ListFilter} label="Filter by item or group" onPress={openFilter} />
       </View>
-      {scope && (
+      {(itemId !== '' || groupId !== undefined) && (
         <ChipRow>
-          <Chip icon={X} label={`Only ${scope.name}`} onPress={() => onChange({ text })} />
+          <Chip
+            icon={X}
+            label={`Only ${scope?.name ?? 'something deleted'}`}
+            onPress={() => onChange({ text })}
+          />
         </ChipRow>
       )}
     </View>

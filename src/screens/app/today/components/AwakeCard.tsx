@@ -47,10 +47,11 @@ function AwakeRow() {
       />
     );
   }
-  if (!sleep)
+  if (!sleep) {
     return (
       <Row chip="moon-star" title="No recent sleep" detail={NO_SLEEP_HINTS[app.device.platform]} />
     );
+  }
 
   return (
     <Row

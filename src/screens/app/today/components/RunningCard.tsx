@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BounceShield } from '@/components/BounceShield';
 import { Button } from '@/components/Button';
 import { IconChip } from '@/components/Icon';
+import { useTapShield } from '@/components/overlays/tapShield';
 import { Text } from '@/components/Text';
 import { formatTimer } from '@/lib/elapsed';
 import { useItemActions } from '@/screens/shared/hooks/useItemActions';
@@ -13,6 +14,12 @@ import type { RunningDuration } from '@/types/today.types';
 
 export function RunningCard({ item, since }: RunningDuration) {
   const { tap } = useItemActions();
+  const shield = useTapShield();
+
+  function stop() {
+    shield();
+    void tap(item);
+  }
   return (
     <BounceShield className="mb-2 rounded-3xl bg-surface">
       <View className="flex-row items-center gap-3 rounded-3xl border-2 border-accent/40 bg-accent/10 p-2.5">
@@ -28,7 +35,7 @@ export function RunningCard({ item, since }: RunningDuration) {
           label="Stop"
           spokenLabel={`Stop ${item.name}`}
           className="min-h-14 rounded-2xl"
-          onPress={() => tap(item)}
+          onPress={stop}
         />
       </View>
     </BounceShield>
