@@ -4,7 +4,9 @@ import { createFakeFiles } from '../../test/fakes/files';
 
 const KEY = 'files';
 
-/** The fake files, kept in the browser's storage. Sharing downloads, and picking opens a chooser. */
+/**
+ * The fake files, kept in the browser's storage. Sharing downloads, and picking opens a chooser.
+ */
 export async function openBrowserFiles(): Promise<Files> {
   const stored = (await get<Map<FilePath, Uint8Array[]>>(KEY)) ?? new Map();
   const files = createFakeFiles(stored);

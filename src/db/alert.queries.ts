@@ -14,7 +14,9 @@ export function forgetScheduledAlert(db: Database, id: string): void {
   db.runSync('DELETE FROM scheduledAlerts WHERE id = ?', id);
 }
 
-/** Keeps the ids, which are needed to cancel, but no longer trusts that the system has the alerts. */
+/**
+ * Keeps the ids, which are needed to cancel, but no longer trusts that the system has the alerts.
+ */
 export function doubtScheduledAlerts(db: Database): void {
   db.runSync(`UPDATE scheduledAlerts SET alert = ''`);
 }

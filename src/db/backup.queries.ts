@@ -45,7 +45,9 @@ export function countRecords(db: Database, ...tables: Table[]): number {
   return getNumber(db, `SELECT ${counts.join(' + ')}`) ?? 0;
 }
 
-/** A table in order, a slice at a time, as JSON objects without their nulls and with commas between. */
+/**
+ * A table in order, a slice at a time, as JSON objects without their nulls and with commas between.
+ */
 export function* readSlices(db: Database, table: Table): Generator<{ json: string; rows: number }> {
   const fields = columnsOf(db, table).map(({ name, type }) => {
     // SQLite's JSON functions round a number to 15 digits, and quote() does not.
@@ -63,7 +65,10 @@ export function* readSlices(db: Database, table: Table): Generator<{ json: strin
   for (let slice = readAfter(0); slice?.rows; slice = readAfter(slice.lastRowId)) yield slice;
 }
 
-/** Returns a function that appends a JSON array of rows. It throws for a row that breaks a constraint. */
+/**
+ * Returns a function that appends a JSON array of rows. It throws for a row that breaks a
+ * constraint.
+ */
 export function prepareInsert(db: Database, table: Table): (jsonArray: string) => void {
   const names = columnsOf(db, table).map(({ name }) => name);
   const values = names.map((name) => `record ->> '$.${name}'`);

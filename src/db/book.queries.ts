@@ -43,7 +43,9 @@ export function selectReading(
   return row && toReading(row);
 }
 
-/** The pages logged just before and just after a place in time, leaving out the log at that place. */
+/**
+ * The pages logged just before and just after a place in time, leaving out the log at that place.
+ */
 export function selectNeighbourPages(db: Database, reading: Reading, { at, seq }: LogCursor) {
   const nearest = (page: string, side: '<' | '>') =>
     getNumber(

@@ -3,7 +3,9 @@ import type { Item, ItemActivity, ItemChanges } from '@/types/item.types';
 import type { TimeRange } from '@/types/time.types';
 import { insertRow, updateRow } from './sql';
 
-/** Field by field: this runs for every tile on every tap, and a spread costs several times as much. */
+/**
+ * Field by field: this runs for every tile on every tap, and a spread costs several times as much.
+ */
 function toItem(row: Row<Item>): Item {
   return {
     id: row.id,

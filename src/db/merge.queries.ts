@@ -1,6 +1,9 @@
 import type { Database } from '@/types/database.types';
 
-/** Hands an item's logs and routine steps to another. A routine that has both keeps the target's step. */
+/**
+ * Hands an item's logs and routine steps to another. A routine that has both keeps the target's
+ * step.
+ */
 export function repointItem(db: Database, sourceId: string, targetId: string): void {
   db.runSync('UPDATE logs SET itemId = ? WHERE itemId = ?', targetId, sourceId);
   db.runSync('UPDATE OR IGNORE routineMembers SET itemId = ? WHERE itemId = ?', targetId, sourceId);

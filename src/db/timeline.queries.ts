@@ -66,7 +66,9 @@ interface PageQuery {
   limit: number;
 }
 
-/** One page, newest first. Each way of matching is a query of its own, so each can use its index. */
+/**
+ * One page, newest first. Each way of matching is a query of its own, so each can use its index.
+ */
 export function selectEntries(
   db: Database,
   { filter, match, after, limit }: PageQuery,

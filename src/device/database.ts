@@ -19,7 +19,9 @@ export function createDatabases(connect: (name: string) => Connection, fileName:
     openDatabase: () => open(fileName),
     openScratchDatabase: () => open(':memory:'),
 
-    /** In WAL mode, a transaction goes on seeing the data of its first read, and blocks no writer. */
+    /**
+     * In WAL mode, a transaction goes on seeing the data of its first read, and blocks no writer.
+     */
     openSnapshot() {
       const db = open(fileName);
       db.execSync('BEGIN; SELECT count(*) FROM sqlite_schema');
@@ -28,7 +30,10 @@ export function createDatabases(connect: (name: string) => Connection, fileName:
   };
 }
 
-/** expo-sqlite's own shortcuts compile their SQL on every call, which would nearly double the cost of a tap. */
+/**
+ * expo-sqlite's own shortcuts compile their SQL on every call, which would nearly double the cost
+ * of a tap.
+ */
 function reusingStatements(connection: Connection): TemporaryDatabase {
   const statements = new Map<string, Statement>();
 

@@ -15,7 +15,8 @@ export function createPictures(takeBytes: (uri: string) => Promise<Uint8Array>):
       return (assets ?? []).slice(0, limit).map((asset) => asset.uri);
     },
 
-    // Encoding the pixels afresh is what drops the metadata, so a small picture goes through it too.
+    // Encoding the pixels afresh is what drops the metadata, so a small picture goes through it
+    // too.
     async shrink(uri) {
       const context = ImageManipulator.manipulate(uri);
       const original = await context.renderAsync();

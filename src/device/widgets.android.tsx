@@ -1,6 +1,7 @@
 'use no memo';
 
-// The library calls these components as plain functions, so the React Compiler must leave them alone.
+// The library calls these components as plain functions, so the React Compiler must leave them
+// alone.
 import {
   FlexWidget,
   registerWidgetTaskHandler,

@@ -14,8 +14,8 @@ import type { WidgetEntry, WidgetPress, Widgets } from '@/types/widget.types';
 
 type Props = WidgetEntry & { presses: WidgetPress[] };
 
-// This function runs in the widget's own process, from its source text. It can use its arguments and
-// the SwiftUI imports, and nothing else: no constant of ours, and no React Compiler.
+// This function runs in the widget's own process, from its source text. It can use its arguments
+// and the SwiftUI imports, and nothing else: no constant of ours, and no React Compiler.
 function TodayWidget(props: Props, environment: WidgetEnvironment) {
   'widget';
   const isDark = environment.colorScheme === 'dark';

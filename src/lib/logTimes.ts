@@ -21,8 +21,8 @@ export function checkEndsAfterStart({ at, endAt }: Pick<LogRecord, 'at' | 'endAt
 }
 
 /**
- * `at` with the picked date or time. Picking what was already shown changes nothing, which keeps the
- * seconds, and keeps a time in the hour that repeats when the clocks go back.
+ * `at` with the picked date or time. Picking what was already shown changes nothing, which keeps
+ * the seconds, and keeps a time in the hour that repeats when the clocks go back.
  */
 export function withPicked(at: number, part: 'date' | 'time', picked: Date): number {
   const shown = part === 'date' ? 'yyyy-MM-dd' : 'HH:mm';

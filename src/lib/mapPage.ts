@@ -9,8 +9,8 @@ const TILES = {
 };
 
 /**
- * The map, as one page. It is the same text for every user: pins arrive afterwards as JSON, and their
- * labels are only ever set as text. The page's policy lets it fetch tiles and nothing else.
+ * The map, as one page. It is the same text for every user: pins arrive afterwards as JSON, and
+ * their labels are only ever set as text. The page's policy lets it fetch tiles and nothing else.
  */
 export const MAP_PAGE = `<!doctype html>
 <meta charset="utf-8">

@@ -14,7 +14,10 @@ export function daysOfReading({ first, latest }: Reading, startHour: number): nu
   return Math.max(1, span);
 }
 
-/** Null with fewer than two logs. The finish counts from today, so it slips while the book lies idle. */
+/**
+ * Null with fewer than two logs. The finish counts from today, so it slips while the book lies
+ * idle.
+ */
 export function paceOf(reading: Reading, today: Day, startHour: number): Pace | null {
   const { first, latest, totalPages } = reading;
   if (!first || !latest || latest.page <= first.page) return null;

@@ -8,7 +8,9 @@ export interface PageRange {
   max: number;
 }
 
-/** A page lies above the one logged before it, and below the one after it or else within the book. */
+/**
+ * A page lies above the one logged before it, and below the one after it or else within the book.
+ */
 export function pageRange(
   before: number | null,
   after: number | null,

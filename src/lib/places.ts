@@ -13,7 +13,10 @@ function metresBetween(a: Coordinates, b: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine(b.lat - a.lat) + east));
 }
 
-/** The nearest pinned place whose radius holds the fix. A fix coarser than the radius proves nothing. */
+/**
+ * The nearest pinned place whose radius holds the fix. A fix coarser than the radius proves
+ * nothing.
+ */
 export function placeAt(fix: Fix, places: Place[]): Place | undefined {
   return places
     .filter(({ pinned, radiusM }) => pinned && fix.accuracyM <= radiusM)

@@ -14,7 +14,9 @@ const PAUSES: Record<ReminderPause, string> = {
   noSleep: 'Waiting for your next sleep',
 };
 
-/** For a tile or a group's header: whether a reminder is on, and by how long the oldest is overdue. */
+/**
+ * For a tile or a group's header: whether a reminder is on, and by how long the oldest is overdue.
+ */
 export function summarizeReminders(reminders: ReminderFacts[], now: number) {
   const states = reminders.map((reminder) => stateOf(reminder, now));
   const dueTimes = states.flatMap((state) => (state.kind === 'overdue' ? state.at : []));
@@ -45,8 +47,8 @@ export function describeState(state: ReminderState, now: number, uses24h: boolea
 }
 
 /**
- * An alert's standard text. It gives a clock time, since "4h ago" would go stale in the tray. A daily
- * alert, which has no `shownAt`, can show for weeks, so it gives the date too.
+ * An alert's standard text. It gives a clock time, since "4h ago" would go stale in the tray. A
+ * daily alert, which has no `shownAt`, can show for weeks, so it gives the date too.
  */
 export function describeLastLog(
   { lastAt }: ReminderFacts,

@@ -42,8 +42,8 @@ function snoozeEnd(reminder: ReminderFacts, due: number | null): number | null {
 }
 
 /**
- * The one-off alerts of the present round, past ones included: the first, then its repeats. A snooze
- * starts the round again. Alerts that quiet hours defer fall together into one.
+ * The one-off alerts of the present round, past ones included: the first, then its repeats. A
+ * snooze starts the round again. Alerts that quiet hours defer fall together into one.
  */
 export function alertTimes(reminder: ReminderFacts): number[] {
   const due = dueAt(reminder);

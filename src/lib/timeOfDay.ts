@@ -24,7 +24,9 @@ export function nextTimeOfDay(timeOfDay: string, after: number): number {
   return nextFireTime(splitTimeOfDay(timeOfDay), after);
 }
 
-/** An instant with this clock time, for showing or picking it. The clocks do not change that day. */
+/**
+ * An instant with this clock time, for showing or picking it. The clocks do not change that day.
+ */
 export function exampleOfTimeOfDay(timeOfDay: string): number {
   return nextTimeOfDay(timeOfDay, new Date(2024, 0, 20).getTime());
 }

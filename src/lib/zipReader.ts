@@ -2,9 +2,9 @@ import { Inflate, strFromU8 } from 'fflate';
 import type { Progress } from '@/types/backup.types';
 import { crc32 } from './checksum';
 
-// fflate's readers check no checksum, and its streaming one cuts a file short at any bytes that look
-// like a zip marker. So entries are found through the zip's own directory, and each is checked.
-// The offsets are those of the zip format's end record, directory record and local header.
+// fflate's readers check no checksum, and its streaming one cuts a file short at any bytes that
+// look like a zip marker. So entries are found through the zip's own directory, and each is
+// checked. The offsets are those of the zip format's end record, directory record and local header.
 
 export interface ZipSource {
   size: number;

@@ -1,7 +1,9 @@
 import { Zip, type ZipInputFile } from 'fflate';
 import { crc32 } from './checksum';
 
-/** Writes a zip as a stream. Nothing is compressed: without a JIT that would take 500 ms a megabyte. */
+/**
+ * Writes a zip as a stream. Nothing is compressed: without a JIT that would take 500 ms a megabyte.
+ */
 export function createZipWriter(write: (bytes: Uint8Array) => void) {
   const zip = new Zip((error, bytes) => {
     if (error) throw error;

@@ -5,7 +5,9 @@ import { useEffect, useLayoutEffect } from 'react';
 import { Uniwind } from 'uniwind';
 import { useTheme, useWantedTheme } from '@/stores/useTheme';
 
-/** Applies the chosen theme, also to what does not follow it by itself: navigation and the window. */
+/**
+ * Applies the chosen theme, also to what does not follow it by itself: navigation and the window.
+ */
 export function useNavigationTheme(): Theme {
   const wanted = useWantedTheme();
   const { isDark } = useTheme();

@@ -12,7 +12,9 @@ import { findReminder, snoozeReminder } from './reminder.service';
 
 type Action = AlertResponse['action'];
 
-/** Does what the press asks, once however often it is delivered, and says what screens should do. */
+/**
+ * Does what the press asks, once however often it is delivered, and says what screens should do.
+ */
 export function respondToAlert(
   app: AppRuntime,
   { alertId, shownAt, action }: AlertResponse,

@@ -11,7 +11,9 @@ import { runTransfer, transferEnd } from './transfer.service';
 const DRAFT = 'scratch/backup.zip';
 const EXPORT_NUDGE_AFTER = 30 * millisecondsInDay;
 
-/** A failure is not thrown but kept in the settings, where Today shows it until a backup succeeds. */
+/**
+ * A failure is not thrown but kept in the settings, where Today shows it until a backup succeeds.
+ */
 export async function backUp(app: AppRuntime): Promise<void> {
   requireRecords(app);
   const { backupFolder, files } = app.device;

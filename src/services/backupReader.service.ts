@@ -27,8 +27,8 @@ import type { Stage } from './transfer.service';
 type EntryFinder = (name: string) => ZipEntry;
 
 /**
- * Checks a backup from end to end by unpacking it: its records into the empty database `staging`, and
- * its photos into files that only `staging` names. The user's own data is not touched.
+ * Checks a backup from end to end by unpacking it: its records into the empty database `staging`,
+ * and its photos into files that only `staging` names. The user's own data is not touched.
  */
 export async function unpackBackup(
   app: AppRuntime,
@@ -76,7 +76,10 @@ function indexEntries(entries: ZipEntry[]): EntryFinder {
   };
 }
 
-/** An older backup is loaded into the tables of its own version, and then migrated like any database. */
+/**
+ * An older backup is loaded into the tables of its own version, and then migrated like any
+ * database.
+ */
 async function loadRecords(
   staging: Database,
   { version, tables }: BackupData,

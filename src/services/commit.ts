@@ -21,7 +21,9 @@ export function commit<T>(app: AppRuntime, write: () => T): T {
   return result;
 }
 
-/** Commits a press from outside the app, which the system can deliver twice. Null the second time. */
+/**
+ * Commits a press from outside the app, which the system can deliver twice. Null the second time.
+ */
 export function commitOnce<T>(app: AppRuntime, pressId: string, write: () => T): T | null {
   if (isPressClaimed(app.db, pressId)) return null;
   return commit(app, () => {

@@ -38,7 +38,9 @@ export function saveReminder(
   return reminder.id;
 }
 
-/** The reminder as it would be if the draft were saved now. Undefined while the draft breaks a rule. */
+/**
+ * The reminder as it would be if the draft were saved now. Undefined while the draft breaks a rule.
+ */
 export function previewReminder(
   app: AppRuntime,
   target: ReminderTarget,

@@ -29,8 +29,9 @@ export async function listStoredBackups(app: AppRuntime): Promise<StoredBackup[]
 }
 
 /**
- * Checks the backup, asks, and replaces all data. False when the user called it off. One transaction
- * switches the records and with them the photo files, so it is all or nothing even if the app dies.
+ * Checks the backup, asks, and replaces all data. False when the user called it off. One
+ * transaction switches the records and with them the photo files, so it is all or nothing even if
+ * the app dies.
  */
 export function restoreBackup(
   app: AppRuntime,
@@ -82,7 +83,9 @@ async function fetchBackup(app: AppRuntime, source: StoredBackup | 'pickFile'): 
   return true;
 }
 
-/** Saves the present data, then replaces it. The copy before that goes only once both have worked. */
+/**
+ * Saves the present data, then replaces it. The copy before that goes only once both have worked.
+ */
 async function withSafetyCopy(app: AppRuntime, stage: Stage, replace: () => void): Promise<void> {
   const { files } = app.device;
   const name = dailyName(app.now());

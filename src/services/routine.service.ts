@@ -5,7 +5,9 @@ import { commit } from './commit';
 import { logItem, moveLogs, removeLogs } from './logging.service';
 import { isOnToday, listWithReadings, type WithReading } from './reading.service';
 
-/** Each routine's steps, by its id. A step that is not on Today, such as a hidden one, is left out. */
+/**
+ * Each routine's steps, by its id. A step that is not on Today, such as a hidden one, is left out.
+ */
 export function getStepsByRoutine(
   app: AppRuntime,
   items: WithReading[],

@@ -6,7 +6,10 @@ import { getToday } from './today.service';
 
 const MAX_SUGGESTIONS = 3;
 
-/** What the user usually logs around now, best first: only things that have a tile and are not running. */
+/**
+ * What the user usually logs around now, best first: only things that have a tile and are not
+ * running.
+ */
 export function getSuggestions(app: AppRuntime): ItemActivity[] {
   const now = app.now();
   const tiles = getToday(app).sections.flatMap((section) => section.tiles);

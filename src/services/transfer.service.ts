@@ -9,7 +9,9 @@ const SLICE_MS = 6;
 /** Starts a stage of the job under this label. */
 export type Stage = (label: string) => Progress;
 
-/** Runs a backup, restore or export. Only one runs at a time, since they share the scratch folder. */
+/**
+ * Runs a backup, restore or export. Only one runs at a time, since they share the scratch folder.
+ */
 export async function runTransfer<T>(
   app: AppRuntime,
   job: (stage: Stage) => Promise<T>,

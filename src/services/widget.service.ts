@@ -19,7 +19,10 @@ import { listEntries } from './timeline.service';
 const LATEST_SHOWN = 3;
 const DAYS_AHEAD = 7;
 
-/** What both platforms' widgets show: now, when the sleep goes stale, and at each day's turn for a week. */
+/**
+ * What both platforms' widgets show: now, when the sleep goes stale, and at each day's turn for a
+ * week.
+ */
 export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEntry[]] {
   const { uses24h, lastSleep } = app.status.getState();
   const now = app.now();

@@ -24,7 +24,9 @@ export function useCurrentDay(): Day {
   return useClock((now) => dayOf(now, startHour));
 }
 
-/** Writes a time as "Tue 14:05" or "Mar 9, 14:05", as seen from today and by the phone's setting. */
+/**
+ * Writes a time as "Tue 14:05" or "Mar 9, 14:05", as seen from today and by the phone's setting.
+ */
 export function useMomentFormat(): (at: number) => string {
   const uses24h = useStatus('uses24h');
   const midnight = useClock((now) => dayStart(dayOf(now, 0), 0));

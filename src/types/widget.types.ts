@@ -21,6 +21,8 @@ export interface Widgets {
   show(timeline: [WidgetEntry, ...WidgetEntry[]]): Promise<void>;
   /** On iOS a press cannot reach the app, so it waits in the widget. */
   queuedPresses(): Promise<WidgetPress[]>;
-  /** On Android the system calls this for a press, and with null when it wants the widget redrawn. */
+  /**
+   * On Android the system calls this for a press, and with null when it wants the widget redrawn.
+   */
   onWake(handle: (press: WidgetPress | null) => Promise<void>): void;
 }

@@ -1,7 +1,9 @@
 import { DatabaseSync } from '@photostructure/sqlite';
 import type { Connection } from '@/device/database';
 
-/** expo-sqlite's connection over native SQLite, for what sql.js cannot show: files, WAL and speed. */
+/**
+ * expo-sqlite's connection over native SQLite, for what sql.js cannot show: files, WAL and speed.
+ */
 export function connectNatively(name: string): Connection {
   const sqlite = new DatabaseSync(name);
   return {

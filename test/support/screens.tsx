@@ -29,7 +29,9 @@ export async function openApp(app) {
   await settle();
 }
 
-/** Of several with one name, the last is on top: a dialog's button, or a tile below its suggestion. */
+/**
+ * Of several with one name, the last is on top: a dialog's button, or a tile below its suggestion.
+ */
 const control = (name, role) => screen.getAllByRole(role, { name }).at(-1);
 
 export async function press(name, role = 'button') {

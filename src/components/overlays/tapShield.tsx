@@ -6,8 +6,8 @@ import { BOUNCE_MS } from '@/lib/bounce';
 const RaiseContext = createContext(() => {});
 
 /**
- * Swallows every touch for half a second. Raise it when a tap changes what is under the finger, or a
- * bounce would log whichever tile or row turns up there.
+ * Swallows every touch for half a second. Raise it when a tap changes what is under the finger, or
+ * a bounce would log whichever tile or row turns up there.
  */
 export const useTapShield = () => use(RaiseContext);
 

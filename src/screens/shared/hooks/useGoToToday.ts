@@ -3,7 +3,10 @@ import { useTapShield } from '@/components/overlays/tapShield';
 import { useToasts } from '@/components/overlays/toasts';
 import { tidy } from '@/lib/text';
 
-/** Closes every screen above the tabs and shows Today. A new tile may be out of sight, so it is named. */
+/**
+ * Closes every screen above the tabs and shows Today. A new tile may be out of sight, so it is
+ * named.
+ */
 export function useGoToToday() {
   const navigation = useNavigation();
   const toasts = useToasts();

@@ -13,7 +13,9 @@ interface ItemTileProps {
   isSuggestion?: boolean;
 }
 
-/** Every read makes new objects, so tiles compare by content: a tap redraws only what it changed. */
+/**
+ * Every read makes new objects, so tiles compare by content: a tap redraws only what it changed.
+ */
 export const ItemTile = memo(function ItemTile({ tile, isSuggestion = false }: ItemTileProps) {
   const actions = useItemActions();
   const unlessBounce = useBounceGuard();

@@ -11,7 +11,9 @@ interface RunningDockProps {
   onHeight: (height: number) => void;
 }
 
-/** Running durations float above the tab bar. At the top, starting one would push the tiles down. */
+/**
+ * Running durations float above the tab bar. At the top, starting one would push the tiles down.
+ */
 export function RunningDock({ running, height, onHeight }: RunningDockProps) {
   const { setLift } = useToasts();
   const isFocused = useIsFocused();

@@ -4,7 +4,9 @@ import { useOnResume } from '@/screens/shared/hooks/useOnResume';
 import { getSuggestions } from '@/services/suggestion.service';
 import { useApp } from '@/stores/useApp';
 
-/** The suggested items' ids. They change when Today comes into view and on the hour, never by a tap. */
+/**
+ * The suggested items' ids. They change when Today comes into view and on the hour, never by a tap.
+ */
 export function useSuggestions(): string[] {
   const app = useApp();
   const navigation = useNavigation();
