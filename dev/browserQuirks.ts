@@ -6,11 +6,12 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 Object.assign(AccessibilityInfo, { getRecommendedTimeoutMillis: async (ms: number) => ms });
 Object.assign(BackHandler, { addEventListener: () => ({ remove: () => {} }) });
 
-// Focusing a field in a sheet that is still sliding in would scroll the whole app out of place.
-const { focus } = HTMLElement.prototype;
-HTMLElement.prototype.focus = function () {
-  focus.call(this, { preventScroll: true });
-};
+// A browser scrolls even a clipped view to reach a field, which would pull a sheet out of place.
+function undoClippedScroll({ target }: Event) {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden')
+    target.scrollTop = 0;
+}
+document.addEventListener('scroll', undoClippedScroll, { capture: true });
 
 // The sheet library asks any view for its scrolling node, and warns when there is none.
 Object.assign(HTMLElement.prototype, {

@@ -12,6 +12,8 @@ export const test = base.extend({
       route.fulfill({ contentType: 'image/svg+xml', body: BLANK_TILE }),
     );
 
+    // The sample, and so what is on screen, depends on the hour.
+    await page.clock.setSystemTime('2027-02-20T12:00Z');
     await run(page);
 
     expect(complaints).toEqual([]);
