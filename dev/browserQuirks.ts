@@ -8,8 +8,9 @@ Object.assign(BackHandler, { addEventListener: () => ({ remove: () => {} }) });
 
 // A browser scrolls even a clipped view to reach a field, which would pull a sheet out of place.
 function undoClippedScroll({ target }: Event) {
-  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden')
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
     target.scrollTop = 0;
+  }
 }
 document.addEventListener('scroll', undoClippedScroll, { capture: true });
 

@@ -21,7 +21,7 @@ export const BACKUP_TABLES = [
 type Table = (typeof BACKUP_TABLES)[number];
 
 /** Few enough rows to be handled within a frame. */
-export const SLICE_ROWS = 200;
+export const SLICE_ROWS = 100;
 
 /** The order of the rows stands for `seq`, and `foldedNote` follows from the note. */
 const DERIVED_COLUMNS = ['seq', 'foldedNote'];

@@ -17,7 +17,7 @@ import { requirePro } from './plan.service';
 import { listEntries } from './timeline.service';
 import { runTransfer } from './transfer.service';
 
-const PAGE_ROWS = 200;
+const PAGE_ROWS = 100;
 const ALL_TIME: TimeRange = { from: Number.MIN_SAFE_INTEGER, to: Number.MAX_SAFE_INTEGER };
 const MIME_TYPES = { zip: 'application/zip', csv: 'text/csv', md: 'text/markdown' };
 

@@ -4,7 +4,7 @@ import type { Progress } from '@/types/backup.types';
 import { markChanged } from './commit';
 
 /** Work this long, plus one more step, still fits in a frame. */
-const SLICE_MS = 6;
+const SLICE_MS = 5;
 
 /** Starts a stage of the job under this label. */
 export type Stage = (label: string) => Progress;
