@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
-import { control, tap, test } from './preview';
+import { control, openSample, tap, test } from './preview';
 
 test('an exported backup restores on a fresh install, photos included', async ({ page }) => {
-  await page.goto('/?sample=month');
+  await openSample(page, 'month');
   await tap(page, 'Menu', /^Settings/);
   await expect(page.getByText(/Last backup/)).toBeVisible();
   const [download] = await Promise.all([
@@ -36,7 +36,7 @@ test('an exported backup restores on a fresh install, photos included', async ({
 
 test('a place whose name is markup shows on the map as that text', async ({ page }) => {
   const name = '</script><b>x';
-  await page.goto('/?sample=month');
+  await openSample(page, 'month');
 
   await tap(page, 'Menu', /^Places/, 'Edit Home');
   await control(page, 'Name', 'textbox').fill(name);

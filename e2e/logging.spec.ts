@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { control, drag, tap, test } from './preview';
+import { control, drag, openSample, tap, test } from './preview';
 
 test('a first log takes four taps, and is still there after a reload', async ({ page }) => {
   await page.goto('/');
@@ -13,7 +13,7 @@ test('a first log takes four taps, and is still there after a reload', async ({ 
 });
 
 test('a swiped row can be edited', async ({ page }) => {
-  await page.goto('/?sample=month');
+  await openSample(page, 'month');
   await control(page, 'Timeline', 'tab').click();
 
   await drag(page, page.getByRole('button', { name: /since previous/ }).first(), { dx: -150 });
@@ -23,7 +23,7 @@ test('a swiped row can be edited', async ({ page }) => {
 });
 
 test('a routine’s steps can be dragged into another order', async ({ page }) => {
-  await page.goto('/?sample=month');
+  await openSample(page, 'month');
   await control(page, /^Morning/).click({ delay: 900 });
   await tap(page, 'Routine details', 'Edit routine');
 
@@ -34,7 +34,7 @@ test('a routine’s steps can be dragged into another order', async ({ page }) =
 });
 
 test('a bounce does not press the toast that comes up under the finger', async ({ page }) => {
-  await page.goto('/?sample=month');
+  await openSample(page, 'month');
   const tile = control(page, /^Water plants/);
   await tile.evaluate((element) => element.scrollIntoView({ block: 'end' }));
 
@@ -44,7 +44,7 @@ test('a bounce does not press the toast that comes up under the finger', async (
 });
 
 test('a bounce on Stop does not log the tile that was behind it', async ({ page }) => {
-  await page.goto('/?sample=month');
+  await openSample(page, 'month');
   await tap(page, /^Walk the dog/);
   await control(page, /^Laundry/).evaluate((element) => element.scrollIntoView({ block: 'end' }));
 
@@ -55,7 +55,7 @@ test('a bounce on Stop does not log the tile that was behind it', async ({ page 
 
 test('scrolling far down a decade loses and repeats no row', async ({ page }) => {
   await page.clock.setFixedTime('2027-02-20T12:00Z');
-  await page.goto('/?sample=decade');
+  await openSample(page, 'decade');
   await control(page, 'Timeline', 'tab').click();
 
   const labels = await scrollThroughRows(page, 500);

@@ -20,6 +20,18 @@ export const test = base.extend({
   },
 });
 
+/** Gesture handlers attach a few frames after their view is drawn. */
+async function waitForGestures(page) {
+  for (let frame = 0; frame < 10; frame++)
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
+export async function openSample(page, sample) {
+  await page.goto(`/?sample=${sample}`);
+  await control(page, 'Today', 'tab').waitFor();
+  await waitForGestures(page);
+}
+
 export const control = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last();
 
@@ -28,6 +40,8 @@ export async function tap(page, ...names) {
 }
 
 export async function drag(page, locator, { dx = 0, dy = 0 }) {
+  await locator.waitFor();
+  await waitForGestures(page);
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.down();
