@@ -48,9 +48,12 @@ test('a bounce on Stop does not log the tile that was behind it', async ({ page 
   await tap(page, /^Walk the dog/);
   await control(page, /^Laundry/).evaluate((element) => element.scrollIntoView({ block: 'end' }));
 
-  await control(page, 'Stop Walk the dog').dblclick({ delay: 60 });
+  await tap(page, 'Stop Walk the dog');
+  await page.mouse.down();
+  await page.mouse.up();
 
-  await expect(page.getByText('Stopped Walk the dog')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
+  await expect(control(page, /^Laundry/)).toHaveAccessibleName(/0 today/);
 });
 
 test('scrolling far down a decade loses and repeats no row', async ({ page }) => {
