@@ -35,7 +35,6 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
-      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

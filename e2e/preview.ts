@@ -22,8 +22,9 @@ export const test = base.extend({
 
 /** Gesture handlers attach a few frames after their view is drawn. */
 async function waitForGestures(page) {
-  for (let frame = 0; frame < 10; frame++)
+  for (let frame = 0; frame < 10; frame++) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
 }
 
 export async function openSample(page, sample) {
