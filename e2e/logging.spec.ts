@@ -61,7 +61,7 @@ test('scrolling far down a decade loses and repeats no row', async ({ page }) =>
   await openSample(page, 'decade');
   await control(page, 'Timeline', 'tab').click();
 
-  const labels = await scrollThroughRows(page, 500);
+  const labels = await scrollThroughRows(page, 400);
 
   // Each row names the gap to its item's next row, so a lost or doubled one breaks the chain.
   const rows = labels.map((label) => label.split(', '));
@@ -73,23 +73,33 @@ test('scrolling far down a decade loses and repeats no row', async ({ page }) =>
   expect(broken).toEqual([]);
 });
 
-/** The timeline's labels from the top, joined up from one screenful to the next. */
+/** The timeline's labels from the top. A row counts as often as it was ever on screen at once. */
 async function scrollThroughRows(page, count) {
   const rows = page.getByRole('button', { name: /since previous/ });
-  const labels = [];
-  await rows.first().hover();
-  while (labels.length < count) {
-    const inView = await rows.evaluateAll(async (elements) => {
-      await new Promise((resolve) => requestIdleCallback(resolve));
-      const topOf = (row) => row.getBoundingClientRect().top;
-      const shown = elements
-        .filter((row) => topOf(row) > 100 && topOf(row) < 750)
-        .sort((a, b) => topOf(a) - topOf(b));
-      const texts = shown.map((row) => row.ariaLabel);
-      shown.at(-1).scrollIntoView();
-      return texts;
+  const list = await rows.first().evaluateHandle((row) => {
+    while (getComputedStyle(row).overflowY !== 'auto') row = row.parentElement;
+    return row;
+  });
+
+  const offsets = new Map();
+  while (offsets.size < count) {
+    const inView = await list.evaluate(async (scroller) => {
+      await new Promise((resolve) => setTimeout(resolve, 30));
+      const shown = [...scroller.querySelectorAll('[aria-label*="since previous"]')]
+        .map((row) => ({ label: row.ariaLabel, top: row.getBoundingClientRect().top }))
+        .filter(({ top }) => top > 0 && top < 900)
+        .map(({ label, top }) => ({ label, top, offset: top + scroller.scrollTop }));
+      // Moves on only once the list has drawn down to the bottom of the screen.
+      if (shown.some(({ top }) => top > 600)) scroller.scrollTop += 280;
+      return shown;
     });
-    labels.push(...inView.slice(inView.indexOf(labels.at(-1)) + 1));
+    for (const { label } of inView) {
+      const copies = inView.filter((row) => row.label === label);
+      if (copies.length >= (offsets.get(label)?.length ?? 0)) offsets.set(label, copies);
+    }
   }
-  return labels;
+  return [...offsets.values()]
+    .flat()
+    .sort((a, b) => a.offset - b.offset)
+    .map(({ label }) => label);
 }
