@@ -1,8 +1,7 @@
 import { Surface } from 'heroui-native/surface';
 import { cn } from 'heroui-native/utils';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 
 interface CardProps extends PropsWithChildren {
   title?: string;
@@ -13,18 +12,7 @@ interface CardProps extends PropsWithChildren {
 export function Card({ title, detail, className, children }: CardProps) {
   return (
     <Surface className={cn('gap-4', className)}>
-      {title !== undefined && (
-        <View>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {detail !== undefined && (
-            <Text variant="detail" tone="muted">
-              {detail}
-            </Text>
-          )}
-        </View>
-      )}
+      {title !== undefined && <TitleBlock variant="heading" title={title} detail={detail} />}
       {children}
     </Surface>
   );

@@ -9,7 +9,7 @@ import { type PropsWithChildren, useEffect, useEffectEvent } from 'react';
 import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../Button';
-import { Text } from '../Text';
+import { TitleBlock } from '../TitleBlock';
 import { DISCARD_CHANGES, useConfirm } from './confirm';
 import { useCloseSheet } from './sheets';
 
@@ -81,16 +81,7 @@ export function Sheet({
           style={{ paddingBottom: insets.bottom + 24 }}
         >
           <View className="flex-row items-center gap-3 pl-1">
-            <View className="flex-1">
-              <Text role="heading" variant="subtitle">
-                {title}
-              </Text>
-              {detail !== undefined && (
-                <Text variant="detail" tone="muted">
-                  {detail}
-                </Text>
-              )}
-            </View>
+            <TitleBlock variant="subtitle" title={title} detail={detail} className="flex-1" />
             <IconButton icon={X} label="Close" onPress={dismiss} />
           </View>
           {children}
