@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { FontGate } from '@/components/FontGate';
 import { Navigation } from '@/navigation/Navigation';
 import { DataErrorScreen } from '@/screens/startup/DataError.screen';
@@ -33,7 +33,7 @@ export function BrokenApp({ error }: { error: unknown }) {
 function Providers({ children }: PropsWithChildren) {
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <HeroUINativeProviderRaw config={{ devInfo: { stylingPrinciples: false } }}>
             <FontGate>{children}</FontGate>

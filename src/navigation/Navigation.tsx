@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
 import { Overlays } from '@/components/overlays/Overlays';
 import { useLifecycle } from '@/screens/startup/useLifecycle';
 import { RootStack } from './RootStack';
@@ -7,13 +8,15 @@ import { useNavigationTheme } from './useNavigationTheme';
 
 export function Navigation() {
   const theme = useNavigationTheme();
+  const statusBarStyle = theme.dark ? 'light' : 'dark';
   useLifecycle();
 
   return (
     <NavigationContainer theme={theme}>
-      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      {/* iOS 27 ignores an app-wide style, so there the stack's screens set it. */}
+      {Platform.OS === 'android' && <StatusBar style={statusBarStyle} />}
       <Overlays>
-        <RootStack />
+        <RootStack statusBarStyle={statusBarStyle} />
       </Overlays>
     </NavigationContainer>
   );

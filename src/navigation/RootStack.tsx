@@ -36,12 +36,12 @@ const Stack = createNativeStackNavigator<StackParams>();
  */
 const bySubject = ({ params }: { params: object }) => JSON.stringify(params);
 
-export function RootStack() {
+export function RootStack({ statusBarStyle }: { statusBarStyle: 'light' | 'dark' }) {
   const isOnboarded = useSetting('onboarded');
   const animation = useReducedMotion() ? 'none' : 'default';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation, statusBarStyle }}>
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />

@@ -66,3 +66,7 @@ test('iOS is entitled to Health and the widget’s app group, and not to push', 
     'com.apple.security.application-groups',
   ]);
 });
+
+test('iOS asks each screen for the colour of the status bar', () => {
+  expect(ios.infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
+});
