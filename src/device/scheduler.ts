@@ -5,7 +5,9 @@ import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
 import type { FireAt, ReminderScheduler } from '@/types/scheduler.types';
 import { listenForResponses, registerButtons, shownAt } from './notificationButtons';
 
-const CHANNEL_ID = 'reminders';
+/** Android fixes a channel's sound and vibration when it is made, so a change needs a new id. */
+const CHANNEL_ID = 'reminders.2';
+const RETIRED_CHANNEL_ID = 'reminders';
 
 export function createNotificationScheduler(): ReminderScheduler {
   // Without a handler, an alert that falls due while the app is open is dropped.
@@ -17,10 +19,17 @@ export function createNotificationScheduler(): ReminderScheduler {
       shouldSetBadge: false,
     }),
   });
-  const ready = Promise.all([createChannel(), registerButtons()]);
+
+  // Only a success is remembered, so the next call tries again after a failure.
+  let isRegistered = false;
+  async function register() {
+    if (isRegistered) return;
+    await Promise.all([createChannel(), registerButtons()]);
+    isRegistered = true;
+  }
 
   const permissionState: ReminderScheduler['permissionState'] = async () => {
-    await ready;
+    await register();
     const { granted, ios } = await Notifications.getPermissionsAsync();
     const isProvisional = ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
     if (!granted && !isProvisional) return 'notifications';
@@ -34,7 +43,7 @@ export function createNotificationScheduler(): ReminderScheduler {
   return {
     permissionState,
     async schedule(id, fireAt, { title, body }, actions) {
-      await ready;
+      await register();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
@@ -59,7 +68,7 @@ export function createNotificationScheduler(): ReminderScheduler {
     dismiss: Notifications.dismissNotificationAsync,
     async requestPermission() {
       // Android shows its prompt only once a channel exists.
-      await ready;
+      await register();
       await Notifications.requestPermissionsAsync();
     },
     openSettings: (block) =>
@@ -75,7 +84,9 @@ async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
+  await Notifications.deleteNotificationChannelAsync(RETIRED_CHANNEL_ID);
 }
 
 function triggerFor(fireAt: FireAt): Notifications.NotificationTriggerInput {

@@ -40,9 +40,9 @@ export function getAlertPlan(app: AppRuntime): Plan {
 /** Makes the system's alerts match the plan, touching only what differs. */
 export async function syncAlerts(app: AppRuntime): Promise<void> {
   if (app.status.getState().areAlertsInDoubt) {
+    await refreshReminderBlock(app);
     doubtScheduledAlerts(app.db);
     app.status.setState({ areAlertsInDoubt: false });
-    await refreshReminderBlock(app);
   }
 
   const plan = getAlertPlan(app);

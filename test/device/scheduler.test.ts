@@ -17,6 +17,7 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
   getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -58,7 +59,7 @@ test.each([
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'a',
     content: { ...TEXT, sound: true, categoryIdentifier: 'log' },
-    trigger: { ...trigger, channelId: 'reminders' },
+    trigger: { ...trigger, channelId: 'reminders.2' },
   });
 });
 
@@ -93,7 +94,40 @@ test('the tap that launched the app is handed on, with its time in milliseconds'
   expect(handle).toHaveBeenCalledWith({ alertId: 'a', shownAt: SHOWN_AT, action: 'open' });
 });
 
+test('buttons that failed to register are tried again with the next alert', async () => {
+  library.setNotificationCategoryAsync.mockRejectedValueOnce(new Error('Busy'));
+  const scheduler = createNotificationScheduler();
+  await expect(scheduler.schedule('a', SHOWN_AT, TEXT, 'log')).rejects.toThrow('Busy');
+
+  expect(await scheduler.schedule('a', SHOWN_AT, TEXT, 'log')).toBe('scheduled');
+});
+
 if (Platform.OS === 'android') {
+  test('reminders vibrate', async () => {
+    await createNotificationScheduler().permissionState();
+
+    expect(library.setNotificationChannelAsync).toHaveBeenCalledWith(
+      'reminders.2',
+      expect.objectContaining({ enableVibrate: true }),
+    );
+  });
+
+  test('the channel that could not vibrate leaves the phone’s settings', async () => {
+    await createNotificationScheduler().permissionState();
+
+    expect(library.deleteNotificationChannelAsync).toHaveBeenCalledWith('reminders');
+  });
+
+  test('a channel that failed to register is tried again', async () => {
+    library.setNotificationChannelAsync.mockRejectedValueOnce(new Error('Busy'));
+    const scheduler = createNotificationScheduler();
+    await expect(scheduler.permissionState()).rejects.toThrow('Busy');
+
+    await scheduler.permissionState();
+
+    expect(library.setNotificationChannelAsync).toHaveBeenCalledTimes(2);
+  });
+
   test('a muted channel is a block', async () => {
     library.getNotificationChannelAsync.mockResolvedValueOnce({
       importance: Notifications.AndroidImportance.NONE,
