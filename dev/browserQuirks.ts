@@ -2,7 +2,10 @@ import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 // What the app and its libraries call on a phone, and react-native-web lacks.
 
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () =>
+    document.querySelector('input:focus:not(.date-picker), textarea:focus'),
+});
 Object.assign(AccessibilityInfo, { getRecommendedTimeoutMillis: async (ms: number) => ms });
 Object.assign(BackHandler, { addEventListener: () => ({ remove: () => {} }) });
 

@@ -1,7 +1,6 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useThemeColor } from 'heroui-native/hooks';
 import X from 'lucide-react-native/icons/x';
@@ -12,6 +11,7 @@ import { IconButton } from '../Button';
 import { TitleBlock } from '../TitleBlock';
 import { DISCARD_CHANGES, useConfirm } from './confirm';
 import { useCloseSheet } from './sheets';
+import { SheetScroll } from './SheetScroll';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -73,7 +73,7 @@ export function Sheet({
       handleIndicatorStyle={{ backgroundColor: border, width: 40 }}
       onClose={close}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScroll>
         <View
           role="dialog"
           aria-label={title}
@@ -86,7 +86,7 @@ export function Sheet({
           </View>
           {children}
         </View>
-      </BottomSheetScrollView>
+      </SheetScroll>
     </BottomSheet>
   );
 }
