@@ -1,19 +1,20 @@
 import { createRuntime } from '@/runtime';
 import { refreshPlan } from '@/services/billing.service';
 import { listJourneyEntries, listJourneys, saveJourneyEntry } from '@/services/journey.service';
+import { draftPhoto } from '@/services/photo.service';
 import type { Device } from '@/types/device.types';
 import { fillSample } from './sample';
 
 /** For `?sample=month` and `?sample=decade`, in a preview whose data has been cleared. */
 export async function loadSample(device: Device, options: URLSearchParams): Promise<void> {
   const app = createRuntime(device);
-  await fillSample(app, options.get('sample') === 'decade' ? { logs: 100_000 } : { days: 31 });
+  fillSample(app, options.get('sample') === 'decade' ? { logs: 100_000 } : { days: 31 });
 
   for (const entry of listJourneys(app).flatMap(({ id }) => listJourneyEntries(app, id))) {
     if (entry.note) {
-      await saveJourneyEntry(app, {
+      saveJourneyEntry(app, {
         ...entry,
-        photos: [{ photoId: null, uri: drawBruise(entry.severity) }],
+        photos: [await draftPhoto(app, drawBruise(entry.severity))],
       });
     }
   }

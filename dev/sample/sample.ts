@@ -21,7 +21,7 @@ import { type Habit, HABITS, MORNING_STEPS, PLACES } from './habits';
 import { type CreatedHabit, type HistorySize, writeHistory } from './history';
 
 /** Fills an empty app, on Pro, with every feature and a history that ends now. */
-export async function fillSample(app: AppRuntime, size: HistorySize): Promise<void> {
+export function fillSample(app: AppRuntime, size: HistorySize): void {
   app.settings.setState({ onboarded: true, isPro: true, healthEnabled: true });
   commit(app, () => {
     const places = PLACES.map((place) => savePlace(app, toPlaceDraft(place)));
@@ -33,7 +33,7 @@ export async function fillSample(app: AppRuntime, size: HistorySize): Promise<vo
     const loggedSoFar = getNumber(app.db, 'SELECT count(*) FROM logs') ?? 0;
     writeHistory(app, habits, { ...size, logs: size.logs && size.logs - loggedSoFar });
   });
-  await addJourney(app);
+  addJourney(app);
 }
 
 export function itemNamed(app: AppRuntime, name: string): Item {
@@ -122,7 +122,7 @@ function addReminders(app: AppRuntime): void {
   saveReminder(app, of('Brush teeth'), toReminderDraft({ type: 'awake', minutes: 960 }));
 }
 
-async function addJourney(app: AppRuntime): Promise<void> {
+function addJourney(app: AppRuntime): void {
   const journeyId = saveJourney(app, {
     journeyId: null,
     title: 'Bruised knee',
@@ -138,7 +138,7 @@ async function addJourney(app: AppRuntime): Promise<void> {
     [1, 2, 'Nearly gone'],
   ] as const;
   for (const [days, severity, note] of entries) {
-    await saveJourneyEntry(app, {
+    saveJourneyEntry(app, {
       ...newEntryDraft(app, journeyId),
       at: daysAgo(app, days, 19),
       severity,

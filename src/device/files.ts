@@ -47,10 +47,7 @@ export const phoneFiles: Files = {
   },
   copy: (from, to) => fileAt(from).copy(fileAt(to), { overwrite: true }),
   move: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
-  remove(path) {
-    const file = fileAt(path);
-    if (file.exists) file.delete();
-  },
+  remove: (path) => deleteFile(fileAt(path).uri),
   uri: (path) => fileAt(path).uri,
   freeSpace: () => Paths.availableDiskSpace,
   async pick() {
@@ -71,10 +68,15 @@ export const phoneFiles: Files = {
   },
 };
 
-/** Reads a temporary file, and deletes it. */
-export async function takeBytes(uri: string): Promise<Uint8Array> {
+export function deleteFile(uri: string): void {
   const file = new File(uri);
-  const bytes = await file.bytes();
-  file.delete();
-  return bytes;
+  if (file.exists) file.delete();
+}
+
+/** Empties the cache folders of the three libraries that handle pictures. */
+export function deleteCachedPictures(): void {
+  for (const name of ['Camera', 'ImagePicker', 'ImageManipulator']) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
 }

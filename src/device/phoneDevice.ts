@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
 import { Platform } from 'react-native';
@@ -12,7 +12,7 @@ import { createBackupFolder } from './backupFolder';
 import { storeBilling } from './billing';
 import { createDatabases } from './database';
 import { PhoneDatePicker } from './DatePicker';
-import { phoneFiles, takeBytes } from './files';
+import { deleteCachedPictures, deleteFile, phoneFiles } from './files';
 import { phoneAddressSearch, phoneLocator } from './location';
 import { network } from './network';
 import { createPictures } from './pictures';
@@ -37,8 +37,9 @@ export function createPhoneDevice(): Device {
     billing: storeBilling,
     files: phoneFiles,
     backupFolder: createBackupFolder(),
-    pictures: createPictures(takeBytes),
+    pictures: createPictures({ deleteFile, deleteLeftovers: deleteCachedPictures }),
     openAppSettings: openSettings,
+    openLink: async (url) => void (await openURL(url)),
     locator: phoneLocator,
     addressSearch: phoneAddressSearch,
     network,

@@ -15,7 +15,7 @@ import type { AppRuntime } from '@/types/app.types';
 import type { JourneyActivity, JourneyEntry } from '@/types/journey.types';
 import type { PhotoDraft } from '@/types/photo.types';
 import { commit } from './commit';
-import { commitWithPhotos, listPhotos } from './photo.service';
+import { listPhotos, setPhotos } from './photo.service';
 import { requirePro } from './plan.service';
 
 const MAX_CHECK_IN_HOURS = 90 * 24;
@@ -88,18 +88,15 @@ export function newEntryDraft(app: AppRuntime, journeyId: string): EntryDraft {
   return { entryId: null, journeyId, at: app.now(), severity, note: '', photos: [] };
 }
 
-export async function saveJourneyEntry(
-  app: AppRuntime,
-  { entryId, photos, ...draft }: EntryDraft,
-): Promise<void> {
+export function saveJourneyEntry(app: AppRuntime, { entryId, photos, ...draft }: EntryDraft): void {
   requirePro(app, 'journeys');
   checkNotInFuture({ at: draft.at }, app.now());
   const entry = { ...draft, id: entryId ?? app.device.newId(), note: parseNote(draft.note) };
 
-  await commitWithPhotos(app, photos, () => {
+  commit(app, () => {
     if (entryId) updateJourneyEntry(app.db, entry);
     else insertJourneyEntry(app.db, entry);
-    return { journeyEntryId: entry.id };
+    setPhotos(app, { journeyEntryId: entry.id }, photos);
   });
 }
 

@@ -12,6 +12,11 @@ export function tick(app: AppRuntime): void {
   else markChanged(app);
 }
 
+/** Runs on launch only: a resume may be the return from the gallery, with a picture to take in. */
+export async function clearUp(app: AppRuntime): Promise<void> {
+  app.device.pictures.deleteLeftovers();
+}
+
 /** Runs on launch and on every resume. */
 export async function wake(app: AppRuntime): Promise<void> {
   app.status.setState(app.device.calendarStyle());

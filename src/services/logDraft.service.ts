@@ -7,10 +7,11 @@ import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
 import type { Log, LogChanges, LogTarget } from '@/types/log.types';
 import type { PhotoDraft } from '@/types/photo.types';
+import { commit } from './commit';
 import { findItem, getItem } from './item.service';
 import { type MixDraft, parseMix } from './list.service';
 import { changeLog, getLog, logItem } from './logging.service';
-import { commitWithPhotos, listPhotos } from './photo.service';
+import { listPhotos, setPhotos } from './photo.service';
 import { atPlace } from './place.service';
 import { allowedPages, findReading } from './reading.service';
 import { findEntry } from './timeline.service';
@@ -76,7 +77,7 @@ export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
   };
 }
 
-export async function saveLogDraft(app: AppRuntime, draft: LogDraft): Promise<void> {
+export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
   const { logId, itemId, endAt } = draft;
   const saved = logId ? getLog(app, logId) : undefined;
   const parts = draft.mix ? parseMix(draft.mix) : [];
@@ -92,10 +93,10 @@ export async function saveLogDraft(app: AppRuntime, draft: LogDraft): Promise<vo
     ...(draft.placeId !== saved?.placeId && atPlace(app, draft.placeId)),
   };
 
-  await commitWithPhotos(app, draft.photos, () => {
+  commit(app, () => {
     const log = logId ? changeLog(app, logId, changes) : logItem(app, itemId, changes);
     replaceMixParts(app.db, log, parts);
-    return { logId: log.id };
+    setPhotos(app, { logId: log.id }, draft.photos);
   });
 }
 

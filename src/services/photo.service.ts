@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import {
   deletePhoto,
   forgetDiscardedFile,
@@ -11,6 +12,8 @@ import type { AppRuntime } from '@/types/app.types';
 import type { PhotoDraft, PhotoOwner } from '@/types/photo.types';
 import { commit } from './commit';
 
+const JPEG_URI = 'data:image/jpeg;base64,';
+
 export function listPhotos(app: AppRuntime, owner: PhotoOwner): PhotoDraft[] {
   return selectPhotos(app.db, owner).map(({ id, fileName }) => ({
     photoId: id,
@@ -18,25 +21,24 @@ export function listPhotos(app: AppRuntime, owner: PhotoOwner): PhotoDraft[] {
   }));
 }
 
-/** Commits `write`, and with it makes `drafts` the photos of the record that it returns. */
-export async function commitWithPhotos(
-  app: AppRuntime,
-  drafts: PhotoDraft[],
-  write: () => PhotoOwner,
-): Promise<void> {
-  const added: Uint8Array[] = [];
-  for (const { photoId, uri } of drafts) {
-    if (photoId === null) added.push(await app.device.pictures.shrink(uri));
-  }
+/** A new photo lives in memory until it is saved, so a form that is dropped leaves no file. */
+export async function draftPhoto(app: AppRuntime, originalUri: string): Promise<PhotoDraft> {
+  return { photoId: null, uri: JPEG_URI + (await app.device.pictures.takeAsJpeg(originalUri)) };
+}
 
+/** Makes `drafts` the owner's photos. */
+export function setPhotos(app: AppRuntime, owner: PhotoOwner, drafts: PhotoDraft[]): void {
   commit(app, () => {
-    const owner = write();
     for (const { id } of selectPhotos(app.db, owner)) {
       if (!drafts.some(({ photoId }) => photoId === id)) deletePhoto(app.db, id);
     }
-    added.forEach((jpeg) => attachPhoto(app, owner, jpeg));
+    for (const { photoId, uri } of drafts) {
+      if (photoId === null) attachPhoto(app, owner, bytesOfJpegUri(uri));
+    }
   });
 }
+
+const bytesOfJpegUri = (uri: string) => strToU8(atob(uri.slice(JPEG_URI.length)), true);
 
 export function attachPhoto(app: AppRuntime, owner: PhotoOwner, jpeg: Uint8Array): void {
   const file = storePhotoFile(app, jpeg, crc32(jpeg));

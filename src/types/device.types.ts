@@ -45,6 +45,8 @@ export interface Device {
   pictures: Pictures;
   /** Opens the app's page in the system's settings, where permissions are. */
   openAppSettings(): Promise<void>;
+  /** Opens a web address in the user's browser. */
+  openLink(url: string): Promise<void>;
   locator: Locator;
   addressSearch: AddressSearch;
   network: Network;

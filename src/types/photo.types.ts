@@ -7,7 +7,7 @@ export interface Photo {
   size: number;
 }
 
-/** A photo as a form holds it. One that is not saved yet has no id. */
+/** A photo as a form holds it. One that is not saved yet has no id, and is a `data:` URI. */
 export interface PhotoDraft {
   photoId: string | null;
   uri: string;
@@ -16,6 +16,11 @@ export interface PhotoDraft {
 export interface Pictures {
   /** The URIs of up to `limit` pictures that the user chose. */
   pickFromGallery(limit: number): Promise<string[]>;
-  /** The picture as a small JPEG with no metadata, and so no position. */
-  shrink(uri: string): Promise<Uint8Array>;
+  /**
+   * A picture from the camera or the gallery as a small JPEG in base64, with no metadata and so no
+   * position. The file at `uri` is deleted, even if it cannot be read.
+   */
+  takeAsJpeg(uri: string): Promise<string>;
+  /** Deletes the originals that were never taken in, because the app died first. */
+  deleteLeftovers(): void;
 }

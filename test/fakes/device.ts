@@ -1,4 +1,3 @@
-import { strToU8 } from 'fflate';
 import { createElement } from 'react';
 import type { DatePickerProps, Device } from '@/types/device.types';
 import type { WebPageProps } from '@/types/place.types';
@@ -43,9 +42,11 @@ export function createFakeDevice(
     backupFolder: createFakeBackupFolder(files),
     pictures: {
       pickFromGallery: async () => ['file:///gallery/rash.jpg'],
-      shrink: async (uri) => strToU8(`shrunk ${uri}`),
+      takeAsJpeg: async (uri) => btoa(`shrunk ${uri}`),
+      deleteLeftovers: () => {},
     },
     openAppSettings: async () => {},
+    openLink: async (_url) => {},
     locator: createFakeLocator(),
     addressSearch: { ...fakeAddressSearch },
     network: createFakeNetwork(),

@@ -7,7 +7,7 @@ import { MINUTE } from '../support/time';
 
 async function sampleApp(days = 7) {
   const app = createTestApp({ now: '2027-03-01T14:10', plan: 'pro' });
-  await fillSample(app, { days });
+  fillSample(app, { days });
   app.settings.setState({ lastBackupAt: app.now() });
   await app.settled();
   return app;

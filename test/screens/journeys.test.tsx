@@ -23,7 +23,7 @@ test('a new journey takes an entry with severity, note and photo', async () => {
 
 test('an entry can be deleted', async () => {
   const app = createTestApp({ plan: 'pro' });
-  await addEntry(app, addJourney(app, 'Rash'));
+  addEntry(app, addJourney(app, 'Rash'));
   await openApp(app);
   await openFromMenu('Journeys');
   await press(/^Rash/);

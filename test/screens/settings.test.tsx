@@ -89,6 +89,26 @@ describe('the paywall', () => {
     expect(heading('Stats')).toBeOnTheScreen();
   });
 
+  test('links to the privacy page', async () => {
+    await openApp(createTestApp());
+    await openFromMenu('Stats');
+
+    await press('Privacy');
+
+    expect(heading('Your logs stay here')).toBeOnTheScreen();
+  });
+
+  test('links to Apple’s standard terms on iOS', async () => {
+    const app = createTestApp({ platform: 'ios' });
+    const openLink = jest.spyOn(app.device, 'openLink');
+    await openApp(app);
+    await openFromMenu('Stats');
+
+    await press('Terms of use');
+
+    expect(openLink).toHaveBeenCalledWith(expect.stringMatching(/apple\.com.*stdeula/));
+  });
+
   test('says when a purchase is pending', async () => {
     const app = createTestApp();
     app.device.billing.purchaseResult = 'pending';

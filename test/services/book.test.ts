@@ -51,7 +51,7 @@ describe('pace', () => {
   test('follows an edit at once', async () => {
     const { app, logs, detail } = read({ '01T20:00': 10, '02T20:00': 40, '03T20:00': 60 });
 
-    await editLog(app, logs[2], { page: '70' });
+    editLog(app, logs[2], { page: '70' });
 
     expect(describeDetails(detail().entries[0])).toBe('Page 70 · +30');
     expect(detail().pace).toMatchObject({ pagesPerDay: 30, daysLeft: 8 });
@@ -125,14 +125,14 @@ describe('a page', () => {
   test('that is edited has to stay between its neighbours', async () => {
     const { app, logs } = read({ '01T20:00': 10, '02T20:00': 40, '03T20:00': 60 });
 
-    await expect(editLog(app, logs[1], { page: '60' })).rejects.toThrow('from 11 to 59');
+    expect(() => editLog(app, logs[1], { page: '60' })).toThrow('from 11 to 59');
   });
 
   test('that is added to an earlier day has to fit there', async () => {
     const { app, book } = read({ '01T20:00': 10, '03T20:00': 60 });
     const draft = { ...newLogDraft(app, book.id, at('2027-03-02T12:00')), page: '70' };
 
-    await expect(saveLogDraft(app, draft)).rejects.toThrow('from 11 to 59');
+    expect(() => saveLogDraft(app, draft)).toThrow('from 11 to 59');
   });
 
   test('cannot be moved to before a lower one', () => {
@@ -168,7 +168,7 @@ describe('the last page', () => {
     const { app, book, detail } = finish();
     readAgain(app, book.id);
 
-    await saveLogDraft(app, { ...newLogDraft(app, book.id, at('2027-03-05T12:00')), page: '60' });
+    saveLogDraft(app, { ...newLogDraft(app, book.id, at('2027-03-05T12:00')), page: '60' });
 
     expect([countRows(app, 'logs'), detail().entries.length]).toEqual([3, 0]);
   });

@@ -19,7 +19,7 @@ test('the check-in counts from the last entry', async () => {
   const { app, rash } = await startJourney();
   await runUntil(app, '19:00');
 
-  await addEntry(app, rash);
+  addEntry(app, rash);
   await runUntil(app, '2027-03-09T00:00');
 
   expect(firedAt(app)).toEqual(['2027-03-02T19:00']);
@@ -39,7 +39,7 @@ test.each([
 
 test('a reopened journey checks in again', async () => {
   const { app, rash } = await startJourney();
-  await addEntry(app, rash);
+  addEntry(app, rash);
   closeJourney(app, rash);
   await runUntil(app, '2027-03-05T12:00');
 
@@ -51,7 +51,7 @@ test('a reopened journey checks in again', async () => {
 
 test('deleting a journey deletes its photos’ files', async () => {
   const { app, rash } = await startJourney();
-  await addEntry(app, rash, { photos: [newPhoto()] });
+  addEntry(app, rash, { photos: [newPhoto()] });
 
   removeJourney(app, rash);
   await app.settled();

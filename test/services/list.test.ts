@@ -37,7 +37,7 @@ test('a mix can be edited', async () => {
   const { app, snack, apple, nuts } = appWithSnack();
   const log = logMix(app, snack.id, { [apple]: '1' });
 
-  await editLog(app, log, { mix: { [apple]: '', [nuts]: '0,5' } });
+  editLog(app, log, { mix: { [apple]: '', [nuts]: '0,5' } });
 
   expect(describeDetails(findEntry(app, log.id))).toBe('Nuts × 0.5');
 });

@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { addItem, removeItem } from '@/services/item.service';
 import { getLog, logItem, removeLogs } from '@/services/logging.service';
+import { draftPhoto } from '@/services/photo.service';
 import { editLog, newPhoto } from '../support/fixtures';
 import { createTestApp } from '../support/testApp';
 import { HOUR } from '../support/time';
@@ -12,9 +13,9 @@ function appWithLog(kind = 'item') {
 
 test('an amount typed with a comma survives reopening and saving', async () => {
   const { app, log } = appWithLog();
-  await editLog(app, log, { amount: '0,5' });
+  editLog(app, log, { amount: '0,5' });
 
-  await editLog(app, log, {});
+  editLog(app, log, {});
 
   expect(getLog(app, log.id).amount).toBe(0.5);
 });
@@ -22,13 +23,13 @@ test('an amount typed with a comma survives reopening and saving', async () => {
 test('an end before the start is refused', async () => {
   const { app, log } = appWithLog('duration');
 
-  await expect(editLog(app, log, { endAt: log.at - HOUR })).rejects.toThrow('before the start');
+  expect(() => editLog(app, log, { endAt: log.at - HOUR })).toThrow('before the start');
 });
 
 test('giving a running duration an end stops it', async () => {
   const { app, log } = appWithLog('duration');
 
-  await editLog(app, log, { endAt: log.at });
+  editLog(app, log, { endAt: log.at });
 
   expect(getLog(app, log.id).state).toBe('done');
 });
@@ -36,7 +37,7 @@ test('giving a running duration an end stops it', async () => {
 test('a photo is kept shrunk, in the app’s own storage', async () => {
   const { app, log } = appWithLog();
 
-  await editLog(app, log, { photos: [newPhoto('rash')] });
+  editLog(app, log, { photos: [await draftPhoto(app, 'file:///gallery/rash.jpg')] });
 
   const [name] = app.device.files.list('photos');
   expect(strFromU8(app.device.files.read(`photos/${name}`))).toBe(
@@ -50,7 +51,7 @@ test.each([
   ['its item is deleted', (app, log) => removeItem(app, log.itemId)],
 ])('a photo’s file goes when %s', async (_, remove) => {
   const { app, log } = appWithLog();
-  await editLog(app, log, { photos: [newPhoto()] });
+  editLog(app, log, { photos: [newPhoto()] });
 
   await remove(app, log);
   await app.settled();
@@ -61,8 +62,8 @@ test.each([
 test('a save that is refused leaves no photo file behind', async () => {
   const { app, log } = appWithLog();
 
-  const saving = editLog(app, log, { at: log.at + HOUR, photos: [newPhoto()] });
+  const save = () => editLog(app, log, { at: log.at + HOUR, photos: [newPhoto()] });
 
-  await expect(saving).rejects.toThrow('in the future');
+  expect(save).toThrow('in the future');
   expect(app.device.files.list('photos')).toEqual([]);
 });

@@ -32,7 +32,7 @@ const claimingSize = (size) => (zip) => {
 
 test('a sample with every feature comes back whole, on the free plan too', async () => {
   const app = createTestApp();
-  await fillSample(app, { days: 20 });
+  fillSample(app, { days: 20 });
   const fresh = createTestApp({ plan: 'free' });
 
   await restore(fresh, await zipOf(app));

@@ -19,7 +19,10 @@ export function editLog(app, log, changes) {
   return saveLogDraft(app, { ...getLogDraft(app, log.id), ...changes });
 }
 
-export const newPhoto = (name = 'rash') => ({ photoId: null, uri: `file:///gallery/${name}.jpg` });
+export const newPhoto = (name = 'rash') => ({
+  photoId: null,
+  uri: `data:image/jpeg;base64,${btoa(name)}`,
+});
 
 /** The list, with its members' ids by name in `ids`. */
 export function addList(app, name, memberNames) {

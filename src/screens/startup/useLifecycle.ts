@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { useOnResume } from '@/screens/shared/hooks/useOnResume';
-import { tick, wake } from '@/services/lifecycle.service';
+import { clearUp, tick, wake } from '@/services/lifecycle.service';
 import { useApp } from '@/stores/useApp';
 
 /** Wakes the app once it has drawn and on every resume, and ticks its clock on the minute. */
@@ -9,6 +9,8 @@ export function useLifecycle(): void {
   const app = useApp();
   const [resumes, setResumes] = useState(0);
   useOnResume(() => setResumes(resumes + 1));
+
+  useEffect(() => void clearUp(app), [app]);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;

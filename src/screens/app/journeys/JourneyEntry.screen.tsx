@@ -28,8 +28,8 @@ export function JourneyEntryScreen({ route }: ScreenProps<'JourneyEntry'>) {
   const leave = useLeaveGuard(form.isDirty);
 
   const save = () =>
-    form.submit(async (draft) => {
-      await saveJourneyEntry(app, draft);
+    form.submit((draft) => {
+      saveJourneyEntry(app, draft);
       leave();
     });
 

@@ -38,8 +38,8 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
   const { logId, page } = form.values;
 
   const save = () =>
-    form.submit(async (draft) => {
-      await saveLogDraft(app, draft);
+    form.submit((draft) => {
+      saveLogDraft(app, draft);
       leave();
     });
 

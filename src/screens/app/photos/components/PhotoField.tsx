@@ -1,10 +1,13 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Field } from '@/components/fields/Field';
 import { useSheets } from '@/components/overlays/sheets';
+import { Wait } from '@/components/overlays/Wait';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
+import { draftPhoto } from '@/services/photo.service';
 import { useApp } from '@/stores/useApp';
 import type { PhotoDraft } from '@/types/photo.types';
 import { CameraSheet } from './Camera.sheet';
@@ -13,15 +16,23 @@ import { PhotoStrip } from './PhotoStrip';
 const MAX_PHOTOS = 10;
 
 export function PhotoField({ value: photos, onChange }: Binding<PhotoDraft[]>) {
-  const { pictures } = useApp().device;
+  const app = useApp();
   const sheets = useSheets();
   const attempt = useAttempt();
+  const [isAdding, setIsAdding] = useState(false);
   const room = MAX_PHOTOS - photos.length;
 
-  const add = (uris: string[]) =>
-    onChange([...photos, ...uris.map((uri) => ({ photoId: null, uri }))]);
+  async function add(uris: string[]) {
+    const added: PhotoDraft[] = [];
+    setIsAdding(true);
+    for (const uri of uris) await attempt(async () => added.push(await draftPhoto(app, uri)));
+    onChange([...photos, ...added]);
+    setIsAdding(false);
+  }
+
   const openCamera = () => sheets.open(<CameraSheet onTaken={(uri) => add([uri])} />);
-  const openGallery = () => attempt(async () => add(await pictures.pickFromGallery(room)));
+  const openGallery = () =>
+    attempt(async () => add(await app.device.pictures.pickFromGallery(room)));
 
   return (
     <Field
@@ -38,6 +49,7 @@ export function PhotoField({ value: photos, onChange }: Binding<PhotoDraft[]>) {
           <Chip icon={Images} label="Gallery" onPress={openGallery} />
         </ChipRow>
       )}
+      {isAdding && <Wait title="Adding photos…" />}
     </Field>
   );
 }

@@ -16,7 +16,7 @@ export function PhotoStrip({ photos, onRemove }: PhotoStripProps) {
   return (
     <ScrollView horizontal className="grow-0" contentContainerClassName="gap-2">
       {photos.map(({ uri, name, caption }, index) => (
-        <View key={`${index}:${uri}`} className="items-center gap-1">
+        <View key={index} className="items-center gap-1">
           <Pressable
             role="button"
             aria-label={`View ${name}`}

@@ -8,6 +8,7 @@ import { useToasts } from '@/components/overlays/toasts';
 import { Text } from '@/components/Text';
 import { PRO_FEATURES, type ProFeature } from '@/lib/plan';
 import { useCheckout } from '../hooks/useCheckout';
+import { LegalLinks } from './LegalLinks';
 
 export function PaywallSheet({ feature }: { feature?: ProFeature }) {
   const close = useCloseSheet();
@@ -50,9 +51,12 @@ export function PaywallSheet({ feature }: { feature?: ProFeature }) {
           onPress={restore}
         />
       </View>
-      <Text variant="caption" tone="muted" className="text-center">
-        Renews each year until you cancel it in the store. If Pro ends, nothing is deleted.
-      </Text>
+      <View>
+        <Text variant="caption" tone="muted" className="text-center">
+          Renews each year until you cancel it in the store. If Pro ends, nothing is deleted.
+        </Text>
+        <LegalLinks />
+      </View>
     </Sheet>
   );
 }
