@@ -23,7 +23,7 @@ function phoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{acceptance,screens,device}/**/*.test.{ts,tsx}'],
+    testMatch: ['<rootDir>/test/{acceptance,screens,device,phone}/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],

@@ -13,7 +13,7 @@ beforeEach(() => {
 const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
 /** Lets promises and short timers run out. */
-async function settle() {
+export async function settle() {
   await act(() => jest.advanceTimersByTimeAsync(100));
   expect(looseText(screen.root)).toEqual([]);
 }
