@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { migrate } from '@/db/migrate';
-import { oneAtATime } from '@/lib/oneAtATime';
 import { markChanged } from '@/services/commit';
-import { runFollowUps } from '@/services/followUp.service';
-import { readCachedSleep } from '@/services/sleep.service';
 import { createSettingsStore } from '@/stores/settings.store';
 import type { AppRuntime, Status } from '@/types/app.types';
 import type { Device } from '@/types/device.types';
+import { oneAtATime } from './lib/async/oneAtATime';
+import { runFollowUps } from './services/lifecycle/followUp.service';
+import { readCachedSleep } from './services/sleep/sleep.service';
 
 /** Opens the data and wires the stores. Throws when the database cannot open or migrate. */
 export function createRuntime(device: Device): AppRuntime {

@@ -1,7 +1,7 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { insertLog } from '@/db/log.queries';
-import { dayStart } from '@/lib/day';
-import { currentDay } from '@/services/day.service';
+import { dayStart } from '@/lib/time/day';
+import { currentDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
 import type { LogChanges } from '@/types/log.types';

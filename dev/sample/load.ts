@@ -1,7 +1,11 @@
 import { createRuntime } from '@/runtime';
-import { refreshPlan } from '@/services/billing.service';
-import { listJourneyEntries, listJourneys, saveJourneyEntry } from '@/services/journey.service';
-import { draftPhoto } from '@/services/photo.service';
+import {
+  listJourneyEntries,
+  listJourneys,
+  saveJourneyEntry,
+} from '@/services/journeys/journey.service';
+import { draftPhoto } from '@/services/photos/photo.service';
+import { refreshPlan } from '@/services/pro/billing.service';
 import type { Device } from '@/types/device.types';
 import { fillSample } from './sample';
 

@@ -1,19 +1,23 @@
 import { getNumber } from '@/db/sql';
-import { CATALOG } from '@/lib/catalog';
-import { dayStart } from '@/lib/day';
-import { toReminderDraft } from '@/lib/reminderDraft';
-import { findByName } from '@/lib/text';
-import { addBook } from '@/services/book.service';
+import { CATALOG } from '@/lib/items/catalog';
+import { toReminderDraft } from '@/lib/reminders/reminderDraft';
+import { findByName } from '@/lib/text/text';
+import { dayStart } from '@/lib/time/day';
+import { addBook } from '@/services/books/book.service';
 import { commit } from '@/services/commit';
-import { currentDay } from '@/services/day.service';
-import { ensureGroup } from '@/services/group.service';
-import { addItem, listActivity } from '@/services/item.service';
-import { newEntryDraft, saveJourney, saveJourneyEntry } from '@/services/journey.service';
-import { listMembers, logMix, setMembers } from '@/services/list.service';
-import { logItem, moveLogs } from '@/services/logging.service';
-import { atPlace, savePlace, toPlaceDraft } from '@/services/place.service';
-import { saveReminder } from '@/services/reminder.service';
-import { newRoutineDraft, newStepDraft, saveRoutineDraft } from '@/services/routineDraft.service';
+import { ensureGroup } from '@/services/groups/group.service';
+import { addItem, listActivity } from '@/services/items/item.service';
+import { newEntryDraft, saveJourney, saveJourneyEntry } from '@/services/journeys/journey.service';
+import { listMembers, logMix, setMembers } from '@/services/lists/list.service';
+import { logItem, moveLogs } from '@/services/logs/logging.service';
+import { atPlace, savePlace, toPlaceDraft } from '@/services/places/place.service';
+import { saveReminder } from '@/services/reminders/reminder.service';
+import {
+  newRoutineDraft,
+  newStepDraft,
+  saveRoutineDraft,
+} from '@/services/routines/routineDraft.service';
+import { currentDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
 import type { Place } from '@/types/place.types';

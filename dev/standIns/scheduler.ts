@@ -1,4 +1,4 @@
-import { ALERT_BUTTONS, BUTTON_LABELS } from '@/lib/alertButtons';
+import { ALERT_BUTTONS, BUTTON_LABELS } from '@/lib/reminders/alertButtons';
 import type { AlertResponse, ReminderScheduler } from '@/types/scheduler.types';
 import { createFakeScheduler, type FakeAlert } from '../../test/fakes/scheduler';
 

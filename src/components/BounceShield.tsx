@@ -1,7 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import { useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { BOUNCE_MS } from '@/lib/bounce';
+import { BOUNCE_MS } from '@/lib/logs/bounce';
 
 /** For something that a tap can bring up under the finger: a bounce passes through it. */
 export function BounceShield({ className, ...props }: ViewProps) {

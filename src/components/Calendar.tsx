@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { dateOf } from '@/lib/day';
+import { dateOf } from '@/lib/time/day';
 import type { Day } from '@/types/time.types';
 import { Text } from './Text';
 

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
-import { joinParts } from '@/lib/text';
+import { joinParts } from '@/lib/text/text';
 import { Icon, IconChip, type IconSource } from './Icon';
 import { Text, type Tone } from './Text';
 

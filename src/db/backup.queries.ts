@@ -1,4 +1,4 @@
-import { fold } from '@/lib/text';
+import { fold } from '@/lib/text/text';
 import type { Database } from '@/types/database.types';
 import { getNumber } from './sql';
 

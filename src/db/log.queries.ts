@@ -1,5 +1,5 @@
-import { isEarly } from '@/lib/cooldown';
-import { fold } from '@/lib/text';
+import { isEarly } from '@/lib/logs/cooldown';
+import { fold } from '@/lib/text/text';
 import type { Database } from '@/types/database.types';
 import type { Log, LogChanges, LogRecord } from '@/types/log.types';
 import { getNumber, insertRow, JSON_LIST, updateRow } from './sql';

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { PermissionsAndroid, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { Refusal } from '@/lib/errors';
+import { Refusal } from '@/lib/errors/refusal';
 import type { BackupFolder } from '@/types/backup.types';
 import { fileAt } from './files';
 

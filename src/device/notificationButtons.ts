@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { ALERT_BUTTONS, BUTTON_LABELS } from '@/lib/alertButtons';
+import { ALERT_BUTTONS, BUTTON_LABELS } from '@/lib/reminders/alertButtons';
 import type { AlertButton, AlertResponse } from '@/types/scheduler.types';
 
 const RESPONSE_TASK = 'awhile.notificationResponse';

@@ -1,5 +1,5 @@
 import * as HealthKit from '@kingstinct/react-native-healthkit';
-import { toSessions } from '@/lib/sleep';
+import { toSessions } from '@/lib/sleep/sessions';
 import type { SleepSource } from '@/types/sleep.types';
 
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';

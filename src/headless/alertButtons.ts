@@ -1,5 +1,5 @@
-import { respondToAlert } from '@/services/alertResponse.service';
-import { notifyNotSaved } from '@/services/notice.service';
+import { respondToAlert } from '@/services/reminders/alertResponse.service';
+import { notifyNotSaved } from '@/services/reminders/notice.service';
 import type { AppRuntime } from '@/types/app.types';
 
 export function handleAlertButtons(app: AppRuntime): void {

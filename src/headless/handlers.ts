@@ -1,4 +1,4 @@
-import { catchUp } from '@/services/lifecycle.service';
+import { catchUp } from '@/services/lifecycle/lifecycle.service';
 import type { AppRuntime } from '@/types/app.types';
 import { handleAlertButtons } from './alertButtons';
 import { handleWidgetTaps } from './widgetTaps';

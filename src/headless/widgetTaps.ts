@@ -1,6 +1,6 @@
 import { markChanged } from '@/services/commit';
-import { notifyNotSaved } from '@/services/notice.service';
-import { logWidgetPress } from '@/services/widget.service';
+import { notifyNotSaved } from '@/services/reminders/notice.service';
+import { logWidgetPress } from '@/services/widgets/widget.service';
 import type { AppRuntime } from '@/types/app.types';
 
 export function handleWidgetTaps(app: AppRuntime): void {

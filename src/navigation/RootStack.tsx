@@ -10,7 +10,7 @@ import { NewItemScreen } from '@/screens/app/items/NewItem.screen';
 import { JourneyScreen } from '@/screens/app/journeys/Journey.screen';
 import { JourneyEntryScreen } from '@/screens/app/journeys/JourneyEntry.screen';
 import { JourneysScreen } from '@/screens/app/journeys/Journeys.screen';
-import { LogEditorScreen } from '@/screens/app/logEditor/LogEditor.screen';
+import { LogEditorScreen } from '@/screens/app/logs/LogEditor.screen';
 import { MenuScreen } from '@/screens/app/menu/Menu.screen';
 import { PhotoScreen } from '@/screens/app/photos/Photo.screen';
 import { PlacesScreen } from '@/screens/app/places/Places.screen';

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { formatMoment } from '@/lib/dateText';
-import { dayOf, dayStart } from '@/lib/day';
-import { formatLastLog } from '@/lib/itemText';
+import { formatLastLog } from '@/lib/items/itemText';
+import { formatMoment } from '@/lib/time/dateText';
+import { dayOf, dayStart } from '@/lib/time/day';
 import type { Day } from '@/types/time.types';
 import { useApp, useSetting, useStatus } from './useApp';
 

@@ -1,5 +1,5 @@
 import { useUniwind } from 'uniwind';
-import { themeInUse, THEMES } from '@/lib/themes';
+import { themeInUse, THEMES } from '@/lib/settings/themes';
 import { useSetting } from './useApp';
 
 /** The user's choice, as far as the plan allows it. */

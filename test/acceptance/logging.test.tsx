@@ -1,5 +1,5 @@
-import { addItem } from '@/services/item.service';
-import { listEntries } from '@/services/timeline.service';
+import { addItem } from '@/services/items/item.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { addList, logAt } from '../support/fixtures';
 import { button, heading, hold, openApp, openTab, press, text } from '../support/screens';
 import { countRows, createTestApp } from '../support/testApp';

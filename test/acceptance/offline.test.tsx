@@ -1,4 +1,4 @@
-import { addItem } from '@/services/item.service';
+import { addItem } from '@/services/items/item.service';
 import { openApp, openTab, press, text } from '../support/screens';
 import { countRows, createTestApp } from '../support/testApp';
 

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { addItem } from '@/services/item.service';
-import { listEntries } from '@/services/timeline.service';
+import { addItem } from '@/services/items/item.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { firedAt, pressLastAlert } from '../support/reminders';
 import { button, hold, openApp, press, returnToApp, text } from '../support/screens';
 import { createTestApp } from '../support/testApp';

@@ -1,5 +1,5 @@
-import { logItem } from '@/services/logging.service';
-import { listEntries } from '@/services/timeline.service';
+import { logItem } from '@/services/logs/logging.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { addMorning } from '../support/fixtures';
 import { openApp, press } from '../support/screens';
 import { createTestApp } from '../support/testApp';

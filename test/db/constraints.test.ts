@@ -1,5 +1,5 @@
-import { addItem } from '@/services/item.service';
-import { logItem } from '@/services/logging.service';
+import { addItem } from '@/services/items/item.service';
+import { logItem } from '@/services/logs/logging.service';
 import { createTestApp } from '../support/testApp';
 
 test('an item cannot have two running logs', () => {

@@ -1,4 +1,4 @@
-import { nextFireTime } from '@/lib/timeOfDay';
+import { nextFireTime } from '@/lib/time/timeOfDay';
 import type {
   AlertActions,
   AlertResponse,

@@ -1,7 +1,7 @@
-import { addItem } from '@/services/item.service';
-import { wake } from '@/services/lifecycle.service';
-import { logItem } from '@/services/logging.service';
-import { listEntries } from '@/services/timeline.service';
+import { addItem } from '@/services/items/item.service';
+import { wake } from '@/services/lifecycle/lifecycle.service';
+import { logItem } from '@/services/logs/logging.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { addList, logAt } from '../support/fixtures';
 import { addReminder, firedTimes, pressLastAlert, runUntil } from '../support/reminders';
 import { countRows, createTestApp, fillDisk, launch } from '../support/testApp';

@@ -1,5 +1,5 @@
-import { addItem } from '@/services/item.service';
-import { logItem } from '@/services/logging.service';
+import { addItem } from '@/services/items/item.service';
+import { logItem } from '@/services/logs/logging.service';
 import { firedTimes } from '../support/reminders';
 import { createTestApp, launch } from '../support/testApp';
 import { HOUR } from '../support/time';

@@ -1,9 +1,9 @@
-import { addItem } from '@/services/item.service';
-import { wake } from '@/services/lifecycle.service';
-import { logItem } from '@/services/logging.service';
-import { atPlace } from '@/services/place.service';
-import { connectSleep } from '@/services/sleep.service';
-import { listEntries } from '@/services/timeline.service';
+import { addItem } from '@/services/items/item.service';
+import { wake } from '@/services/lifecycle/lifecycle.service';
+import { logItem } from '@/services/logs/logging.service';
+import { atPlace } from '@/services/places/place.service';
+import { connectSleep } from '@/services/sleep/sleep.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { addList, addPlace, logAt } from '../support/fixtures';
 import { addReminder, firedTimes, runUntil } from '../support/reminders';
 import { createTestApp } from '../support/testApp';

@@ -1,5 +1,5 @@
-import { ensureGroup } from '@/services/group.service';
-import { addItem, getItem } from '@/services/item.service';
+import { ensureGroup } from '@/services/groups/group.service';
+import { addItem, getItem } from '@/services/items/item.service';
 import { addList, logAt } from '../support/fixtures';
 import {
   button,

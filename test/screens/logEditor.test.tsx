@@ -1,5 +1,5 @@
-import { addItem } from '@/services/item.service';
-import { getLog } from '@/services/logging.service';
+import { addItem } from '@/services/items/item.service';
+import { getLog } from '@/services/logs/logging.service';
 import { logAt } from '../support/fixtures';
 import {
   button,

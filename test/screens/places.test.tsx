@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { addItem } from '@/services/item.service';
-import { logItem } from '@/services/logging.service';
-import { atPlace } from '@/services/place.service';
-import { listEntries } from '@/services/timeline.service';
+import { addItem } from '@/services/items/item.service';
+import { logItem } from '@/services/logs/logging.service';
+import { atPlace } from '@/services/places/place.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { addPlace, addRoutine } from '../support/fixtures';
 import {
   button,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addItem } from '@/services/item.service';
+import { addItem } from '@/services/items/item.service';
 import { button, fill, openApp, press, text } from '../support/screens';
 import { countRows, createTestApp } from '../support/testApp';
 

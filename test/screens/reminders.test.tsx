@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { ensureGroup } from '@/services/group.service';
-import { addItem } from '@/services/item.service';
+import { ensureGroup } from '@/services/groups/group.service';
+import { addItem } from '@/services/items/item.service';
 import { logAt } from '../support/fixtures';
 import { addReminder, pressLastAlert, runUntil } from '../support/reminders';
 import {

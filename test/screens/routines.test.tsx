@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
-import { addItem, searchItems } from '@/services/item.service';
-import { logItem } from '@/services/logging.service';
-import { getSteps } from '@/services/routine.service';
-import { listEntries } from '@/services/timeline.service';
+import { addItem, searchItems } from '@/services/items/item.service';
+import { logItem } from '@/services/logs/logging.service';
+import { getSteps } from '@/services/routines/routine.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { addMorning, addPaperBook, addRoutine, logAt } from '../support/fixtures';
 import { button, heading, hold, openApp, pick, press, text, wait } from '../support/screens';
 import { countRows, createTestApp } from '../support/testApp';

@@ -1,5 +1,5 @@
 import { Uniwind } from 'uniwind';
-import { addItem } from '@/services/item.service';
+import { addItem } from '@/services/items/item.service';
 import { appWithLogs } from '../support/backups';
 import {
   button,

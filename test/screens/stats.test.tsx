@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addItem } from '@/services/item.service';
+import { addItem } from '@/services/items/item.service';
 import { logAt } from '../support/fixtures';
 import { heading, openApp, openFromMenu } from '../support/screens';
 import { createTestApp } from '../support/testApp';

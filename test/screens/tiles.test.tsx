@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { addItem } from '@/services/item.service';
+import { addItem } from '@/services/items/item.service';
 import { addList, logAt } from '../support/fixtures';
 import { button, heading, openApp, openTab, press, text, wait } from '../support/screens';
 import { createTestApp, launch } from '../support/testApp';

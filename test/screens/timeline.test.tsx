@@ -1,4 +1,4 @@
-import { addItem } from '@/services/item.service';
+import { addItem } from '@/services/items/item.service';
 import { logAt } from '../support/fixtures';
 import { button, fill, heading, openApp, openTab, press } from '../support/screens';
 import { createTestApp } from '../support/testApp';

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
-import { addItem } from '@/services/item.service';
-import { logItem } from '@/services/logging.service';
+import { addItem } from '@/services/items/item.service';
+import { logItem } from '@/services/logs/logging.service';
 import { button, openApp, press, returnToApp, text, wait } from '../support/screens';
 import { countRows, createTestApp, fillDisk } from '../support/testApp';
 import { HOUR, MINUTE } from '../support/time';

@@ -1,10 +1,10 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { BACKUP_TABLES } from '@/db/backup.queries';
-import { backUp } from '@/services/backup.service';
-import { addItem } from '@/services/item.service';
-import { logItem } from '@/services/logging.service';
-import { attachPhoto } from '@/services/photo.service';
-import { restoreBackup } from '@/services/restore.service';
+import { backUp } from '@/services/backups/backup.service';
+import { restoreBackup } from '@/services/backups/restore.service';
+import { addItem } from '@/services/items/item.service';
+import { logItem } from '@/services/logs/logging.service';
+import { attachPhoto } from '@/services/photos/photo.service';
 import { createTestApp } from './testApp';
 
 /** Has the four bytes that end an entry for a streaming zip reader. */

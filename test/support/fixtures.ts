@@ -1,11 +1,15 @@
-import { addBook } from '@/services/book.service';
-import { addItem } from '@/services/item.service';
-import { newEntryDraft, saveJourney, saveJourneyEntry } from '@/services/journey.service';
-import { listMembers, setMembers } from '@/services/list.service';
-import { getLogDraft, saveLogDraft } from '@/services/logDraft.service';
-import { logItem } from '@/services/logging.service';
-import { savePlace, toPlaceDraft } from '@/services/place.service';
-import { newRoutineDraft, newStepDraft, saveRoutineDraft } from '@/services/routineDraft.service';
+import { addBook } from '@/services/books/book.service';
+import { addItem } from '@/services/items/item.service';
+import { newEntryDraft, saveJourney, saveJourneyEntry } from '@/services/journeys/journey.service';
+import { listMembers, setMembers } from '@/services/lists/list.service';
+import { getLogDraft, saveLogDraft } from '@/services/logs/logDraft.service';
+import { logItem } from '@/services/logs/logging.service';
+import { savePlace, toPlaceDraft } from '@/services/places/place.service';
+import {
+  newRoutineDraft,
+  newStepDraft,
+  saveRoutineDraft,
+} from '@/services/routines/routineDraft.service';
 import { HOME } from '../fakes/locator';
 import { at } from './time';
 

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 import { Uniwind } from 'uniwind';
-import { THEME_NAMES } from '@/lib/themes';
+import { THEME_NAMES } from '@/lib/settings/themes';
 import { readThemeColors } from './themeColors';
 
 // Each library's own stand-in for its native part.

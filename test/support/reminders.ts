@@ -1,5 +1,5 @@
-import { toReminderDraft } from '@/lib/reminderDraft';
-import { findReminder, saveReminder } from '@/services/reminder.service';
+import { toReminderDraft } from '@/lib/reminders/reminderDraft';
+import { findReminder, saveReminder } from '@/services/reminders/reminder.service';
 import { localTime } from './time';
 
 /** An after-last reminder for an item, or a silence reminder for a group. Returns its id. */

@@ -1,5 +1,5 @@
 import { LineChart } from 'react-native-gifted-charts';
-import { type Point, spacingByTime } from '@/lib/plot';
+import { type Point, spacingByTime } from '@/lib/stats/plot';
 import { PlotCard, type PlotWords } from './PlotCard';
 import { usePlainPlot } from './usePlainPlot';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { CATALOG } from '@/lib/catalog';
-import { search } from '@/lib/search';
+import { CATALOG } from '@/lib/items/catalog';
+import { search } from '@/lib/text/search';
 import { NothingFound } from '../EmptyState';
 import { IconChip } from '../Icon';
 import { ITEM_ICONS } from '../itemIcons';

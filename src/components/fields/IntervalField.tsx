@@ -1,7 +1,7 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import type { IntervalDraft, IntervalUnit } from '@/lib/interval';
+import type { IntervalDraft, IntervalUnit } from '@/lib/time/interval';
 import { Button } from '../Button';
 import { ChoiceSheet } from '../overlays/Choice.sheet';
 import { useSheets } from '../overlays/sheets';

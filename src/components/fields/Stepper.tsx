@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
-import { stepDecimal } from '@/lib/numbers';
+import { stepDecimal } from '@/lib/text/numbers';
 import { IconButton } from '../Button';
 import { Input } from './Input';
 

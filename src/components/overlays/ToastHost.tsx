@@ -2,7 +2,7 @@ import { use, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { joinParts } from '@/lib/text';
+import { joinParts } from '@/lib/text/text';
 import { BounceShield } from '../BounceShield';
 import { useIsAnySheetOpen } from './sheets';
 import { ToastCard } from './ToastCard';

@@ -1,7 +1,7 @@
 import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { BOUNCE_MS } from '@/lib/bounce';
+import { BOUNCE_MS } from '@/lib/logs/bounce';
 
 const RaiseContext = createContext(() => {});
 

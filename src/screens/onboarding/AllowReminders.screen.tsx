@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { BarePage } from '@/layouts/Bare.layout';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { finishOnboarding } from '@/services/settings.service';
+import { finishOnboarding } from '@/services/settings/settings.service';
 import { useApp } from '@/stores/useApp';
 
 export function AllowRemindersScreen() {

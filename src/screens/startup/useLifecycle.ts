@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { useOnResume } from '@/screens/shared/hooks/useOnResume';
-import { clearUp, tick, wake } from '@/services/lifecycle.service';
+import { clearUp, tick, wake } from '@/services/lifecycle/lifecycle.service';
 import { useApp } from '@/stores/useApp';
 
 /** Wakes the app once it has drawn and on every resume, and ticks its clock on the minute. */

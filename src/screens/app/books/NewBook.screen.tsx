@@ -8,7 +8,7 @@ import { Page } from '@/layouts/Page.layout';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
-import { addBook, type BookDraft } from '@/services/book.service';
+import { addBook, type BookDraft } from '@/services/books/book.service';
 import { useApp } from '@/stores/useApp';
 import type { ScreenProps } from '@/types/navigation.types';
 

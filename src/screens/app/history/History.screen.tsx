@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Hint } from '@/components/Text';
 import { Page } from '@/layouts/Page.layout';
-import { dayRange } from '@/lib/day';
+import { dayRange } from '@/lib/time/day';
 import { LogList } from '@/screens/shared/components/LogList';
 import { useSetting } from '@/stores/useApp';
 import { useCurrentDay } from '@/stores/useClock';

@@ -1,10 +1,10 @@
 import { Button } from '@/components/Button';
 import { Page } from '@/layouts/Page.layout';
-import { ITEM_KINDS } from '@/lib/itemKinds';
+import { ITEM_KINDS } from '@/lib/items/itemKinds';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
-import { newItemDraft, saveItemDraft } from '@/services/itemDraft.service';
+import { newItemDraft, saveItemDraft } from '@/services/items/itemDraft.service';
 import { useApp } from '@/stores/useApp';
 import type { ScreenProps } from '@/types/navigation.types';
 import { ItemFields } from './components/ItemFields';

@@ -5,8 +5,8 @@ import { Card } from '@/components/Card';
 import { Headline } from '@/components/Figures';
 import { useSheets } from '@/components/overlays/sheets';
 import { Page } from '@/layouts/Page.layout';
-import { describeCheckIn } from '@/lib/checkIn';
-import { dayOf } from '@/lib/day';
+import { describeCheckIn } from '@/lib/journeys/checkIn';
+import { dayOf } from '@/lib/time/day';
 import { ProOnly } from '@/screens/app/pro/components/ProOnly';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
 import { Deleted } from '@/screens/shared/components/Deleted';
@@ -16,7 +16,7 @@ import {
   listJourneys,
   removeJourney,
   reopenJourney,
-} from '@/services/journey.service';
+} from '@/services/journeys/journey.service';
 import { useApp, useStatus } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';

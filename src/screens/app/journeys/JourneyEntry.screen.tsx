@@ -13,7 +13,7 @@ import {
   newEntryDraft,
   removeJourneyEntry,
   saveJourneyEntry,
-} from '@/services/journey.service';
+} from '@/services/journeys/journey.service';
 import { useApp } from '@/stores/useApp';
 import type { ScreenProps } from '@/types/navigation.types';
 

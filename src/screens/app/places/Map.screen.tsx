@@ -5,7 +5,7 @@ import { Chip } from '@/components/Chip';
 import { Hint } from '@/components/Text';
 import { Page } from '@/layouts/Page.layout';
 import { ProOnly } from '@/screens/app/pro/components/ProOnly';
-import { getLogPins, type LogPin } from '@/services/place.service';
+import { getLogPins, type LogPin } from '@/services/places/place.service';
 import { useRead } from '@/stores/useRead';
 import { PinMap } from './components/PinMap';
 

@@ -4,7 +4,7 @@ import { Page } from '@/layouts/Page.layout';
 import { DeleteItemButton } from '@/screens/app/items/components/DeleteItemButton';
 import { ItemSwitches } from '@/screens/app/items/components/ItemSwitches';
 import { Deleted } from '@/screens/shared/components/Deleted';
-import { findItem } from '@/services/item.service';
+import { findItem } from '@/services/items/item.service';
 import { useRead } from '@/stores/useRead';
 import type { ScreenProps } from '@/types/navigation.types';
 import { FourWeeksCard } from './components/FourWeeksCard';

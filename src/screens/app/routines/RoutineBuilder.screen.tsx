@@ -9,7 +9,7 @@ import {
   getRoutineDraft,
   newRoutineDraft,
   saveRoutineDraft,
-} from '@/services/routineDraft.service';
+} from '@/services/routines/routineDraft.service';
 import { useApp } from '@/stores/useApp';
 import type { ScreenProps } from '@/types/navigation.types';
 import { AddStep } from './components/AddStep';

@@ -3,7 +3,7 @@ import { NothingFound } from '@/components/EmptyState';
 import { SearchField } from '@/components/fields/TextField';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
-import { search } from '@/lib/search';
+import { search } from '@/lib/text/search';
 import { TransferProgress } from '@/screens/app/backups/components/TransferProgress';
 import { useStatus } from '@/stores/useApp';
 import { SETTINGS } from './settingsList';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Page } from '@/layouts/Page.layout';
 import { BackupBanner } from '@/screens/app/backups/components/BackupBanner';
 import { BlockedBanner } from '@/screens/app/reminders/components/BlockedBanner';
-import { getToday } from '@/services/today.service';
+import { getToday } from '@/services/today/today.service';
 import { useRead } from '@/stores/useRead';
 import { AwakeCard } from './components/AwakeCard';
 import { FollowUpBanner } from './components/FollowUpBanner';

@@ -4,7 +4,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheets';
 import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';
-import { searchItems } from '@/services/item.service';
+import { searchItems } from '@/services/items/item.service';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';
 import { ItemRow } from './ItemRow';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
-import { describeItem } from '@/lib/itemText';
+import { describeItem } from '@/lib/items/itemText';
 import { useClock } from '@/stores/useClock';
 import type { ItemActivity } from '@/types/item.types';
 

@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { joinParts } from '@/lib/text';
-import type { Matches } from '@/services/quickLog.service';
+import { joinParts } from '@/lib/text/text';
+import type { Matches } from '@/services/quickLog/quickLog.service';
 import type { CatalogEntry, Item } from '@/types/item.types';
 import { ItemRow } from './ItemRow';
 

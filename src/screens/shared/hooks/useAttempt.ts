@@ -1,5 +1,5 @@
 import { useToasts } from '@/components/overlays/toasts';
-import { ProRequired, Refusal } from '@/lib/errors';
+import { ProRequired, Refusal } from '@/lib/errors/refusal';
 import { usePaywall } from '@/screens/app/pro/hooks/usePaywall';
 
 /**

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { isBounce } from '@/lib/bounce';
+import { isBounce } from '@/lib/logs/bounce';
 import { useApp } from '@/stores/useApp';
 
 /** Runs an action, unless the control was tapped less than half a second ago. */

@@ -9,7 +9,7 @@ import {
   useWatch,
 } from 'react-hook-form';
 import { useToasts } from '@/components/overlays/toasts';
-import type { Refusal } from '@/lib/errors';
+import type { Refusal } from '@/lib/errors/refusal';
 import { useAttempt } from './useAttempt';
 
 /** The props that tie a field to one value of a form. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTapShield } from '@/components/overlays/tapShield';
 import { useToasts } from '@/components/overlays/toasts';
-import { tidy } from '@/lib/text';
+import { tidy } from '@/lib/text/text';
 
 /**
  * Closes every screen above the tabs and shows Today. A new tile may be out of sight, so it is

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useConfirm } from '@/components/overlays/confirm';
-import { removeLogs } from '@/services/logging.service';
+import { removeLogs } from '@/services/logs/logging.service';
 import { useApp } from '@/stores/useApp';
 import { useAttempt } from './useAttempt';
 

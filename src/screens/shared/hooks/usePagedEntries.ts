@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { useState } from 'react';
-import { listEntries, PAGE_SIZE } from '@/services/timeline.service';
+import { listEntries, PAGE_SIZE } from '@/services/timeline/timeline.service';
 import { useApp } from '@/stores/useApp';
 import { useRevision } from '@/stores/useRead';
 import type { LogFilter } from '@/types/log.types';

@@ -1,8 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { Banner } from '@/components/Banner';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { backUp, isExportOverdue } from '@/services/backup.service';
-import { exportBackup } from '@/services/export.service';
+import { backUp, isExportOverdue } from '@/services/backups/backup.service';
+import { exportBackup } from '@/services/exports/export.service';
 import { useApp, useSetting, useStatus } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 

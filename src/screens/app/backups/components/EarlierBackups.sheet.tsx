@@ -5,7 +5,7 @@ import { useCloseSheet } from '@/components/overlays/sheets';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';
-import type { StoredBackup } from '@/services/restore.service';
+import type { StoredBackup } from '@/services/backups/restore.service';
 import { useMomentFormat } from '@/stores/useClock';
 
 const KINDS = {

@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { useConfirm } from '@/components/overlays/confirm';
 import { useToasts } from '@/components/overlays/toasts';
-import { formatClock } from '@/lib/dateText';
-import { countOf } from '@/lib/text';
+import { countOf } from '@/lib/text/text';
+import { formatClock } from '@/lib/time/dateText';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { hasRecords } from '@/services/backupWriter.service';
-import { restoreBackup, type StoredBackup } from '@/services/restore.service';
+import { hasRecords } from '@/services/backups/backupWriter.service';
+import { restoreBackup, type StoredBackup } from '@/services/backups/restore.service';
 import { useApp, useStatus } from '@/stores/useApp';
 import type { BackupSummary } from '@/types/backup.types';
 

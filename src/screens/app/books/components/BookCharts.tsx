@@ -1,10 +1,10 @@
 import { BarCard } from '@/components/charts/BarCard';
 import { LineCard } from '@/components/charts/LineCard';
-import { describeOutlook } from '@/lib/bookText';
-import { formatDate } from '@/lib/dateText';
-import { dayOf, dayStart } from '@/lib/day';
-import { countOf } from '@/lib/text';
-import type { ReadingDetail } from '@/services/reading.service';
+import { describeOutlook } from '@/lib/books/bookText';
+import { countOf } from '@/lib/text/text';
+import { formatDate } from '@/lib/time/dateText';
+import { dayOf, dayStart } from '@/lib/time/day';
+import type { ReadingDetail } from '@/services/books/reading.service';
 import { useSetting } from '@/stores/useApp';
 import { useCurrentDay } from '@/stores/useClock';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { describeFinish } from '@/lib/bookText';
-import { describeDetails } from '@/lib/logText';
+import { describeFinish } from '@/lib/books/bookText';
+import { describeDetails } from '@/lib/logs/logText';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
-import type { ReadingDetail } from '@/services/reading.service';
+import type { ReadingDetail } from '@/services/books/reading.service';
 import { useSetting } from '@/stores/useApp';
 import { useMomentFormat } from '@/stores/useClock';
 import type { Item } from '@/types/item.types';

@@ -1,9 +1,9 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Headline } from '@/components/Figures';
+import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
-import { useItemActions } from '@/screens/shared/hooks/useItemActions';
-import { getListening } from '@/services/reading.service';
+import { getListening } from '@/services/books/reading.service';
 import { useAgo } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';

@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { Field } from '@/components/fields/Field';
 import { useSheets } from '@/components/overlays/sheets';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
-import { listGroups } from '@/services/group.service';
+import { listGroups } from '@/services/groups/group.service';
 import { useRead } from '@/stores/useRead';
 import { GroupPickerSheet } from './GroupPicker.sheet';
 

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { listGroups, moveGroup } from '@/services/group.service';
+import { listGroups, moveGroup } from '@/services/groups/group.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 

@@ -4,7 +4,7 @@ import { NameField } from '@/components/fields/NameField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheets';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
-import { ensureGroup, listGroups } from '@/services/group.service';
+import { ensureGroup, listGroups } from '@/services/groups/group.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 

@@ -2,8 +2,8 @@ import { format } from 'date-fns/format';
 import { cn } from 'heroui-native/utils';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { dateOf } from '@/lib/day';
-import { countOf } from '@/lib/text';
+import { countOf } from '@/lib/text/text';
+import { dateOf } from '@/lib/time/day';
 import type { Day } from '@/types/time.types';
 
 interface DayCellProps {

@@ -3,11 +3,11 @@ import { ChoiceSheet } from '@/components/overlays/Choice.sheet';
 import { useConfirm } from '@/components/overlays/confirm';
 import { useSheets } from '@/components/overlays/sheets';
 import { useToasts } from '@/components/overlays/toasts';
-import { countOf } from '@/lib/text';
+import { countOf } from '@/lib/text/text';
 import { GroupPickerSheet } from '@/screens/app/groups/components/GroupPicker.sheet';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { changeItems, countItemLogs } from '@/services/item.service';
-import { checkMergeable, mergeItems } from '@/services/merge.service';
+import { changeItems, countItemLogs } from '@/services/items/item.service';
+import { checkMergeable, mergeItems } from '@/services/items/merge.service';
 import { useApp } from '@/stores/useApp';
 import type { Item, ItemChanges } from '@/types/item.types';
 

@@ -1,7 +1,7 @@
-import { ITEM_KINDS } from '@/lib/itemKinds';
-import { countOf } from '@/lib/text';
+import { ITEM_KINDS } from '@/lib/items/itemKinds';
+import { countOf } from '@/lib/text/text';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
-import { countItemLogs, removeItem } from '@/services/item.service';
+import { countItemLogs, removeItem } from '@/services/items/item.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';

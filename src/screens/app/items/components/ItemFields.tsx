@@ -4,7 +4,7 @@ import { NameField } from '@/components/fields/NameField';
 import { TextField } from '@/components/fields/TextField';
 import { GroupField } from '@/screens/app/groups/components/GroupField';
 import type { DraftForm } from '@/screens/shared/hooks/useDraft';
-import type { ItemDraft } from '@/services/itemDraft.service';
+import type { ItemDraft } from '@/services/items/itemDraft.service';
 import { MembersField } from './MembersField';
 
 export function ItemFields({ form }: { form: DraftForm<ItemDraft> }) {

@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { SwitchRow } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { changeItem } from '@/services/item.service';
+import { changeItem } from '@/services/items/item.service';
 import { useApp } from '@/stores/useApp';
 import type { Item, ItemChanges } from '@/types/item.types';
 

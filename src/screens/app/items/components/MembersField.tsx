@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Field } from '@/components/fields/Field';
 import { Input } from '@/components/fields/Input';
-import { FREE_LIST_MEMBERS } from '@/lib/slots';
+import { FREE_LIST_MEMBERS } from '@/lib/pro/slots';
 import { useProGate } from '@/screens/app/pro/hooks/usePaywall';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
-import type { MemberDraft } from '@/services/list.service';
+import type { MemberDraft } from '@/services/lists/list.service';
 
 export function MembersField({ value: members, onChange, error }: Binding<MemberDraft[]>) {
   const withPro = useProGate();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { LogRow } from '@/screens/shared/components/LogRow';
-import { listEntries } from '@/services/timeline.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';
 

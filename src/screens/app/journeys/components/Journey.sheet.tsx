@@ -4,7 +4,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheets';
 import { DateTimeField } from '@/screens/shared/components/DateTimeField';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
-import { type JourneyDraft, saveJourney } from '@/services/journey.service';
+import { type JourneyDraft, saveJourney } from '@/services/journeys/journey.service';
 import { useApp } from '@/stores/useApp';
 import type { Journey } from '@/types/journey.types';
 

@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';
 import { average } from '@/lib/collections';
 import { PhotoStrip } from '@/screens/app/photos/components/PhotoStrip';
-import { listJourneyEntries } from '@/services/journey.service';
+import { listJourneyEntries } from '@/services/journeys/journey.service';
 import { useMomentFormat } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 

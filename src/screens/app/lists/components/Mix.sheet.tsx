@@ -1,9 +1,9 @@
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheets';
-import { useAnnounceLogs } from '@/screens/shared/hooks/useAnnounceLogs';
+import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
-import { listMembers, logMix, type MixDraft } from '@/services/list.service';
+import { listMembers, logMix, type MixDraft } from '@/services/lists/list.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';

@@ -4,7 +4,7 @@ import { Stepper } from '@/components/fields/Stepper';
 import { RowGroup } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
-import type { MixDraft } from '@/services/list.service';
+import type { MixDraft } from '@/services/lists/list.service';
 import type { ListMember } from '@/types/item.types';
 
 export function MixSteppers({

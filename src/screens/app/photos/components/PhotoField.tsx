@@ -7,7 +7,7 @@ import { useSheets } from '@/components/overlays/sheets';
 import { Wait } from '@/components/overlays/Wait';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
-import { draftPhoto } from '@/services/photo.service';
+import { draftPhoto } from '@/services/photos/photo.service';
 import { useApp } from '@/stores/useApp';
 import type { PhotoDraft } from '@/types/photo.types';
 import { CameraSheet } from './Camera.sheet';

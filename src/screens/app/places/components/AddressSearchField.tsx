@@ -7,7 +7,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
-import { searchAddress } from '@/services/locate.service';
+import { searchAddress } from '@/services/places/locate.service';
 import { useApp } from '@/stores/useApp';
 import type { FoundAddress } from '@/types/place.types';
 

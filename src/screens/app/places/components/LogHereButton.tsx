@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Hint } from '@/components/Text';
-import { DEFAULT_RADIUS_M } from '@/lib/places';
+import { DEFAULT_RADIUS_M } from '@/lib/places/places';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { findHere } from '@/services/locate.service';
+import { findHere } from '@/services/places/locate.service';
 import { useApp } from '@/stores/useApp';
 import type { Coordinates, Fix, Place } from '@/types/place.types';
 

@@ -4,7 +4,7 @@ import { useSheets } from '@/components/overlays/sheets';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
-import { listPlaces } from '@/services/place.service';
+import { listPlaces } from '@/services/places/place.service';
 import { useRead } from '@/stores/useRead';
 import { PlacePickerSheet } from './PlacePicker.sheet';
 

@@ -4,7 +4,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useSheets } from '@/components/overlays/sheets';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { listPlaces } from '@/services/place.service';
+import { listPlaces } from '@/services/places/place.service';
 import { useRead } from '@/stores/useRead';
 import type { Coordinates, Place } from '@/types/place.types';
 import { AddressSearchField } from './AddressSearchField';

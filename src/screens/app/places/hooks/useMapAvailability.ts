@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { MAP_TIMEOUT_MS } from '@/lib/places';
+import { MAP_TIMEOUT_MS } from '@/lib/places/places';
 import { useApp } from '@/stores/useApp';
 
 /** A map is unavailable offline, when its tiles are refused, or when none has come in 8 s. */

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheets';
 import { useToasts } from '@/components/overlays/toasts';
 import { Text } from '@/components/Text';
-import { PRO_FEATURES, type ProFeature } from '@/lib/plan';
+import { PRO_FEATURES, type ProFeature } from '@/lib/pro/features';
 import { useCheckout } from '../hooks/useCheckout';
 import { LegalLinks } from './LegalLinks';
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import type { IconSource } from '@/components/Icon';
-import { PRO_FEATURES, type ProFeature } from '@/lib/plan';
+import { PRO_FEATURES, type ProFeature } from '@/lib/pro/features';
 import { useSetting } from '@/stores/useApp';
 import { usePaywall } from '../hooks/usePaywall';
 

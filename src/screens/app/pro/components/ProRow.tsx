@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { Badge } from '@/components/Badge';
 import { Row, type RowContent } from '@/components/Row';
-import type { ProFeature } from '@/lib/plan';
+import type { ProFeature } from '@/lib/pro/features';
 import { useSetting } from '@/stores/useApp';
 import { usePaywall } from '../hooks/usePaywall';
 

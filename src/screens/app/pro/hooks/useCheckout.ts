@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { purchasePro, restorePurchase } from '@/services/billing.service';
+import { purchasePro, restorePurchase } from '@/services/pro/billing.service';
 import { useApp } from '@/stores/useApp';
 import type { BillingResult } from '@/types/billing.types';
 

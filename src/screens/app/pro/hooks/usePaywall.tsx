@@ -1,5 +1,5 @@
 import { useSheets } from '@/components/overlays/sheets';
-import type { ProFeature } from '@/lib/plan';
+import type { ProFeature } from '@/lib/pro/features';
 import { useSetting } from '@/stores/useApp';
 import { PaywallSheet } from '../components/Paywall.sheet';
 

@@ -3,9 +3,9 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { ITEM_KINDS } from '@/lib/itemKinds';
+import { ITEM_KINDS } from '@/lib/items/itemKinds';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { requireRoomFor } from '@/services/plan.service';
+import { requireRoomFor } from '@/services/pro/plan.service';
 import { useApp } from '@/stores/useApp';
 import type { ItemKind } from '@/types/item.types';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { describeLogged } from '@/lib/itemText';
-import { useAnnounceLogs } from '@/screens/shared/hooks/useAnnounceLogs';
+import { describeLogged } from '@/lib/items/itemText';
+import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
+import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
-import { useItemActions } from '@/screens/shared/hooks/useItemActions';
-import { addAndLog, findMatches, undoAddAndLog } from '@/services/quickLog.service';
+import { addAndLog, findMatches, undoAddAndLog } from '@/services/quickLog/quickLog.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 import type { CatalogEntry, Item } from '@/types/item.types';

@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { Banner } from '@/components/Banner';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { fixReminderBlock } from '@/services/reminderAccess.service';
+import { fixReminderBlock } from '@/services/reminders/reminderAccess.service';
 import { useApp, useStatus } from '@/stores/useApp';
 import type { ReminderBlock } from '@/types/scheduler.types';
 

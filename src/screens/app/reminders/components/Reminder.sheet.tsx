@@ -4,9 +4,9 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheets';
 import { SwitchRow } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { toReminderDraft } from '@/lib/reminderDraft';
-import { describeState } from '@/lib/reminderText';
-import { stateOf } from '@/lib/reminderTimes';
+import { toReminderDraft } from '@/lib/reminders/reminderDraft';
+import { describeState } from '@/lib/reminders/reminderText';
+import { stateOf } from '@/lib/reminders/reminderTimes';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
 import {
@@ -14,7 +14,7 @@ import {
   type ReminderTarget,
   removeReminder,
   saveReminder,
-} from '@/services/reminder.service';
+} from '@/services/reminders/reminder.service';
 import { useApp, useStatus } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';

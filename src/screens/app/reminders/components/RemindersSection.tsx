@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useSheets } from '@/components/overlays/sheets';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { listReminders } from '@/services/reminderFacts.service';
+import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { useRead } from '@/stores/useRead';
 import type { Group, Item } from '@/types/item.types';
 import { ReminderSheet } from './Reminder.sheet';

@@ -1,4 +1,4 @@
-import { exampleOfTimeOfDay, timeOfDayAt } from '@/lib/timeOfDay';
+import { exampleOfTimeOfDay, timeOfDayAt } from '@/lib/time/timeOfDay';
 import { DateTimeField } from '@/screens/shared/components/DateTimeField';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
 

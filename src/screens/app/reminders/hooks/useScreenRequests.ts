@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useSheets } from '@/components/overlays/sheets';
-import { describeLogged } from '@/lib/itemText';
-import { useAnnounceLogs } from '@/screens/shared/hooks/useAnnounceLogs';
+import { describeLogged } from '@/lib/items/itemText';
+import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
+import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
-import { useItemActions } from '@/screens/shared/hooks/useItemActions';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
-import { getItem } from '@/services/item.service';
-import { getLog } from '@/services/logging.service';
+import { getItem } from '@/services/items/item.service';
+import { getLog } from '@/services/logs/logging.service';
 import { useApp, useStatus } from '@/stores/useApp';
 import type { ScreenRequest } from '@/types/reminder.types';
 

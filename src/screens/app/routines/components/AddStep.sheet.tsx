@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { SearchField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheets';
-import { findByName } from '@/lib/text';
+import { findByName } from '@/lib/text/text';
 import { MatchList } from '@/screens/shared/components/MatchList';
-import { searchItems } from '@/services/item.service';
-import { findMatches } from '@/services/quickLog.service';
-import type { StepDraft } from '@/services/routineDraft.service';
+import { searchItems } from '@/services/items/item.service';
+import { findMatches } from '@/services/quickLog/quickLog.service';
+import type { StepDraft } from '@/services/routines/routineDraft.service';
 import { useSetting } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 

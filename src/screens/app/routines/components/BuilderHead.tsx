@@ -2,10 +2,10 @@ import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
 import { NameField } from '@/components/fields/NameField';
 import { Section } from '@/components/Section';
-import { ROUTINE_STARTERS, type RoutineStarter } from '@/lib/catalog';
+import { ROUTINE_STARTERS, type RoutineStarter } from '@/lib/items/catalog';
 import { GroupField } from '@/screens/app/groups/components/GroupField';
 import type { DraftForm } from '@/screens/shared/hooks/useDraft';
-import { type RoutineDraft, starterSteps } from '@/services/routineDraft.service';
+import { type RoutineDraft, starterSteps } from '@/services/routines/routineDraft.service';
 import { useApp } from '@/stores/useApp';
 
 export function BuilderHead({ form }: { form: DraftForm<RoutineDraft> }) {

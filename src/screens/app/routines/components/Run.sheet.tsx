@@ -4,12 +4,12 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheets';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { describeDetails } from '@/lib/logText';
+import { describeDetails } from '@/lib/logs/logText';
 import { DateTimeField } from '@/screens/shared/components/DateTimeField';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
-import { editRun } from '@/services/routine.service';
-import { listEntries } from '@/services/timeline.service';
+import { editRun } from '@/services/routines/routine.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 

@@ -9,8 +9,8 @@ import { Icon, IconChip } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { moveBy } from '@/lib/collections';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
-import { listMembers } from '@/services/list.service';
-import type { StepDraft } from '@/services/routineDraft.service';
+import { listMembers } from '@/services/lists/list.service';
+import type { StepDraft } from '@/services/routines/routineDraft.service';
 import { useRead } from '@/stores/useRead';
 
 interface StepCardProps {

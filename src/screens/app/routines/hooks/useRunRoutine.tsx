@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSheets } from '@/components/overlays/sheets';
 import { useToasts } from '@/components/overlays/toasts';
-import { describeRun } from '@/lib/routineText';
-import { countOf } from '@/lib/text';
+import { describeRun } from '@/lib/routines/routineText';
+import { countOf } from '@/lib/text/text';
 import { PageSheet } from '@/screens/app/books/components/Page.sheet';
-import { useAnnounceLogs } from '@/screens/shared/hooks/useAnnounceLogs';
-import { runRoutine } from '@/services/routine.service';
+import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
+import { runRoutine } from '@/services/routines/routine.service';
 import { useApp } from '@/stores/useApp';
 import type { Item } from '@/types/item.types';
 import { RunSheet } from '../components/Run.sheet';

@@ -7,8 +7,8 @@ import { EarlierBackupsSheet } from '@/screens/app/backups/components/EarlierBac
 import { useRestore } from '@/screens/app/backups/hooks/useRestore';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
-import { backUp } from '@/services/backup.service';
-import { listStoredBackups } from '@/services/restore.service';
+import { backUp } from '@/services/backups/backup.service';
+import { listStoredBackups } from '@/services/backups/restore.service';
 import { useApp, useSetting } from '@/stores/useApp';
 import { useMomentFormat } from '@/stores/useClock';
 import type { SettingProps } from '../settingsList';

@@ -10,7 +10,7 @@ import {
   exportCsv,
   exportForAi,
   isBackupExportFree,
-} from '@/services/export.service';
+} from '@/services/exports/export.service';
 import { useApp } from '@/stores/useApp';
 import type { SettingProps } from '../settingsList';
 

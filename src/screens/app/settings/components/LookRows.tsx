@@ -4,7 +4,7 @@ import { SwitchRow } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { ThemePicker } from '@/screens/shared/components/ThemePicker';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { chooseTheme } from '@/services/settings.service';
+import { chooseTheme } from '@/services/settings/settings.service';
 import { useApp, useSetting } from '@/stores/useApp';
 import { useTheme } from '@/stores/useTheme';
 import type { SettingProps } from '../settingsList';

@@ -1,8 +1,8 @@
 import { SwitchRow } from '@/components/Row';
 import { ProRow } from '@/screens/app/pro/components/ProRow';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { setSuperFastLog } from '@/services/settings.service';
-import { connectSleep, disconnectSleep } from '@/services/sleep.service';
+import { setSuperFastLog } from '@/services/settings/settings.service';
+import { connectSleep, disconnectSleep } from '@/services/sleep/sleep.service';
 import { useApp, useSetting } from '@/stores/useApp';
 import type { SettingProps } from '../settingsList';
 

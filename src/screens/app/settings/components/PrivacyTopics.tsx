@@ -1,6 +1,6 @@
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { privacyTopics } from '@/lib/privacyText';
+import { privacyTopics } from '@/lib/settings/privacyText';
 import { useApp } from '@/stores/useApp';
 
 export function PrivacyTopics() {

@@ -1,9 +1,9 @@
 import { BarCard } from '@/components/charts/BarCard';
 import { Hint } from '@/components/Text';
 import { average, sum } from '@/lib/collections';
-import { formatDate, formatHour } from '@/lib/dateText';
-import { countOf } from '@/lib/text';
-import { getCounts, type PeriodCount } from '@/services/stats.service';
+import { countOf } from '@/lib/text/text';
+import { formatDate, formatHour } from '@/lib/time/dateText';
+import { getCounts, type PeriodCount } from '@/services/stats/stats.service';
 import { useStatus } from '@/stores/useApp';
 import { useCurrentDay } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';

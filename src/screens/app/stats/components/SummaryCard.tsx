@@ -3,9 +3,9 @@ import Hash from 'lucide-react-native/icons/hash';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { Card } from '@/components/Card';
 import { Figures, Headline } from '@/components/Figures';
-import { formatMinutes } from '@/lib/elapsed';
-import { countOf } from '@/lib/text';
-import { getSummary } from '@/services/stats.service';
+import { countOf } from '@/lib/text/text';
+import { formatMinutes } from '@/lib/time/elapsed';
+import { getSummary } from '@/services/stats/stats.service';
 import { useAgo } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 

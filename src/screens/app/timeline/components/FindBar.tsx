@@ -6,8 +6,8 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { SearchField } from '@/components/fields/TextField';
 import { useSheets } from '@/components/overlays/sheets';
 import { ItemPickerSheet } from '@/screens/shared/components/ItemPicker.sheet';
-import { listGroups } from '@/services/group.service';
-import { findItem } from '@/services/item.service';
+import { listGroups } from '@/services/groups/group.service';
+import { findItem } from '@/services/items/item.service';
 import { useRead } from '@/stores/useRead';
 import type { LogFilter } from '@/types/log.types';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { formatGap } from '@/lib/elapsed';
+import { formatGap } from '@/lib/time/elapsed';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
 import { useMomentFormat } from '@/stores/useClock';
 import type { LogEntry } from '@/types/log.types';

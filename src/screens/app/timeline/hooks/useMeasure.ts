@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { listEntries } from '@/services/timeline.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { useRead } from '@/stores/useRead';
 
 /** The selection is read by id, so it outlives paging and filters, and follows edits. */

@@ -1,9 +1,9 @@
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { formatElapsed, formatGap } from '@/lib/elapsed';
-import { recentSleep } from '@/lib/sleep';
+import { recentSleep } from '@/lib/sleep/sessions';
+import { formatElapsed, formatGap } from '@/lib/time/elapsed';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { connectSleep } from '@/services/sleep.service';
+import { connectSleep } from '@/services/sleep/sleep.service';
 import { useApp, useSetting, useStatus } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
 

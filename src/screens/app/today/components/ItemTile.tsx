@@ -1,9 +1,9 @@
 import { dequal } from 'dequal';
 import { memo } from 'react';
 import { Pressable } from 'react-native-gesture-handler';
-import { describeTile } from '@/lib/tileText';
+import { describeTile } from '@/lib/today/tileText';
+import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
-import { useItemActions } from '@/screens/shared/hooks/useItemActions';
 import { useClock } from '@/stores/useClock';
 import type { Tile } from '@/types/today.types';
 import { TileFace } from './TileFace';

@@ -7,8 +7,8 @@ import { Button } from '@/components/Button';
 import { IconChip } from '@/components/Icon';
 import { useTapShield } from '@/components/overlays/tapShield';
 import { Text } from '@/components/Text';
-import { formatTimer } from '@/lib/elapsed';
-import { useItemActions } from '@/screens/shared/hooks/useItemActions';
+import { formatTimer } from '@/lib/time/elapsed';
+import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useApp } from '@/stores/useApp';
 import type { RunningDuration } from '@/types/today.types';
 

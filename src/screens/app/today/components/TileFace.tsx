@@ -7,9 +7,9 @@ import { Badge } from '@/components/Badge';
 import { Icon, IconChip } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { formatPages } from '@/lib/bookText';
-import { currentPage } from '@/lib/pace';
-import type { TileText } from '@/lib/tileText';
+import { formatPages } from '@/lib/books/bookText';
+import { currentPage } from '@/lib/books/pace';
+import type { TileText } from '@/lib/today/tileText';
 import type { Tile } from '@/types/today.types';
 
 interface TileFaceProps {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOnResume } from '@/screens/shared/hooks/useOnResume';
-import { getSuggestions } from '@/services/suggestion.service';
+import { getSuggestions } from '@/services/today/suggestion.service';
 import { useApp } from '@/stores/useApp';
 
 /**

@@ -1,0 +1,82 @@
+import { format } from 'date-fns/format';
+import * as v from 'valibot';
+import { Refusal } from '@/lib/errors/refusal';
+import { THEME_NAMES } from '@/lib/settings/themes';
+import { LATEST_DAY_START_HOUR } from '@/lib/time/day';
+import type { Preferences, Settings } from '@/types/settings.types';
+
+// docs/backup-format.md describes all of this for readers outside the app.
+
+export const DATA_ENTRY = 'awhile.json';
+export const photoEntry = (fileName: string) => `photos/${fileName}`;
+
+/** The last two keep a backup within the plain zip format. */
+const LIMITS = {
+  dataBytes: { max: 200_000_000, text: '200 MB of logs' },
+  photoBytes: { max: 50_000_000, text: '50 MB in one photo' },
+  totalBytes: { max: 4_000_000_000, text: '4 GB' },
+  photos: { max: 60_000, text: '60,000 photos' },
+};
+
+type Measure = keyof typeof LIMITS;
+
+/** Writing and restoring both check, so no backup is written that could not be restored. */
+export function checkLimits(measures: Partial<Record<Measure, number>>): void {
+  for (const [measure, value] of Object.entries(measures)) {
+    const { max, text } = LIMITS[measure as Measure];
+    if (value > max) throw new Refusal(`A backup holds at most ${text}.`);
+  }
+}
+
+const wholeNumber = v.pipe(v.number(), v.integer(), v.minValue(0));
+
+const preferencesSchema = v.object({
+  theme: v.picklist(['system', ...THEME_NAMES]),
+  dayStartHour: v.pipe(wholeNumber, v.maxValue(LATEST_DAY_START_HOUR)),
+  healthEnabled: v.boolean(),
+  superFastLog: v.boolean(),
+});
+
+const headerSchema = v.object({ app: v.literal('awhile'), version: wholeNumber });
+
+/** The rows are checked by loading them, against the database's own constraints. */
+const dataSchema = v.object({
+  ...headerSchema.entries,
+  createdAt: wholeNumber,
+  settings: preferencesSchema,
+  tables: v.record(v.string(), v.custom<unknown[]>(Array.isArray)),
+});
+
+export type BackupData = v.InferOutput<typeof dataSchema>;
+
+/** Only the settings that travel in a backup. */
+export const preferencesOf = (settings: Settings): Preferences =>
+  v.parse(preferencesSchema, settings);
+
+export function parseBackupData(text: string, newestVersion: number): BackupData {
+  const json: unknown = JSON.parse(text);
+  if (v.parse(headerSchema, json).version > newestVersion) {
+    throw new Refusal('This backup is from a newer Awhile. Update the app to restore it.');
+  }
+  return v.parse(dataSchema, json);
+}
+
+const BACKUPS_KEPT = 7;
+const DAILY_NAME = /^awhile-(\d{4}-\d\d-\d\d)-(\d\d)(\d\d)(\d\d)\.zip$/;
+
+/** The time is in the name, so that it cannot collide with a file that an earlier install left. */
+export const dailyName = (at: number) => `awhile-${format(at, 'yyyy-MM-dd-HHmmss')}.zip`;
+
+/** Our own daily backups among a folder's files, newest first. */
+export function dailiesAmong(names: string[]): { name: string; at: number }[] {
+  return names
+    .filter((name) => DAILY_NAME.test(name))
+    .map((name) => ({ name, at: new Date(name.replace(DAILY_NAME, '$1T$2:$3:$4')).getTime() }))
+    .sort((a, b) => b.at - a.at);
+}
+
+/** The one just written always stays, even when a wrong clock has made the others look newer. */
+export function dailiesToPrune(names: string[], justWritten: string): string[] {
+  const others = dailiesAmong(names.filter((name) => name !== justWritten));
+  return others.slice(BACKUPS_KEPT - 1).map(({ name }) => name);
+}

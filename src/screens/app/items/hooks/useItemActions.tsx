@@ -1,0 +1,71 @@
+import { useSheets } from '@/components/overlays/sheets';
+import { finishedAt } from '@/lib/books/pace';
+import { describeLogged } from '@/lib/items/itemText';
+import { formatGap } from '@/lib/time/elapsed';
+import { PageSheet } from '@/screens/app/books/components/Page.sheet';
+import { MixSheet } from '@/screens/app/lists/components/Mix.sheet';
+import { PickSheet } from '@/screens/app/lists/components/Pick.sheet';
+import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
+import { useRunRoutine } from '@/screens/app/routines/hooks/useRunRoutine';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import { findReading } from '@/services/books/reading.service';
+import { findRunningLog, resumeDuration, stopDuration } from '@/services/logs/duration.service';
+import { changeLog, logItem } from '@/services/logs/logging.service';
+import { useApp } from '@/stores/useApp';
+import type { Item } from '@/types/item.types';
+
+/** What tapping and holding an item do, wherever it is shown. */
+export function useItemActions() {
+  const app = useApp();
+  const sheets = useSheets();
+  const attempt = useAttempt();
+  const announce = useAnnounceLogs();
+  const openItem = useOpenItem();
+  const routines = useRunRoutine();
+
+  function log(item: Item) {
+    announce([logItem(app, item.id)], { title: describeLogged(item) });
+  }
+
+  function startOrStop(item: Item) {
+    const running = findRunningLog(app, item.id);
+    if (!running) return log(item);
+    announce([stopDuration(app, running)], {
+      title: `Stopped ${item.name}`,
+      describe: ({ at, endAt }) => `Lasted ${formatGap(at, endAt ?? at)}`,
+      undo: () => resumeDuration(app, running.id),
+      moveTo: (endAt) => [changeLog(app, running.id, { endAt })],
+    });
+  }
+
+  function tapBook(book: Item) {
+    const reading = findReading(app, book.id);
+    if (!reading) log(book);
+    else if (finishedAt(reading) === null) sheets.open(<PageSheet book={book} />);
+    else openItem(book);
+  }
+
+  function tap(item: Item) {
+    switch (item.kind) {
+      case 'item':
+        return log(item);
+      case 'duration':
+        return startOrStop(item);
+      case 'list':
+        return sheets.open(<PickSheet list={item} />);
+      case 'routine':
+        return routines.run(item);
+      case 'book':
+        return tapBook(item);
+    }
+  }
+
+  function hold(item: Item) {
+    if (item.kind === 'list') sheets.open(<MixSheet list={item} />);
+    else if (item.kind === 'routine') routines.showSteps(item);
+    else openItem(item);
+  }
+
+  return { tap: (item: Item) => attempt(() => tap(item)), hold };
+}

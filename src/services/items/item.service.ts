@@ -1,0 +1,93 @@
+import {
+  deleteItem,
+  insertItem,
+  selectItem,
+  selectItemActivity,
+  selectItems,
+  updateItem,
+} from '@/db/item.queries';
+import { countLogs } from '@/db/log.queries';
+import { Refusal } from '@/lib/errors/refusal';
+import { ITEM_KINDS } from '@/lib/items/itemKinds';
+import { search } from '@/lib/text/search';
+import { alphabet, findByName, parseName } from '@/lib/text/text';
+import { commit } from '@/services/commit';
+import { ensureGroup } from '@/services/groups/group.service';
+import { requireRoomFor } from '@/services/pro/plan.service';
+import { currentDay, rangeOfDay } from '@/services/time/day.service';
+import type { AppRuntime } from '@/types/app.types';
+import type { CatalogEntry, Item, ItemActivity, ItemChanges, NewItem } from '@/types/item.types';
+
+export function findItem(app: AppRuntime, id: string): Item | null {
+  return selectItem(app.db, id);
+}
+
+export function getItem(app: AppRuntime, id: string): Item {
+  const item = findItem(app, id);
+  if (!item) throw new Refusal('That item has been deleted.');
+  return item;
+}
+
+/** Every item, hidden ones too. */
+export function listActivity(app: AppRuntime): ItemActivity[] {
+  return selectItemActivity(app.db, rangeOfDay(app, currentDay(app)));
+}
+
+/** By name, so that with nothing typed the list is alphabetical. */
+export function searchItems(app: AppRuntime, text: string): ItemActivity[] {
+  const all = listActivity(app).sort((a, b) => alphabet.compare(a.item.name, b.item.name));
+  return search(all, text, ({ item }) => item.name);
+}
+
+export function countItemLogs(app: AppRuntime, ...ids: string[]): number {
+  return countLogs(app.db, ids);
+}
+
+/** Every way of creating an item ends here. */
+export function addItem(app: AppRuntime, { kind = 'item', name, ...settings }: NewItem): Item {
+  const item: Item = {
+    id: app.device.newId(),
+    name: parseUnusedName(app, name),
+    kind,
+    icon: ITEM_KINDS[kind].icon,
+    groupId: null,
+    hidden: false,
+    askWhere: false,
+    cooldownMin: null,
+    goalPerDay: null,
+    unit: null,
+    createdAt: app.now(),
+    ...settings,
+  };
+  requireRoomFor(app, kind);
+  commit(app, () => insertItem(app.db, item));
+  return item;
+}
+
+export function addCatalogItem(app: AppRuntime, { group, ...entry }: CatalogEntry): Item {
+  return commit(app, () =>
+    addItem(app, { ...entry, groupId: group && ensureGroup(app, group).id }),
+  );
+}
+
+export function changeItem(app: AppRuntime, id: string, changes: ItemChanges): void {
+  const name = changes.name === undefined ? undefined : parseUnusedName(app, changes.name, id);
+  commit(app, () => updateItem(app.db, id, { ...changes, name }));
+}
+
+export function changeItems(app: AppRuntime, ids: string[], changes: ItemChanges): void {
+  commit(app, () => ids.forEach((id) => changeItem(app, id, changes)));
+}
+
+/** Its logs, reminders and routine steps go with it. */
+export function removeItem(app: AppRuntime, id: string): void {
+  commit(app, () => deleteItem(app.db, id));
+}
+
+function parseUnusedName(app: AppRuntime, text: string, ownId?: string): string {
+  const name = parseName(text);
+  const others = selectItems(app.db).filter((item) => item.id !== ownId);
+  const twin = findByName(others, name);
+  if (twin) throw new Refusal(`You already have “${twin.name}”.`, 'name');
+  return name;
+}

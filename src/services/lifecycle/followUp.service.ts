@@ -1,0 +1,26 @@
+import { deleteDiscardedPhotos } from '@/services/photos/photo.service';
+import { syncAlerts } from '@/services/reminders/alertSync.service';
+import { syncWidgets } from '@/services/widgets/widget.service';
+import type { AppRuntime, FollowUp } from '@/types/app.types';
+
+const FOLLOW_UPS: [FollowUp, (app: AppRuntime) => Promise<void> | void][] = [
+  ['reminders', syncAlerts],
+  ['widgets', syncWidgets],
+  ['photos', deleteDiscardedPhotos],
+];
+
+/**
+ * Brings everything outside the database up to date with it. The change is already saved, so a
+ * failure loses nothing: Today reports it, and the next change tries again.
+ */
+export async function runFollowUps(app: AppRuntime): Promise<void> {
+  const failedFollowUps: FollowUp[] = [];
+  for (const [name, run] of FOLLOW_UPS) {
+    try {
+      await run(app);
+    } catch {
+      failedFollowUps.push(name);
+    }
+  }
+  app.status.setState({ failedFollowUps });
+}

@@ -1,0 +1,32 @@
+import { backUpIfDue } from '@/services/backups/backup.service';
+import { markChanged } from '@/services/commit';
+import { refreshPlan } from '@/services/pro/billing.service';
+import { rebuildAlerts } from '@/services/reminders/reminderAccess.service';
+import { refreshSleep } from '@/services/sleep/sleep.service';
+import { currentDay, dayAt } from '@/services/time/day.service';
+import type { AppRuntime } from '@/types/app.types';
+
+/** The minute's tick. It runs no query unless the day has turned. */
+export function tick(app: AppRuntime): void {
+  if (dayAt(app, app.clock.getState()) === currentDay(app)) app.clock.setState(app.now());
+  else markChanged(app);
+}
+
+/** Runs on launch only: a resume may be the return from the gallery, with a picture to take in. */
+export async function clearUp(app: AppRuntime): Promise<void> {
+  app.device.pictures.deleteLeftovers();
+}
+
+/** Runs on launch and on every resume. */
+export async function wake(app: AppRuntime): Promise<void> {
+  app.status.setState(app.device.calendarStyle());
+  await Promise.all([catchUp(app), refreshPlan(app), refreshSleep(app)]);
+  await app.settled();
+}
+
+/** The part of waking that the background task does too: the due backup, and every alert afresh. */
+export async function catchUp(app: AppRuntime): Promise<void> {
+  rebuildAlerts(app);
+  await backUpIfDue(app);
+  await app.settled();
+}

@@ -1,0 +1,113 @@
+import { selectReadNumberAfter } from '@/db/book.queries';
+import { replaceMixParts } from '@/db/list.queries';
+import { parsePage } from '@/lib/books/pages';
+import { decimalToText, parseDecimal } from '@/lib/text/numbers';
+import { parseNote } from '@/lib/text/text';
+import { allowedPages, findReading } from '@/services/books/reading.service';
+import { commit } from '@/services/commit';
+import { findItem, getItem } from '@/services/items/item.service';
+import { type MixDraft, parseMix } from '@/services/lists/list.service';
+import { listPhotos, setPhotos } from '@/services/photos/photo.service';
+import { atPlace } from '@/services/places/place.service';
+import { findEntry } from '@/services/timeline/timeline.service';
+import type { AppRuntime } from '@/types/app.types';
+import type { Item } from '@/types/item.types';
+import type { Log, LogChanges, LogTarget } from '@/types/log.types';
+import type { PhotoDraft } from '@/types/photo.types';
+import { changeLog, getLog, logItem } from './logging.service';
+
+/** A log as the editor holds it. One that is being added has no id. */
+export interface LogDraft {
+  logId: string | null;
+  itemId: string;
+  at: number;
+  endAt: number | null;
+  memberId: string | null;
+  /** Null unless the log is a mix. */
+  mix: MixDraft | null;
+  /** Null unless the item is a paper book. */
+  page: string | null;
+  amount: string;
+  scale: number | null;
+  note: string;
+  placeId: string | null;
+  photos: PhotoDraft[];
+}
+
+/** Null once the log or its item has been deleted. */
+export function findItemOf(app: AppRuntime, target: LogTarget): Item | null {
+  const owner = 'logId' in target ? findEntry(app, target.logId) : target;
+  return owner ? findItem(app, owner.itemId) : null;
+}
+
+export function newLogDraft(app: AppRuntime, itemId: string, at: number): LogDraft {
+  return {
+    logId: null,
+    itemId,
+    at,
+    endAt: getItem(app, itemId).kind === 'duration' ? at : null,
+    memberId: null,
+    mix: null,
+    page: findReading(app, itemId) ? '' : null,
+    amount: '',
+    scale: null,
+    note: '',
+    placeId: null,
+    photos: [],
+  };
+}
+
+export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
+  const log = getLog(app, logId);
+  const parts = findEntry(app, logId)?.mix ?? [];
+  const mix = parts.map(({ memberId, amount }) => [memberId, decimalToText(amount)] as const);
+  return {
+    logId,
+    itemId: log.itemId,
+    at: log.at,
+    endAt: log.endAt,
+    memberId: log.memberId,
+    mix: mix.length > 0 ? Object.fromEntries(mix) : null,
+    page: log.page === null ? null : String(log.page),
+    amount: decimalToText(log.amount),
+    scale: log.scale,
+    note: log.note ?? '',
+    placeId: log.placeId,
+    photos: listPhotos(app, { logId }),
+  };
+}
+
+export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
+  const { logId, itemId, endAt } = draft;
+  const saved = logId ? getLog(app, logId) : undefined;
+  const parts = draft.mix ? parseMix(draft.mix) : [];
+  const changes: LogChanges = {
+    at: draft.at,
+    // With no end given, a duration that was stopped from its notification meanwhile stays stopped.
+    ...(endAt !== null && { endAt, state: 'done' }),
+    memberId: draft.mix ? null : draft.memberId,
+    ...parsePageOf(app, draft, saved),
+    amount: parseDecimal(draft.amount, 'amount'),
+    scale: draft.scale,
+    note: parseNote(draft.note),
+    ...(draft.placeId !== saved?.placeId && atPlace(app, draft.placeId)),
+  };
+
+  commit(app, () => {
+    const log = logId ? changeLog(app, logId, changes) : logItem(app, itemId, changes);
+    replaceMixParts(app.db, log, parts);
+    setPhotos(app, { logId: log.id }, draft.photos);
+  });
+}
+
+function parsePageOf(app: AppRuntime, { itemId, at, page }: LogDraft, saved?: Log): LogChanges {
+  // A forgotten page joins the read that was under way at its time.
+  const reading = findReading(
+    app,
+    itemId,
+    saved?.readNumber ?? selectReadNumberAfter(app.db, itemId, at),
+  );
+  if (page === null || !reading) return {};
+  const range = allowedPages(app, reading, at, saved?.seq);
+  return { page: parsePage(page, range), readNumber: reading.readNumber };
+}

@@ -1,0 +1,212 @@
+import { describeOutlook } from '@/lib/books/bookText';
+import { describeDetails } from '@/lib/logs/logText';
+import { changeTotalPages, getReading, logPage, readAgain } from '@/services/books/book.service';
+import { getListening, getReadingDetail, getShelf } from '@/services/books/reading.service';
+import { newLogDraft, saveLogDraft } from '@/services/logs/logDraft.service';
+import { moveLogs, removeLogs } from '@/services/logs/logging.service';
+import { currentDay } from '@/services/time/day.service';
+import { getToday } from '@/services/today/today.service';
+import { addAudiobook, addPaperBook, editLog, logAt } from '../../support/fixtures';
+import { countRows, createTestApp } from '../../support/testApp';
+import { at, DAY } from '../../support/time';
+
+/** A book of 300 pages, with a page logged at each time in March 2027. */
+function read(pagesByTime) {
+  const app = createTestApp({ now: '2027-03-01T00:00' });
+  const book = addPaperBook(app, 'Persuasion', 300);
+  const logs = Object.entries(pagesByTime).map(([time, page]) => {
+    app.advanceTo(`2027-03-${time}`);
+    return logPage(app, book.id, String(page));
+  });
+  const detail = () => getReadingDetail(app, book.id);
+  const outlook = () => describeOutlook(getReading(app, book.id), currentDay(app), 0);
+  return { app, book, logs, detail, outlook };
+}
+
+describe('pace', () => {
+  test('counts calendar days, whatever the hours', () => {
+    const { detail } = read({ '01T23:00': 20, '04T07:00': 80 });
+
+    expect(detail().pace).toMatchObject({ pagesPerDay: 20, daysLeft: 11 });
+  });
+
+  test('counts from the page that the book was begun at', () => {
+    const app = createTestApp();
+    const book = addPaperBook(app, 'Emma', 400, '150');
+    app.advance(2 * DAY);
+
+    logPage(app, book.id, '190');
+
+    expect(getReadingDetail(app, book.id).pace).toMatchObject({ pagesPerDay: 20, daysLeft: 11 });
+  });
+
+  test('follows the day’s start', () => {
+    const { app, detail } = read({ '01T22:00': 20, '04T01:00': 80 });
+
+    app.settings.setState({ dayStartHour: 4 });
+
+    expect(detail().pace.pagesPerDay).toBe(30);
+  });
+
+  test('follows an edit at once', async () => {
+    const { app, logs, detail } = read({ '01T20:00': 10, '02T20:00': 40, '03T20:00': 60 });
+
+    editLog(app, logs[2], { page: '70' });
+
+    expect(describeDetails(detail().entries[0])).toBe('Page 70 · +30');
+    expect(detail().pace).toMatchObject({ pagesPerDay: 30, daysLeft: 8 });
+  });
+
+  test('gives a finish date that slips while the book lies idle', () => {
+    const { app, outlook } = read({ '01T20:00': 20, '04T20:00': 80 });
+    expect(outlook()).toBe('Finish by Mar 15');
+
+    app.advance(5 * DAY);
+
+    expect(outlook()).toBe('Finish by Mar 20');
+  });
+
+  test('is an early estimate with only one day’s logs', () => {
+    expect(read({ '01T08:00': 20, '01T20:00': 90 }).outlook()).toBe(
+      'Finish by Mar 4 (early estimate)',
+    );
+  });
+
+  test('is unknown again when one of two entries is deleted', () => {
+    const { app, logs, outlook } = read({ '01T20:00': 20, '04T20:00': 80 });
+
+    removeLogs(app, [logs[0].id]);
+
+    expect(outlook()).toBe('Not enough data');
+  });
+
+  test('charts each day’s pages, and none for the first log', () => {
+    const { detail } = read({ '01T20:00': 20, '03T08:00': 30, '03T20:00': 55 });
+
+    expect(
+      detail()
+        .pagesByDay.slice(-3)
+        .map(({ count }) => count),
+    ).toEqual([0, 0, 35]);
+  });
+});
+
+describe('a page', () => {
+  test('may have spaces around it', () => {
+    const { app, book } = read({});
+
+    expect(logPage(app, book.id, ' 120 ').page).toBe(120);
+  });
+
+  test.each(['12.5', '-3', 'abc', '', '10', '301'])(
+    'of "%s" is refused, naming the range',
+    (text) => {
+      const { app, book } = read({ '01T20:00': 10 });
+
+      expect(() => logPage(app, book.id, text)).toThrow('Enter a page from 11 to 300.');
+    },
+  );
+
+  test('of 0 on a new book adds no log', () => {
+    const app = createTestApp();
+
+    addPaperBook(app, 'Emma', 400, '0');
+
+    expect(countRows(app, 'logs')).toBe(0);
+  });
+
+  test('beyond a new book’s end creates no book', () => {
+    const app = createTestApp();
+
+    expect(() => addPaperBook(app, 'Emma', 400, '401')).toThrow('from 1 to 400');
+    expect(countRows(app, 'items')).toBe(0);
+  });
+
+  test('that is edited has to stay between its neighbours', async () => {
+    const { app, logs } = read({ '01T20:00': 10, '02T20:00': 40, '03T20:00': 60 });
+
+    expect(() => editLog(app, logs[1], { page: '60' })).toThrow('from 11 to 59');
+  });
+
+  test('that is added to an earlier day has to fit there', async () => {
+    const { app, book } = read({ '01T20:00': 10, '03T20:00': 60 });
+    const draft = { ...newLogDraft(app, book.id, at('2027-03-02T12:00')), page: '70' };
+
+    expect(() => saveLogDraft(app, draft)).toThrow('from 11 to 59');
+  });
+
+  test('cannot be moved to before a lower one', () => {
+    const { app, logs } = read({ '01T20:00': 10, '01T20:10': 40 });
+
+    expect(() => moveLogs(app, [logs[1].id], at('2027-03-01T19:55'))).toThrow('out of order');
+  });
+});
+
+test('the total cannot go below the current page', () => {
+  const { app, book } = read({ '01T20:00': 80 });
+
+  expect(() => changeTotalPages(app, book.id, '79')).toThrow('You’re on page 80');
+});
+
+describe('the last page', () => {
+  const finish = () => read({ '01T20:00': 20, '13T20:00': 300 });
+
+  test('finishes the book, with the days it took', () => {
+    expect(finish().outlook()).toBe('Finished in 12 days');
+  });
+
+  test('takes the book off Today the next day', () => {
+    const { app } = finish();
+    expect(getToday(app).sections).toHaveLength(1);
+
+    app.advanceTo('2027-03-14T00:00');
+
+    expect(getToday(app).sections).toEqual([]);
+  });
+
+  test('keeps a forgotten page in the old read, after a fresh one has begun', async () => {
+    const { app, book, detail } = finish();
+    readAgain(app, book.id);
+
+    saveLogDraft(app, { ...newLogDraft(app, book.id, at('2027-03-05T12:00')), page: '60' });
+
+    expect([countRows(app, 'logs'), detail().entries.length]).toEqual([3, 0]);
+  });
+
+  test('can be undone', () => {
+    const { app, logs } = finish();
+
+    removeLogs(app, [logs[1].id]);
+
+    expect(getShelf(app).finished).toEqual([]);
+  });
+
+  test('can be followed by a fresh read, which keeps the old one', () => {
+    const { app, book, detail } = finish();
+
+    readAgain(app, book.id);
+    logPage(app, book.id, '5');
+
+    expect(detail()).toMatchObject({
+      entries: [{ page: 5 }],
+      earlierReads: [{ latest: { page: 300 } }],
+    });
+  });
+});
+
+test('books are listed by soonest finish, and those without a pace last', () => {
+  const app = createTestApp();
+  addAudiobook(app, 'Audio');
+  const books = [addPaperBook(app, 'Long', 900, '10'), addPaperBook(app, 'Short', 90, '10')];
+  books.forEach((book) => logPage(app, book.id, '30'));
+
+  expect(getShelf(app).current.map(({ item }) => item.name)).toEqual(['Short', 'Long', 'Audio']);
+});
+
+test('an audiobook counts the days on which it was listened to', () => {
+  const app = createTestApp({ now: '2027-03-05T12:00' });
+  const book = addAudiobook(app, 'Emma');
+  ['01T08:00', '01T18:00', '04T08:00'].forEach((time) => logAt(app, book, `2027-03-${time}`));
+
+  expect(getListening(app, book.id).days).toBe(2);
+});

@@ -1,0 +1,68 @@
+import { describeDetails } from '@/lib/logs/logText';
+import { addItem, findItem } from '@/services/items/item.service';
+import { mergeItems } from '@/services/items/merge.service';
+import { listMembers, logMix } from '@/services/lists/list.service';
+import { logItem } from '@/services/logs/logging.service';
+import { getSteps } from '@/services/routines/routine.service';
+import { listEntries } from '@/services/timeline/timeline.service';
+import { addList, addMorning } from '../../support/fixtures';
+import { createTestApp } from '../../support/testApp';
+
+test('the target takes the logs and keeps its own settings, and the source is deleted', () => {
+  const app = createTestApp();
+  const coffee = addItem(app, { name: 'Coffee', goalPerDay: 2 });
+  const espresso = addItem(app, { name: 'Espresso', goalPerDay: 5, cooldownMin: 30 });
+  logItem(app, espresso.id);
+
+  mergeItems(app, coffee.id, [espresso.id]);
+
+  expect(listEntries(app)).toMatchObject([{ itemName: 'Coffee' }]);
+  expect([findItem(app, coffee.id), findItem(app, espresso.id)]).toEqual([coffee, null]);
+});
+
+test('routine steps follow to the target, without duplicates', () => {
+  const app = createTestApp();
+  const { morning, water, teeth } = addMorning(app);
+  const rinse = addItem(app, { name: 'Rinse' });
+
+  mergeItems(app, rinse.id, [water.id, teeth.id]);
+
+  expect(getSteps(app, morning).map(({ item }) => item.name)).toEqual(['Rinse', 'Pill']);
+});
+
+describe('merged lists', () => {
+  function mergeFruitIntoSnack() {
+    const app = createTestApp();
+    const snack = addList(app, 'Snack', ['Apple', 'Nuts']);
+    const fruit = addList(app, 'Fruit', ['apple', 'Pear']);
+    logItem(app, fruit.id, { memberId: fruit.ids.apple });
+    logMix(app, fruit.id, { [fruit.ids.apple]: '1', [fruit.ids.Pear]: '2' });
+    mergeItems(app, snack.id, [fruit.id]);
+    return { app, snack };
+  }
+
+  test('unite their members by name', () => {
+    const { app, snack } = mergeFruitIntoSnack();
+
+    expect(listMembers(app, snack.id).map(({ name }) => name)).toEqual(['Apple', 'Nuts', 'Pear']);
+  });
+
+  test('keep old picks and mixes readable', () => {
+    const { app } = mergeFruitIntoSnack();
+
+    expect(listEntries(app).map(describeDetails)).toEqual(['Apple × 1, Pear × 2', 'Apple']);
+  });
+});
+
+test.each([
+  [{ kind: 'item' }, { kind: 'duration' }, 'A (item) and B (duration) are different kinds.'],
+  [{ kind: 'routine' }, { kind: 'routine' }, 'Books and routines can’t be merged.'],
+  [{ unit: 'ml' }, { unit: 'cups' }, 'A (ml) and B (cups) have different units.'],
+  [{ kind: 'duration' }, { kind: 'duration' }, 'A and B are running. Stop all but one first.'],
+])('merging %j with %j is refused: %s', (first, second, message) => {
+  const app = createTestApp();
+  const [a, b] = [addItem(app, { name: 'A', ...first }), addItem(app, { name: 'B', ...second })];
+  [a, b].forEach((item) => logItem(app, item.id));
+
+  expect(() => mergeItems(app, a.id, [b.id])).toThrow(message);
+});

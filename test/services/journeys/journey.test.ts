@@ -1,0 +1,60 @@
+import { ProRequired } from '@/lib/errors/refusal';
+import { closeJourney, removeJourney, reopenJourney } from '@/services/journeys/journey.service';
+import { addEntry, addJourney, newPhoto } from '../../support/fixtures';
+import { firedAt, runUntil } from '../../support/reminders';
+import { createTestApp } from '../../support/testApp';
+
+async function startJourney() {
+  const app = createTestApp({ now: '2027-03-01T08:00', plan: 'pro' });
+  const rash = addJourney(app, 'Rash');
+  await app.settled();
+  return { app, rash };
+}
+
+test('a journey needs Pro', () => {
+  expect(() => addJourney(createTestApp(), 'Rash')).toThrow(ProRequired);
+});
+
+test('the check-in counts from the last entry', async () => {
+  const { app, rash } = await startJourney();
+  await runUntil(app, '19:00');
+
+  addEntry(app, rash);
+  await runUntil(app, '2027-03-09T00:00');
+
+  expect(firedAt(app)).toEqual(['2027-03-02T19:00']);
+});
+
+test.each([
+  ['closing the journey', closeJourney],
+  ['losing Pro', (app) => app.settings.setState({ isPro: false })],
+])('%s stops the check-in', async (_, stop) => {
+  const { app, rash } = await startJourney();
+
+  stop(app, rash);
+  await runUntil(app, '2027-03-09T00:00');
+
+  expect(firedAt(app)).toEqual([]);
+});
+
+test('a reopened journey checks in again', async () => {
+  const { app, rash } = await startJourney();
+  addEntry(app, rash);
+  closeJourney(app, rash);
+  await runUntil(app, '2027-03-05T12:00');
+
+  reopenJourney(app, rash);
+  await runUntil(app, '2027-03-09T00:00');
+
+  expect(firedAt(app)).toEqual(['2027-03-06T12:00']);
+});
+
+test('deleting a journey deletes its photos’ files', async () => {
+  const { app, rash } = await startJourney();
+  addEntry(app, rash, { photos: [newPhoto()] });
+
+  removeJourney(app, rash);
+  await app.settled();
+
+  expect(app.device.files.list('photos')).toEqual([]);
+});

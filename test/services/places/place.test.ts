@@ -1,0 +1,77 @@
+import { addItem } from '@/services/items/item.service';
+import { logItem } from '@/services/logs/logging.service';
+import { findHere, searchAddress } from '@/services/places/locate.service';
+import { atPlace, getLogPins, listPlaceVisits, removePlace } from '@/services/places/place.service';
+import { listEntries } from '@/services/timeline/timeline.service';
+import { HOME } from '../../fakes/locator';
+import { addPlace } from '../../support/fixtures';
+import { createTestApp } from '../../support/testApp';
+
+const metresNorth = (metres) => ({ lat: HOME.lat + metres / 111_195 });
+const never = () => new Promise(() => {});
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('"Log here"', () => {
+  test('takes the nearest pinned place within its radius', async () => {
+    const app = createTestApp();
+    addPlace(app, 'Far', metresNorth(90));
+    addPlace(app, 'Near', metresNorth(60));
+    addPlace(app, 'Nearer, but small', { ...metresNorth(30), radiusM: 25 });
+    addPlace(app, 'Nearest, but not pinned', { pinned: false });
+
+    expect((await findHere(app)).place.name).toBe('Near');
+  });
+
+  test('matches no place on a fix that is coarser than its radius', async () => {
+    const app = createTestApp();
+    addPlace(app, 'Home', { radiusM: 100 });
+    app.device.locator.fix.accuracyM = 101;
+
+    expect((await findHere(app)).place).toBeUndefined();
+  });
+
+  test('gives up after 10 seconds', async () => {
+    const app = createTestApp();
+    app.device.locator.getFix = never;
+
+    const outcome = findHere(app).catch((error) => error.message);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await outcome).toMatch('couldn’t be found');
+  });
+});
+
+test.each([
+  ['offline', (device) => device.network.setOnline(false)],
+  ['refused', (device) => (device.addressSearch.search = () => Promise.reject(new Error('403')))],
+  ['silent for 8 seconds', (device) => (device.addressSearch.search = never)],
+])('an address search that is %s says "Map unavailable offline"', async (_, breakSearch) => {
+  const app = createTestApp();
+  breakSearch(app.device);
+
+  const outcome = searchAddress(app, 'Main Street').catch((error) => error.message);
+  await jest.advanceTimersByTimeAsync(8000);
+
+  expect(await outcome).toBe('Map unavailable offline');
+});
+
+function twoLogsAtHome() {
+  const app = createTestApp();
+  const coffee = addItem(app, { name: 'Coffee' });
+  const home = addPlace(app, 'Home');
+  [home.id, home.id, null].forEach((placeId) => logItem(app, coffee.id, atPlace(app, placeId)));
+  return { app, home };
+}
+
+test('a place’s visits are its logs', () => {
+  expect(listPlaceVisits(twoLogsAtHome().app)).toMatchObject([{ visits: 2 }]);
+});
+
+test('the logs of a deleted place stay, under a pin of their own', () => {
+  const { app, home } = twoLogsAtHome();
+
+  removePlace(app, home.id);
+
+  expect(listEntries(app, getLogPins(app)[0].filter)).toHaveLength(2);
+});

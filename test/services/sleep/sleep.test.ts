@@ -1,0 +1,44 @@
+import { addItem } from '@/services/items/item.service';
+import { logItem } from '@/services/logs/logging.service';
+import { connectSleep, disconnectSleep } from '@/services/sleep/sleep.service';
+import { addReminder, firedTimes, runUntil } from '../../support/reminders';
+import { createTestApp, launch } from '../../support/testApp';
+import { at } from '../../support/time';
+
+const NIGHT = { start: at('2027-02-28T23:00'), end: at('2027-03-01T06:30') };
+
+async function appWithSleep() {
+  const app = createTestApp({ now: '2027-03-01T08:00', plan: 'pro' });
+  app.device.sleep.sessions = [
+    NIGHT,
+    { start: at('2027-02-28T14:00'), end: at('2027-02-28T15:00') },
+  ];
+  await connectSleep(app);
+  return app;
+}
+
+const sleepAfterRestart = (app) => launch(app.device).status.getState().lastSleep;
+
+test('the last session is still known after a restart', async () => {
+  expect(sleepAfterRestart(await appWithSleep())).toEqual(NIGHT);
+});
+
+test('switching sleep off clears the cache', async () => {
+  const app = await appWithSleep();
+
+  await disconnectSleep(app);
+
+  expect(sleepAfterRestart(app)).toBeNull();
+});
+
+test('an awake reminder counts from the end of the last sleep, and a log ends its repeats', async () => {
+  const app = await appWithSleep();
+  const lunch = addItem(app, { name: 'Lunch' });
+  addReminder(app, lunch, { type: 'awake', minutes: 5 * 60, repeatMin: 10 });
+  await runUntil(app, '11:45');
+
+  logItem(app, lunch.id);
+  await runUntil(app, '23:00');
+
+  expect(firedTimes(app)).toEqual(['11:30', '11:40']);
+});

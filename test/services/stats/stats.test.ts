@@ -1,0 +1,39 @@
+import { addItem } from '@/services/items/item.service';
+import { getCounts, getSummary } from '@/services/stats/stats.service';
+import { logAt } from '../../support/fixtures';
+import { createTestApp } from '../../support/testApp';
+
+/** As seen on Wednesday 2027-03-10 at noon. */
+function statsOf(times) {
+  const app = createTestApp({ now: '2027-03-10T12:00' });
+  const item = addItem(app, { name: 'Coffee' });
+  times.forEach((time) => logAt(app, item, `2027-03-${time}`));
+  return { ...getSummary(app, item.id), ...getCounts(app, item.id) };
+}
+
+test.each([
+  ['counts today when it has a log', ['09T08:00', '10T08:00', '10T09:00'], 2],
+  ['is not broken by a today with no log yet', ['08T08:00', '09T08:00'], 2],
+  ['stops at a day without a log', ['06T08:00', '07T08:00', '09T08:00'], 1],
+  ['is over when yesterday had none', ['08T08:00'], 0],
+])('a streak %s', (_, times, expected) => {
+  expect(statsOf(times).streak).toBe(expected);
+});
+
+test('the average gap of logs at 06:00, 07:00 and 11:00 is 150 minutes', () => {
+  expect(statsOf(['10T06:00', '10T07:00', '10T11:00']).averageGapMin).toBe(150);
+});
+
+test.each([[[]], [['10T06:00']]])('the logs %j have no average gap', (times) => {
+  expect(statsOf(times).averageGapMin).toBeNull();
+});
+
+test('weeks are counted from the phone’s first weekday', () => {
+  const { byWeek } = statsOf(['07T23:00', '08T01:00', '10T08:00']);
+
+  expect(byWeek.slice(-2).map((week) => week.count)).toEqual([1, 2]);
+});
+
+test('the histogram counts local hours', () => {
+  expect(statsOf(['09T08:00', '10T08:59', '10T09:00']).byHour.slice(7, 10)).toEqual([0, 2, 1]);
+});
