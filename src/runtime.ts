@@ -29,15 +29,12 @@ export function createRuntime(device: Device): AppRuntime {
       transfer: null,
       screenRequest: null,
     })),
-    changes: createStore(() => 0),
+    revision: createStore(() => 0),
     clock: createStore(() => device.now()),
+    requestFollowUps: followUps.request,
     settled: followUps.settled,
   };
 
   app.settings.subscribe(() => markChanged(app));
-  app.changes.subscribe(() => {
-    app.clock.setState(app.now());
-    followUps.request();
-  });
   return app;
 }

@@ -14,7 +14,7 @@ import { atPlace, savePlace, toPlaceDraft } from '@/services/places/place.servic
 import { saveReminder } from '@/services/reminders/reminder.service';
 import {
   newRoutineDraft,
-  newStepDraft,
+  ownStep,
   saveRoutineDraft,
 } from '@/services/routines/routineDraft.service';
 import { currentDay } from '@/services/time/day.service';
@@ -87,7 +87,7 @@ function addMorning(app: AppRuntime): void {
     ...newRoutineDraft('Morning'),
     icon: 'sunrise',
     groupId: itemNamed(app, 'Stretch').groupId,
-    steps: MORNING_STEPS.map((name) => newStepDraft(app, itemNamed(app, name))),
+    steps: MORNING_STEPS.map((name) => ownStep(app, itemNamed(app, name))),
   });
   logItem(app, itemNamed(app, 'Vitamins').id, { at: daysAgo(app, 0, 7) });
 }
@@ -112,8 +112,12 @@ function addBooks(app: AppRuntime): void {
 }
 
 function addReminders(app: AppRuntime): void {
-  const of = (name: string) => ({ itemId: itemNamed(app, name).id, groupId: null });
-  const pets = { itemId: null, groupId: itemNamed(app, 'Feed the dog').groupId };
+  const of = (name: string) => ({
+    reminderId: null,
+    itemId: itemNamed(app, name).id,
+    groupId: null,
+  });
+  const pets = { reminderId: null, itemId: null, groupId: itemNamed(app, 'Feed the dog').groupId };
   const quiet = { quietFrom: '22:00', quietTo: '07:00' };
 
   saveReminder(

@@ -16,10 +16,6 @@ export function selectMembers(db: Database, listId: string): MemberActivity[] {
   return rows.map((row) => ({ ...row, removed: row.removed === 1 }));
 }
 
-export function selectMemberNames(db: Database): Pick<ListMember, 'id' | 'name'>[] {
-  return db.getAllSync('SELECT id, name FROM listMembers');
-}
-
 export function insertMember(db: Database, member: ListMember): void {
   insertRow(db, 'listMembers', member);
 }

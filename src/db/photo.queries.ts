@@ -2,10 +2,10 @@ import type { Database } from '@/types/database.types';
 import type { Photo, PhotoOwner } from '@/types/photo.types';
 import { insertRow, updateRow } from './sql';
 
-export function selectPhotos(db: Database, owner: PhotoOwner): Photo[] {
-  const [column, id] =
-    'logId' in owner ? ['logId', owner.logId] : ['journeyEntryId', owner.journeyEntryId];
-  return db.getAllSync(`SELECT * FROM photos WHERE ${column} = ? ORDER BY rowid`, id);
+const OWNER_COLUMNS = { log: 'logId', journeyEntry: 'journeyEntryId' };
+
+export function selectPhotos(db: Database, { kind, id }: PhotoOwner): Photo[] {
+  return db.getAllSync(`SELECT * FROM photos WHERE ${OWNER_COLUMNS[kind]} = ? ORDER BY rowid`, id);
 }
 
 export function selectAllPhotos(db: Database): Photo[] {
@@ -16,8 +16,8 @@ export function updatePhoto(db: Database, id: string, file: Omit<Photo, 'id'>): 
   updateRow(db, 'photos', id, file);
 }
 
-export function insertPhoto(db: Database, photo: Photo & PhotoOwner): void {
-  insertRow(db, 'photos', photo);
+export function insertPhoto(db: Database, owner: PhotoOwner, photo: Photo): void {
+  insertRow(db, 'photos', { ...photo, [OWNER_COLUMNS[owner.kind]]: owner.id });
 }
 
 export function deletePhoto(db: Database, id: string): void {

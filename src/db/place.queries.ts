@@ -1,10 +1,12 @@
 import type { Database, Row } from '@/types/database.types';
-import type { Coordinates, Place, PlaceVisits } from '@/types/place.types';
+import type { Coordinates, Place } from '@/types/place.types';
 import { insertRow, updateRow } from './sql';
 
+type VisitedPlace = Place & { lastVisitAt: number | null };
+
 /** Most recently visited first. */
-export function selectPlaces(db: Database): (Place & Pick<PlaceVisits, 'lastVisitAt'>)[] {
-  const rows = db.getAllSync<Row<Omit<PlaceVisits, 'visits'>>>(
+export function selectPlaces(db: Database): VisitedPlace[] {
+  const rows = db.getAllSync<Row<VisitedPlace>>(
     `SELECT *, (SELECT max(at) FROM logs WHERE placeId = places.id) AS lastVisitAt
      FROM places ORDER BY lastVisitAt DESC, name`,
   );

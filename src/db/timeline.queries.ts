@@ -95,3 +95,9 @@ export function hasNoteWith(db: Database, foldedText: string): boolean {
                WHERE foldedNote IS NOT NULL AND instr(foldedNote, ?) LIMIT 1`;
   return getNumber(db, sql, foldedText) !== null;
 }
+
+export function selectLoggableNames(db: Database) {
+  return db.getAllSync<{ source: 'item' | 'member'; id: string; name: string }>(
+    `SELECT 'item' AS source, id, name FROM items UNION ALL SELECT 'member', id, name FROM listMembers`,
+  );
+}

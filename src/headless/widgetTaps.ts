@@ -1,4 +1,3 @@
-import { markChanged } from '@/services/commit';
 import { notifyNotSaved } from '@/services/reminders/notice.service';
 import { logWidgetPress } from '@/services/widgets/widget.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -10,7 +9,7 @@ export function handleWidgetTaps(app: AppRuntime): void {
     } catch {
       await notifyNotSaved(app);
     }
-    markChanged(app);
+    app.requestFollowUps();
     await app.settled();
   });
 }

@@ -12,6 +12,11 @@ export function latest(times: (number | null)[]): number | null {
   return known.length > 0 ? Math.max(...known) : null;
 }
 
+/** False for something that has never happened. */
+export function isAtOrAfter(time: number | null, moment: number): boolean {
+  return time !== null && time >= moment;
+}
+
 /** A copy with the element at `index` moved later, or earlier for a negative `places`. */
 export function moveBy<T>(list: T[], index: number, places: number): T[] {
   const copy = [...list];
@@ -28,4 +33,9 @@ export function chunk<T>(list: T[], size: number): T[][] {
 /** A copy with `value` removed if it was there, and added if not. */
 export function toggle<T>(list: T[], value: T): T[] {
   return list.includes(value) ? list.filter((other) => other !== value) : [...list, value];
+}
+
+/** Sorts what was logged last to the front, and what was never logged to the back. */
+export function byLatestLog(a: { lastAt: number | null }, b: { lastAt: number | null }): number {
+  return (b.lastAt ?? 0) - (a.lastAt ?? 0);
 }

@@ -1,9 +1,16 @@
 import { claimPress, isPressClaimed } from '@/db/press.queries';
 import type { AppRuntime } from '@/types/app.types';
 
-/** Makes the screens in view read again, and starts the follow-ups. */
+/** Makes the screens in view read again, at the present time. */
+export function refreshScreens(app: AppRuntime): void {
+  app.clock.setState(app.now());
+  app.revision.setState((revision) => revision + 1);
+}
+
+/** Call it after the records, the settings or the last sleep have changed. */
 export function markChanged(app: AppRuntime): void {
-  app.changes.setState((count) => count + 1);
+  refreshScreens(app);
+  app.requestFollowUps();
 }
 
 /**

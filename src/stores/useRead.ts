@@ -4,23 +4,23 @@ import { use, useLayoutEffect, useState } from 'react';
 import type { AppRuntime } from '@/types/app.types';
 import { useApp } from './useApp';
 
-/** The change counter, held still while the screen is out of view. Sheets are always in view. */
+/** The app's revision, held still while the screen is out of view. Sheets are always in view. */
 export function useRevision(): number {
-  const { changes } = useApp();
+  const latest = useApp().revision;
   const screen = use(NavigationContext);
-  const [revision, setRevision] = useState(changes.getState);
+  const [revision, setRevision] = useState(latest.getState);
 
   useLayoutEffect(() => {
     const catchUp = () => {
-      if (screen?.isFocused() ?? true) setRevision(changes.getState());
+      if (screen?.isFocused() ?? true) setRevision(latest.getState());
     };
-    const stopOnChange = changes.subscribe(catchUp);
+    const stopOnChange = latest.subscribe(catchUp);
     const stopOnFocus = screen?.addListener('focus', catchUp);
     return () => {
       stopOnChange();
       stopOnFocus?.();
     };
-  }, [changes, screen]);
+  }, [latest, screen]);
 
   return revision;
 }

@@ -32,9 +32,11 @@ export interface AppRuntime {
   settings: StoreApi<Settings>;
   status: StoreApi<Status>;
   /** Goes up whenever something that was read may be out of date. */
-  changes: StoreApi<number>;
+  revision: StoreApi<number>;
   /** The time that screens show. It moves each minute and with each change. */
   clock: StoreApi<number>;
+  /** Starts a run of the follow-ups, after any that is under way. */
+  requestFollowUps(): void;
   /** Resolves when the follow-ups have caught up with every change so far. */
   settled(): Promise<void>;
 }

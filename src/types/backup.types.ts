@@ -17,10 +17,3 @@ export interface Transfer {
 
 /** Reports how far a long job is. Awaiting it gives taps and drawing their turn. */
 export type Progress = (fraction: number) => Promise<void>;
-
-export interface BackupSummary {
-  createdAt: number;
-  items: number;
-  logs: number;
-  photos: number;
-}

@@ -1,5 +1,3 @@
-import type { Day } from './time.types';
-
 export interface Book {
   itemId: string;
   /** Null for an audiobook. */
@@ -23,15 +21,4 @@ export interface Reading {
   /** Both are null before the first page is logged. */
   first: PageMark | null;
   latest: PageMark | null;
-}
-
-export interface Pace {
-  pagesRead: number;
-  /** Calendar days from the first page log to the latest, at least 1. */
-  days: number;
-  pagesPerDay: number;
-  daysLeft: number;
-  finishDay: Day;
-  /** True while every log is of the same day. */
-  isEarlyEstimate: boolean;
 }

@@ -1,3 +1,5 @@
+import type { Reading } from './book.types';
+
 export type ItemKind = 'item' | 'list' | 'duration' | 'routine' | 'book';
 
 export interface Group {
@@ -47,6 +49,11 @@ export interface ItemActivity {
   lastSavedAt: number | null;
   todayCount: number;
   runningSince: number | null;
+}
+
+export interface ItemState extends ItemActivity {
+  /** The read under way, for a paper book. */
+  reading: Reading | null;
 }
 
 export interface CatalogEntry {

@@ -71,4 +71,5 @@ export interface LogFilter {
 export type LogCursor = Pick<Log, 'at' | 'seq'>;
 
 /** What the log editor opens on: a log, or the item and time of one to add. */
-export type LogTarget = { logId: string } | { itemId: string; at: number };
+export type LogTarget =
+  { kind: 'saved'; logId: string } | { kind: 'new'; itemId: string; at: number };

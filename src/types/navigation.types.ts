@@ -27,7 +27,7 @@ export type StackParams = {
   BookDetail: { itemId: string };
   Stats: { itemId: string } | undefined;
   Routine: { routineId: string };
-  RoutineBuilder: { routineId: string } | { name: string };
+  RoutineBuilder: { kind: 'saved'; routineId: string } | { kind: 'new'; name: string };
   Reminders: undefined;
   Places: undefined;
   Journeys: undefined;

@@ -1,4 +1,7 @@
-export type PhotoOwner = { logId: string } | { journeyEntryId: string };
+export interface PhotoOwner {
+  kind: 'log' | 'journeyEntry';
+  id: string;
+}
 
 export interface Photo {
   id: string;

@@ -10,11 +10,6 @@ export interface Place extends Coordinates {
   pinned: boolean;
 }
 
-export interface PlaceVisits extends Place {
-  visits: number;
-  lastVisitAt: number | null;
-}
-
 export interface Fix extends Coordinates {
   accuracyM: number;
 }
@@ -46,15 +41,3 @@ export interface WebPageProps {
   message: string | null;
   onMessage: (message: string) => void;
 }
-
-export interface MapPin extends Coordinates {
-  id: string;
-  label: string;
-  radiusM?: number;
-}
-
-/** What the map's page tells the app. */
-export type MapEvent =
-  | { type: 'ready' | 'tilesShown' | 'tilesFailed' }
-  | { type: 'pin'; id: string }
-  | ({ type: 'drop' } & Coordinates);

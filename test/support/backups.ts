@@ -15,7 +15,7 @@ export function appWithLogs(count, options = {}) {
   const app = createTestApp(options);
   const item = addItem(app, { name: `Item of ${count}` });
   const logs = Array.from({ length: count }, () => logItem(app, item.id));
-  attachPhoto(app, { logId: logs[0].id }, PHOTO);
+  attachPhoto(app, { kind: 'log', id: logs[0].id }, PHOTO);
   return app;
 }
 

@@ -7,7 +7,7 @@ import { logItem } from '@/services/logs/logging.service';
 import { savePlace, toPlaceDraft } from '@/services/places/place.service';
 import {
   newRoutineDraft,
-  newStepDraft,
+  ownStep,
   saveRoutineDraft,
 } from '@/services/routines/routineDraft.service';
 import { HOME } from '../fakes/locator';
@@ -49,7 +49,7 @@ export const addAudiobook = (app, name) =>
 
 /** Returns the routine's id. */
 export function addRoutine(app, name, items) {
-  const steps = items.map((item) => newStepDraft(app, item));
+  const steps = items.map((item) => ownStep(app, item));
   return saveRoutineDraft(app, { ...newRoutineDraft(name), steps });
 }
 

@@ -12,7 +12,7 @@ export function addReminder(app, owner, settings) {
 
 export function editReminder(app, id, changes) {
   const saved = findReminder(app, id);
-  saveReminder(app, saved, toReminderDraft({ ...saved, ...changes }));
+  saveReminder(app, { ...saved, reminderId: id }, toReminderDraft({ ...saved, ...changes }));
 }
 
 /** Lets the follow-ups finish, then moves the clock on. A bare "HH:mm" is on the same date. */

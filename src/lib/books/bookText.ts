@@ -1,8 +1,8 @@
 import { countOf } from '@/lib/text/text';
 import { formatDate } from '@/lib/time/dateText';
-import type { Pace, Reading } from '@/types/book.types';
+import type { Reading } from '@/types/book.types';
 import type { Day } from '@/types/time.types';
-import { currentPage, daysOfReading, finishedAt, paceOf } from './pace';
+import { currentPage, daysOfReading, finishedAt, type Pace, paceOf } from './pace';
 
 export const formatPages = (reading: Reading) => `${currentPage(reading)}/${reading.totalPages}`;
 

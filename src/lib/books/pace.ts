@@ -1,6 +1,17 @@
 import { dayOf } from '@/lib/time/day';
-import type { Pace, Reading } from '@/types/book.types';
+import type { Reading } from '@/types/book.types';
 import type { Day } from '@/types/time.types';
+
+export interface Pace {
+  pagesRead: number;
+  /** Calendar days from the first page log to the latest, at least 1. */
+  days: number;
+  pagesPerDay: number;
+  daysLeft: number;
+  finishDay: Day;
+  /** True while every log is of the same day. */
+  isEarlyEstimate: boolean;
+}
 
 export const currentPage = (reading: Reading) => reading.latest?.page ?? 0;
 

@@ -1,5 +1,18 @@
 import leafletStyle from 'leaflet/dist/leaflet.css';
 import leafletScript from 'leaflet/dist/leaflet.js';
+import type { Coordinates } from '@/types/place.types';
+
+export interface MapPin extends Coordinates {
+  id: string;
+  label: string;
+  radiusM?: number;
+}
+
+/** What the map's page tells the app. */
+export type MapEvent =
+  | { type: 'ready' | 'tilesShown' | 'tilesFailed' }
+  | { type: 'pin'; id: string }
+  | ({ type: 'drop' } & Coordinates);
 
 /** The one host that the app fetches from. */
 const TILES = {

@@ -1,8 +1,9 @@
-import type { AlertSource } from '@/types/reminder.types';
 import type { FireAt } from '@/types/scheduler.types';
 
 // An alert's id says what it is about and when it fires. So an alert that moves is a new alert, and
 // a response needs no other data.
+
+export type AlertSource = 'reminder' | 'running' | 'journey' | 'notice';
 
 export function alertId(source: AlertSource, subjectId: string, fireAt: FireAt): string {
   const time = typeof fireAt === 'number' ? fireAt : `daily.${fireAt.hour}.${fireAt.minute}`;

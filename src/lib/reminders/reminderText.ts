@@ -3,8 +3,13 @@ import { formatClock, formatMoment } from '@/lib/time/dateText';
 import { formatElapsed } from '@/lib/time/elapsed';
 import { formatInterval } from '@/lib/time/interval';
 import { exampleOfTimeOfDay } from '@/lib/time/timeOfDay';
-import type { ReminderFacts, ReminderPause, ReminderState } from '@/types/reminder.types';
-import { pauseOf, stateOf } from './reminderTimes';
+import {
+  pauseOf,
+  type ReminderFacts,
+  type ReminderPause,
+  type ReminderState,
+  stateOf,
+} from './reminderTimes';
 
 const PAUSES: Record<ReminderPause, string> = {
   off: 'Off',

@@ -1,7 +1,31 @@
 import { addDays } from 'date-fns/addDays';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { isAtOrAfter } from '@/lib/collections';
 import { nextTimeOfDay, timeOfDayAt } from '@/lib/time/timeOfDay';
-import type { ReminderFacts, ReminderPause, ReminderState } from '@/types/reminder.types';
+import type { Reminder } from '@/types/reminder.types';
+
+/** A reminder with everything that decides when it fires and what it says. */
+export interface ReminderFacts extends Reminder {
+  /** Its item's or group's. */
+  name: string;
+  icon: string;
+  /** Follows from the plan, so the reminder itself is never touched when Pro ends or returns. */
+  pausedByPlan: boolean;
+  pausedByItem: 'hidden' | 'finished' | null;
+  /** False for what needs a choice first: a list, a paper book or a group. */
+  logsInOneTap: boolean;
+  lastAt: number | null;
+  lastSavedAt: number | null;
+  /** Set when the goal was met on the day of the latest log. */
+  goalMet: { firstAt: number; nightEndsAt: number } | null;
+  awakeSince: number | null;
+}
+
+export type ReminderPause = 'off' | 'plan' | 'hidden' | 'finished' | 'noSleep';
+
+export type ReminderState =
+  | { kind: 'next' | 'overdue'; at: number; snoozedUntil: number | null }
+  | { kind: 'paused'; why: ReminderPause };
 
 export const MAX_REPEATS = 3;
 const SNOOZE_MINUTES = 10;
@@ -18,7 +42,7 @@ function dueAt(reminder: ReminderFacts): number | null {
   if (since === null || minutes === null) return null;
 
   const due = since + minutesToMilliseconds(minutes);
-  // A rest takes in the night too, and ends a day after the first log: no dose is due at 00:14.
+  // Once the goal is met, wait until tomorrow, at the time of that day's first log.
   const rests = restAtGoal && goalMet !== null && due < goalMet.nightEndsAt;
   return rests ? Math.max(due, addDays(goalMet.firstAt, 1).getTime()) : due;
 }
@@ -31,14 +55,12 @@ function afterQuietHours({ quietFrom, quietTo }: ReminderFacts, at: number): num
   return isQuiet ? nextTimeOfDay(quietTo, at) : at;
 }
 
-const isLoggedSince = ({ lastSavedAt }: ReminderFacts, at: number) =>
-  (lastSavedAt ?? -Infinity) >= at;
-
 /** A snooze holds until something is logged, or the reminder moves to a later time. */
 function snoozeEnd(reminder: ReminderFacts, due: number | null): number | null {
   const { snoozedAt } = reminder;
-  if (snoozedAt === null || isLoggedSince(reminder, snoozedAt)) return null;
-  return (due ?? snoozedAt) > snoozedAt ? null : snoozedAt + minutesToMilliseconds(SNOOZE_MINUTES);
+  if (snoozedAt === null || isAtOrAfter(reminder.lastSavedAt, snoozedAt)) return null;
+  if (due !== null && due > snoozedAt) return null;
+  return snoozedAt + minutesToMilliseconds(SNOOZE_MINUTES);
 }
 
 /**
@@ -50,7 +72,8 @@ export function alertTimes(reminder: ReminderFacts): number[] {
   const snoozed = snoozeEnd(reminder, due);
   const first = snoozed ?? due;
   // A log does not move an awake reminder, so it has to end the round.
-  if (first === null || (reminder.type === 'awake' && isLoggedSince(reminder, first))) return [];
+  if (first === null || (reminder.type === 'awake' && isAtOrAfter(reminder.lastSavedAt, first)))
+    return [];
 
   const gap = minutesToMilliseconds(reminder.repeatMin ?? 0);
   const repeats = Array.from({ length: gap > 0 ? MAX_REPEATS : 0 }, (_, index) =>
@@ -70,7 +93,8 @@ export function stateOf(reminder: ReminderFacts, now: number): ReminderState {
 
   const at = due === null ? null : afterQuietHours(reminder, due);
   if (at !== null && at > now) return { kind: 'next', at, snoozedUntil };
-  const isSpent = reminder.type === 'awake' && isLoggedSince(reminder, reminder.awakeSince ?? now);
+  const isSpent =
+    reminder.type === 'awake' && isAtOrAfter(reminder.lastSavedAt, reminder.awakeSince ?? now);
   return at === null || isSpent
     ? { kind: 'paused', why: 'noSleep' }
     : { kind: 'overdue', at, snoozedUntil };

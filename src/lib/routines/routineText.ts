@@ -1,7 +1,7 @@
 import { formatLastLog } from '@/lib/items/itemText';
 import { joinParts } from '@/lib/text/text';
-import { describeCooldown } from '@/lib/today/tileText';
-import type { RoutineRun, RoutineStep } from '@/types/routine.types';
+import { describeCooldown } from '@/lib/today/tile';
+import type { RoutineRun, RoutineStep } from './steps';
 
 /** What a run did besides logging, such as "Skipped Vitamins · Early: Ibuprofen". */
 export function describeRun({ skipped, early }: RoutineRun): string {

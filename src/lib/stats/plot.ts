@@ -1,3 +1,5 @@
+import { sum } from '@/lib/collections';
+
 export interface Point {
   at: number;
   value: number;
@@ -5,8 +7,10 @@ export interface Point {
 
 /** The distance from each point to the next, so that the points fill `width` true to time. */
 export function spacingByTime(points: Point[], width: number): number[] {
-  const span = (points.at(-1)?.at ?? 0) - (points[0]?.at ?? 0);
-  return points.map(
-    ({ at }, index) => (((points[index + 1]?.at ?? at) - at) / (span || 1)) * width,
-  );
+  const gaps = points.map(({ at }, index) => {
+    const next = points[index + 1];
+    return next ? next.at - at : 0;
+  });
+  const span = sum(gaps);
+  return gaps.map((gap) => (span === 0 ? 0 : (gap / span) * width));
 }

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { dayStart } from '@/lib/time/day';
+import { dayOf, dayStart } from '@/lib/time/day';
 import type { Day } from '@/types/time.types';
 
 // Each of these takes an item's log times, oldest first.
@@ -12,16 +12,18 @@ export function averageGapMinutes(times: number[]): number | null {
 
 /** Days in a row with a log. A today with no log yet does not break it. */
 export function streakDays(times: number[], today: Day, startHour: number): number {
-  let index = times.length - 1;
+  let streak = 0;
+  let firstDay = today;
+  let countedFrom = dayStart(today + 1, startHour);
 
-  function takeLogsOf(day: Day): boolean {
-    const [from, before] = [dayStart(day, startHour), index];
-    while ((times[index] ?? -Infinity) >= from) index--;
-    return index < before;
+  for (const time of [...times].reverse()) {
+    if (time >= countedFrom) continue;
+    const day = dayOf(time, startHour);
+    if (day < firstDay - 1) break;
+    streak++;
+    firstDay = day;
+    countedFrom = dayStart(day, startHour);
   }
-
-  let streak = takeLogsOf(today) ? 1 : 0;
-  for (let day = today - 1; takeLogsOf(day); day--) streak++;
   return streak;
 }
 

@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { byLatestLog } from '@/lib/collections';
 import { dayOf, dayStart, daysUpTo } from '@/lib/time/day';
 import type { ItemActivity } from '@/types/item.types';
 import type { TimeRange } from '@/types/time.types';
@@ -34,5 +35,5 @@ export function rankByScore(
   const scoreOf = ({ item }: ItemActivity) => scores.get(item.id) ?? 0;
   return candidates
     .filter((candidate) => scoreOf(candidate) >= MIN_SCORE)
-    .sort((a, b) => scoreOf(b) - scoreOf(a) || (b.lastAt ?? 0) - (a.lastAt ?? 0));
+    .sort((a, b) => scoreOf(b) - scoreOf(a) || byLatestLog(a, b));
 }

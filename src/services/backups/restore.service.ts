@@ -4,13 +4,19 @@ import { commit } from '@/services/commit';
 import { sweepPhotoFiles } from '@/services/photos/photo.service';
 import { refreshSleep } from '@/services/sleep/sleep.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { BackupSummary } from '@/types/backup.types';
 import { unpackBackup } from './backupReader.service';
 import { hasRecords, writeBackup } from './backupWriter.service';
 import { runTransfer, type Stage } from './transfer.service';
 
 const INCOMING = 'scratch/restore.zip';
 const SAFETY_DRAFT = 'scratch/safety.zip';
+
+export interface BackupSummary {
+  createdAt: number;
+  items: number;
+  logs: number;
+  photos: number;
+}
 
 export interface StoredBackup {
   kind: 'daily' | 'safety';

@@ -1,5 +1,4 @@
 import { Refusal } from '@/lib/errors/refusal';
-import { markChanged } from '@/services/commit';
 import type { AppRuntime } from '@/types/app.types';
 import type { Progress } from '@/types/backup.types';
 
@@ -36,7 +35,7 @@ export async function runTransfer<T>(
     return await job(stage);
   } finally {
     app.status.setState({ transfer: null });
-    markChanged(app);
+    app.requestFollowUps();
   }
 }
 

@@ -1,16 +1,16 @@
 import { selectLogTimes } from '@/db/activity.queries';
-import { selectNeighbourPages, selectReading, selectReadings } from '@/db/book.queries';
+import { selectNeighbourPages, selectReading } from '@/db/book.queries';
 import { finishedAt, paceOf } from '@/lib/books/pace';
 import { isInRange, MAX_TOTAL_PAGES, pageRange, type PageRange } from '@/lib/books/pages';
-import { sum } from '@/lib/collections';
+import { byLatestLog, sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors/refusal';
 import { daysUpTo } from '@/lib/time/day';
-import { listActivity } from '@/services/items/item.service';
+import { listItemStates } from '@/services/items/itemState.service';
 import { currentDay, dayAt, dayStartHour } from '@/services/time/day.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Reading } from '@/types/book.types';
-import type { ItemActivity } from '@/types/item.types';
+import type { ItemState } from '@/types/item.types';
 import type { Log } from '@/types/log.types';
 
 const DAYS_CHARTED = 14;
@@ -75,37 +75,18 @@ export function getListening(app: AppRuntime, itemId: string) {
   return { lastAt: times.at(-1) ?? null, days: new Set(times.map((at) => dayAt(app, at))).size };
 }
 
-export type WithReading = ItemActivity & { reading: Reading | null };
-
-/** Every item, each paper book with its read under way. */
-export function listWithReadings(app: AppRuntime): WithReading[] {
-  const readings = new Map(selectReadings(app.db).map((reading) => [reading.itemId, reading]));
-  return listActivity(app).map((activity) => ({
-    ...activity,
-    reading: readings.get(activity.item.id) ?? null,
-  }));
-}
-
-/** False for what needs a choice first: a list its member, a paper book its page. */
-export function logsInOneTap({ item, reading }: WithReading): boolean {
-  return item.kind === 'book' ? !reading : item.kind === 'item' || item.kind === 'duration';
-}
-
-/** False for a hidden item, and for a book that was finished before today. */
-export function isOnToday(app: AppRuntime, { item, reading }: WithReading): boolean {
-  const endedAt = reading && finishedAt(reading);
-  return !item.hidden && (endedAt === null || dayAt(app, endedAt) >= currentDay(app));
-}
-
 /** Books under way, soonest finish first, and finished ones, latest first. */
-export function getShelf(app: AppRuntime): { current: WithReading[]; finished: WithReading[] } {
-  const books = listWithReadings(app).filter(({ item }) => item.kind === 'book');
-  const endOf = ({ reading }: WithReading) => (reading && finishedAt(reading)) ?? 0;
-  const daysLeft = ({ reading }: WithReading) =>
-    (reading && paceOf(reading, currentDay(app), dayStartHour(app)))?.daysLeft ?? Number.MAX_VALUE;
+export function getShelf(app: AppRuntime): { current: ItemState[]; finished: ItemState[] } {
+  const books = listItemStates(app).filter(({ item }) => item.kind === 'book');
+  const isFinished = ({ reading }: ItemState) => reading !== null && finishedAt(reading) !== null;
+
+  function daysLeft({ reading }: ItemState): number {
+    const pace = reading && paceOf(reading, currentDay(app), dayStartHour(app));
+    return pace ? pace.daysLeft : Number.MAX_VALUE;
+  }
 
   return {
-    current: books.filter((book) => !endOf(book)).sort((a, b) => daysLeft(a) - daysLeft(b)),
-    finished: books.filter(endOf).sort((a, b) => endOf(b) - endOf(a)),
+    current: books.filter((book) => !isFinished(book)).sort((a, b) => daysLeft(a) - daysLeft(b)),
+    finished: books.filter(isFinished).sort(byLatestLog),
   };
 }

@@ -12,6 +12,10 @@ export function listGroups(app: AppRuntime): Group[] {
   return selectGroups(app.db);
 }
 
+export function findGroup(app: AppRuntime, id: string | null): Group | null {
+  return listGroups(app).find((group) => group.id === id) ?? null;
+}
+
 /** The group of that name, created after the others if there is none. */
 export function ensureGroup(app: AppRuntime, { name, icon }: GroupLook): Group {
   const groups = listGroups(app);

@@ -18,8 +18,8 @@ import { currentDay, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { CatalogEntry, Item, ItemActivity, ItemChanges, NewItem } from '@/types/item.types';
 
-export function findItem(app: AppRuntime, id: string): Item | null {
-  return selectItem(app.db, id);
+export function findItem(app: AppRuntime, id: string | null): Item | null {
+  return id === null ? null : selectItem(app.db, id);
 }
 
 export function getItem(app: AppRuntime, id: string): Item {

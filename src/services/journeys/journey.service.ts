@@ -78,7 +78,7 @@ export function listJourneyEntries(app: AppRuntime, journeyId: string): EntryDra
     ...entry,
     entryId: id,
     note: note ?? '',
-    photos: listPhotos(app, { journeyEntryId: id }),
+    photos: listPhotos(app, { kind: 'journeyEntry', id: id }),
   }));
 }
 
@@ -96,7 +96,7 @@ export function saveJourneyEntry(app: AppRuntime, { entryId, photos, ...draft }:
   commit(app, () => {
     if (entryId) updateJourneyEntry(app.db, entry);
     else insertJourneyEntry(app.db, entry);
-    setPhotos(app, { journeyEntryId: entry.id }, photos);
+    setPhotos(app, { kind: 'journeyEntry', id: entry.id }, photos);
   });
 }
 

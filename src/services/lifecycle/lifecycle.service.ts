@@ -1,5 +1,5 @@
 import { backUpIfDue } from '@/services/backups/backup.service';
-import { markChanged } from '@/services/commit';
+import { refreshScreens } from '@/services/commit';
 import { refreshPlan } from '@/services/pro/billing.service';
 import { rebuildAlerts } from '@/services/reminders/reminderAccess.service';
 import { refreshSleep } from '@/services/sleep/sleep.service';
@@ -8,8 +8,12 @@ import type { AppRuntime } from '@/types/app.types';
 
 /** The minute's tick. It runs no query unless the day has turned. */
 export function tick(app: AppRuntime): void {
-  if (dayAt(app, app.clock.getState()) === currentDay(app)) app.clock.setState(app.now());
-  else markChanged(app);
+  if (dayAt(app, app.clock.getState()) === currentDay(app)) {
+    app.clock.setState(app.now());
+  } else {
+    refreshScreens(app);
+    app.requestFollowUps();
+  }
 }
 
 /** Runs on launch only: a resume may be the return from the gallery, with a picture to take in. */
@@ -20,6 +24,7 @@ export async function clearUp(app: AppRuntime): Promise<void> {
 /** Runs on launch and on every resume. */
 export async function wake(app: AppRuntime): Promise<void> {
   app.status.setState(app.device.calendarStyle());
+  refreshScreens(app);
   await Promise.all([catchUp(app), refreshPlan(app), refreshSleep(app)]);
   await app.settled();
 }

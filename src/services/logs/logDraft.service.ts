@@ -36,7 +36,7 @@ export interface LogDraft {
 
 /** Null once the log or its item has been deleted. */
 export function findItemOf(app: AppRuntime, target: LogTarget): Item | null {
-  const owner = 'logId' in target ? findEntry(app, target.logId) : target;
+  const owner = target.kind === 'saved' ? findEntry(app, target.logId) : target;
   return owner ? findItem(app, owner.itemId) : null;
 }
 
@@ -73,7 +73,7 @@ export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
     scale: log.scale,
     note: log.note ?? '',
     placeId: log.placeId,
-    photos: listPhotos(app, { logId }),
+    photos: listPhotos(app, { kind: 'log', id: logId }),
   };
 }
 
@@ -96,7 +96,7 @@ export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
   commit(app, () => {
     const log = logId ? changeLog(app, logId, changes) : logItem(app, itemId, changes);
     replaceMixParts(app.db, log, parts);
-    setPhotos(app, { logId: log.id }, draft.photos);
+    setPhotos(app, { kind: 'log', id: log.id }, draft.photos);
   });
 }
 

@@ -42,7 +42,7 @@ const bytesOfJpegUri = (uri: string) => strToU8(atob(uri.slice(JPEG_URI.length))
 
 export function attachPhoto(app: AppRuntime, owner: PhotoOwner, jpeg: Uint8Array): void {
   const file = storePhotoFile(app, jpeg, crc32(jpeg));
-  commit(app, () => insertPhoto(app.db, { id: app.device.newId(), ...owner, ...file }));
+  commit(app, () => insertPhoto(app.db, owner, { id: app.device.newId(), ...file }));
 }
 
 /** Writes the file under a new name of our own. */

@@ -6,6 +6,7 @@ import {
   selectSpots,
   updatePlace,
 } from '@/db/place.queries';
+import type { MapPin } from '@/lib/places/mapPage';
 import { DEFAULT_RADIUS_M } from '@/lib/places/places';
 import { parseWholeNumber } from '@/lib/text/numbers';
 import { parseName } from '@/lib/text/text';
@@ -13,7 +14,7 @@ import { commit } from '@/services/commit';
 import { changeLog } from '@/services/logs/logging.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { LogChanges, LogFilter } from '@/types/log.types';
-import type { Coordinates, MapPin, Place, PlaceVisits } from '@/types/place.types';
+import type { Coordinates, Place } from '@/types/place.types';
 
 const MIN_RADIUS_M = 10;
 const MAX_RADIUS_M = 50_000;
@@ -47,6 +48,11 @@ export function removePlace(app: AppRuntime, id: string): void {
 
 export function listPlaces(app: AppRuntime): Place[] {
   return selectPlaces(app.db);
+}
+
+export interface PlaceVisits extends Place {
+  visits: number;
+  lastVisitAt: number | null;
 }
 
 export function listPlaceVisits(app: AppRuntime): PlaceVisits[] {

@@ -1,3 +1,4 @@
+import { byLatestLog } from '@/lib/collections';
 import { CATALOG, POPULAR } from '@/lib/items/catalog';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
 import { search } from '@/lib/text/search';
@@ -25,9 +26,13 @@ export interface Matches {
   custom: CatalogEntry | null;
 }
 
+type Candidate =
+  | { source: 'own'; name: string; activity: ItemActivity }
+  | { source: 'catalog'; name: string; entry: CatalogEntry };
+
 /** Before any typing, the matches are recent items and popular catalog entries. */
 export function findMatches(app: AppRuntime, text: string): Matches {
-  const own = listActivity(app).sort((a, b) => (b.lastAt ?? 0) - (a.lastAt ?? 0));
+  const own = listActivity(app).sort(byLatestLog);
   const ownNames = new Set(own.map(({ item }) => fold(item.name)));
   const isNew = (entry: CatalogEntry) => !ownNames.has(fold(entry.name));
 
@@ -37,13 +42,16 @@ export function findMatches(app: AppRuntime, text: string): Matches {
     return { own: recent, catalog: POPULAR.filter(isNew), custom: null };
   }
 
-  const matches = search([...own, ...CATALOG], name, (match) =>
-    'item' in match ? match.item.name : match.name,
-  );
-  const catalog = matches.filter((match) => 'name' in match);
+  // One search over both, so that a typo is forgiven only when neither matches as typed.
+  const candidates: Candidate[] = [
+    ...own.map((activity) => ({ source: 'own' as const, name: activity.item.name, activity })),
+    ...CATALOG.map((entry) => ({ source: 'catalog' as const, name: entry.name, entry })),
+  ];
+  const matches = search(candidates, name, (candidate) => candidate.name);
+  const catalog = matches.filter((match) => match.source === 'catalog').map(({ entry }) => entry);
   const custom: CatalogEntry = { name, icon: ITEM_KINDS.item.icon, kind: 'item', group: null };
   return {
-    own: matches.filter((match) => 'item' in match),
+    own: matches.filter((match) => match.source === 'own').map(({ activity }) => activity),
     catalog: catalog.filter(isNew).slice(0, MAX_FROM_CATALOG),
     custom: isNew(custom) && !findByName(catalog, name) ? custom : null,
   };

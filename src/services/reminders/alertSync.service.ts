@@ -6,22 +6,22 @@ import {
   selectScheduledAlerts,
 } from '@/db/alert.queries';
 import { selectRunningLogs } from '@/db/log.queries';
+import { isAtOrAfter } from '@/lib/collections';
 import { parseAlertId } from '@/lib/reminders/alertId';
-import { type Plan, planAlerts } from '@/lib/reminders/alerts';
+import { type Alert, type Alerts, deriveAlerts } from '@/lib/reminders/alerts';
 import { nextFireTime } from '@/lib/time/timeOfDay';
 import { getItem } from '@/services/items/item.service';
 import { listJourneys } from '@/services/journeys/journey.service';
 import { isFastLogOn, isPro } from '@/services/pro/plan.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Alert } from '@/types/reminder.types';
 import { refreshReminderBlock } from './reminderAccess.service';
 import { listReminders } from './reminderFacts.service';
 
 /** Both systems drop an alert whose time has passed by the moment it reaches them. */
 const MIN_LEAD_MS = 3000;
 
-export function getAlertPlan(app: AppRuntime): Plan {
-  return planAlerts(
+export function getAlerts(app: AppRuntime): Alerts {
+  return deriveAlerts(
     {
       reminders: listReminders(app),
       running: selectRunningLogs(app.db).map((log) => ({
@@ -37,7 +37,7 @@ export function getAlertPlan(app: AppRuntime): Plan {
   );
 }
 
-/** Makes the system's alerts match the plan, touching only what differs. */
+/** Makes the system's alerts match the data, touching only what differs. */
 export async function syncAlerts(app: AppRuntime): Promise<void> {
   if (app.status.getState().areAlertsInDoubt) {
     await refreshReminderBlock(app);
@@ -45,17 +45,21 @@ export async function syncAlerts(app: AppRuntime): Promise<void> {
     app.status.setState({ areAlertsInDoubt: false });
   }
 
-  const plan = getAlertPlan(app);
+  const alerts = getAlerts(app);
   const scheduled = selectScheduledAlerts(app.db);
 
-  await cancelOutdated(app, plan, [...scheduled.keys()]);
-  for (const alert of plan.pending) await send(app, alert, scheduled.get(alert.id));
-  await clearAnsweredFromTray(app, plan);
+  await cancelOutdated(app, alerts, [...scheduled.keys()]);
+  for (const alert of alerts.pending) await send(app, alert, scheduled.get(alert.id));
+  await clearAnsweredFromTray(app, alerts);
 }
 
-async function cancelOutdated(app: AppRuntime, plan: Plan, scheduledIds: string[]): Promise<void> {
-  const pending = new Set(plan.pending.map(({ id }) => id));
-  const current = new Set(plan.current.map(({ id }) => id));
+async function cancelOutdated(
+  app: AppRuntime,
+  alerts: Alerts,
+  scheduledIds: string[],
+): Promise<void> {
+  const pending = new Set(alerts.pending.map(({ id }) => id));
+  const current = new Set(alerts.current.map(({ id }) => id));
 
   for (const id of scheduledIds) {
     // The system may be late with an alert that is due. It stays for as long as it is called for.
@@ -91,13 +95,13 @@ async function send(app: AppRuntime, alert: Alert, lastSent: string | undefined)
 function mayBeRunningLate(app: AppRuntime, { fireAt, answeredAt }: Alert): boolean {
   if (app.status.getState().reminderBlock !== 'exactAlarms') return false;
   const due = nextFireTime(fireAt, app.now() - millisecondsInHour);
-  return due <= app.now() && (answeredAt ?? -Infinity) < due;
+  return due <= app.now() && !isAtOrAfter(answeredAt, due);
 }
 
-async function clearAnsweredFromTray(app: AppRuntime, plan: Plan): Promise<void> {
+async function clearAnsweredFromTray(app: AppRuntime, alerts: Alerts): Promise<void> {
   for (const { id, shownAt } of await app.device.scheduler.listShown()) {
-    const alert = plan.current.find((candidate) => candidate.id === id);
-    const isAnswered = !alert || (alert.answeredAt ?? -Infinity) >= shownAt;
+    const alert = alerts.current.find((candidate) => candidate.id === id);
+    const isAnswered = !alert || isAtOrAfter(alert.answeredAt, shownAt);
     if (isAnswered && parseAlertId(id).source !== 'notice') await app.device.scheduler.dismiss(id);
   }
 }

@@ -2,13 +2,13 @@ import { alertId } from '@/lib/reminders/alertId';
 import type { AppRuntime } from '@/types/app.types';
 import type { AlertText } from '@/types/scheduler.types';
 
-// One-off notifications, which follow from no data and so are not part of the plan.
+// One-off notifications, which follow from no data, so `deriveAlerts` knows nothing of them.
 
 export const NOTICE_DELAY_SECONDS = 5;
 
 function sendNotice(app: AppRuntime, text: AlertText) {
   const fireAt = app.now() + NOTICE_DELAY_SECONDS * 1000;
-  return app.device.scheduler.schedule(alertId('notice', '', 0), fireAt, text, 'none');
+  return app.device.scheduler.schedule(alertId('notice', 'latest', 0), fireAt, text, 'none');
 }
 
 export function sendTestAlert(app: AppRuntime): Promise<'scheduled' | 'blocked'> {

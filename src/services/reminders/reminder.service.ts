@@ -6,18 +6,37 @@ import {
 } from '@/db/reminder.queries';
 import { Refusal } from '@/lib/errors/refusal';
 import { PRO_REMINDERS } from '@/lib/pro/features';
-import { parseReminderDraft, type ReminderDraft } from '@/lib/reminders/reminderDraft';
+import {
+  parseReminderDraft,
+  type ReminderDraft,
+  toReminderDraft,
+} from '@/lib/reminders/reminderDraft';
+import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
 import { commit } from '@/services/commit';
+import { findGroup } from '@/services/groups/group.service';
+import { findItem } from '@/services/items/item.service';
 import { requirePro } from '@/services/pro/plan.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Reminder, ReminderFacts, ReminderOwner } from '@/types/reminder.types';
+import type { Group, Item } from '@/types/item.types';
+import type { Reminder, ReminderOwner } from '@/types/reminder.types';
 import { withFacts } from './reminderFacts.service';
 
 /** Whose reminder it is, and its id unless it is new. */
-export type ReminderTarget = ReminderOwner & { id?: string };
+export type ReminderTarget = ReminderOwner & { reminderId: string | null };
 
-export function findReminder(app: AppRuntime, id: string | undefined): Reminder | undefined {
+export function findReminder(app: AppRuntime, id: string | null): Reminder | undefined {
   return selectReminders(app.db).find((reminder) => reminder.id === id);
+}
+
+export function getReminderDraft(app: AppRuntime, target: ReminderTarget): ReminderDraft {
+  const saved = findReminder(app, target.reminderId);
+  return toReminderDraft(saved ?? { type: target.itemId === null ? 'groupSilence' : 'afterLast' });
+}
+
+/** Null once the reminder, or its item or group, has been deleted. */
+export function findReminderOwner(app: AppRuntime, target: ReminderTarget): Item | Group | null {
+  if (target.reminderId !== null && !findReminder(app, target.reminderId)) return null;
+  return findItem(app, target.itemId) ?? findGroup(app, target.groupId);
 }
 
 /** Returns the reminder's id. What was set with Pro can stay as it is on the free plan. */
@@ -26,7 +45,7 @@ export function saveReminder(
   target: ReminderTarget,
   draft: ReminderDraft,
 ): string {
-  const saved = findReminder(app, target.id);
+  const saved = findReminder(app, target.reminderId);
   const reminder = applyDraft(app, target, draft);
   const proKind = PRO_REMINDERS[reminder.type];
   if (proKind && reminder.type !== saved?.type) requirePro(app, proKind);
@@ -64,10 +83,10 @@ export function removeReminder(app: AppRuntime, id: string): void {
 
 function applyDraft(
   app: AppRuntime,
-  { id, itemId, groupId }: ReminderTarget,
+  { reminderId, itemId, groupId }: ReminderTarget,
   draft: ReminderDraft,
 ): Reminder {
-  const saved = findReminder(app, id);
+  const saved = findReminder(app, reminderId);
   return {
     itemId,
     groupId,

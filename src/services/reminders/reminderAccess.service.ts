@@ -1,4 +1,3 @@
-import { markChanged } from '@/services/commit';
 import type { AppRuntime } from '@/types/app.types';
 import type { ReminderBlock } from '@/types/scheduler.types';
 
@@ -13,7 +12,7 @@ export async function refreshReminderBlock(app: AppRuntime): Promise<void> {
  */
 export function rebuildAlerts(app: AppRuntime): void {
   app.status.setState({ areAlertsInDoubt: true });
-  markChanged(app);
+  app.requestFollowUps();
 }
 
 /** Asks if the system still lets us, and otherwise opens the page where the block is lifted. */

@@ -3,20 +3,21 @@ import { selectReminders } from '@/db/reminder.queries';
 import { finishedAt } from '@/lib/books/pace';
 import { latest } from '@/lib/collections';
 import { PRO_REMINDERS } from '@/lib/pro/features';
+import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
 import { recentSleep } from '@/lib/sleep/sessions';
 import { dayStart, LATEST_DAY_START_HOUR } from '@/lib/time/day';
-import { listWithReadings, logsInOneTap, type WithReading } from '@/services/books/reading.service';
 import { listGroups } from '@/services/groups/group.service';
+import { listItemStates, logsInOneTap } from '@/services/items/itemState.service';
 import { isPro } from '@/services/pro/plan.service';
 import { dayAt, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Group } from '@/types/item.types';
-import type { Reminder, ReminderFacts } from '@/types/reminder.types';
+import type { Group, ItemState } from '@/types/item.types';
+import type { Reminder } from '@/types/reminder.types';
 
 /** A caller that has already read the items and groups hands them in. */
 export function listReminders(
   app: AppRuntime,
-  items?: WithReading[],
+  items?: ItemState[],
   groups?: Group[],
 ): ReminderFacts[] {
   const reminders = selectReminders(app.db);
@@ -26,7 +27,7 @@ export function listReminders(
 export function withFacts(
   app: AppRuntime,
   reminders: Reminder[],
-  items = listWithReadings(app),
+  items = listItemStates(app),
   groups = listGroups(app),
 ): ReminderFacts[] {
   const sleep = recentSleep(app.status.getState().lastSleep, app.now());
@@ -52,13 +53,13 @@ export function withFacts(
   });
 }
 
-function pauseOfItem({ item, reading }: WithReading): ReminderFacts['pausedByItem'] {
+function pauseOfItem({ item, reading }: ItemState): ReminderFacts['pausedByItem'] {
   if (item.hidden) return 'hidden';
   return reading && finishedAt(reading) !== null ? 'finished' : null;
 }
 
 /** Judged on the day of the latest log rather than today, so that a rest holds over midnight. */
-function findGoalMet(app: AppRuntime, { item, lastAt }: WithReading): ReminderFacts['goalMet'] {
+function findGoalMet(app: AppRuntime, { item, lastAt }: ItemState): ReminderFacts['goalMet'] {
   if (lastAt === null || item.goalPerDay === null) return null;
   const day = dayAt(app, lastAt);
   const times = selectLogTimes(app.db, item.id, rangeOfDay(app, day).from);

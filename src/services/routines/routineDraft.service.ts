@@ -8,13 +8,12 @@ import { commit } from '@/services/commit';
 import { addCatalogItem, addItem, changeItem, getItem } from '@/services/items/item.service';
 import { listMembers } from '@/services/lists/list.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { CatalogEntry, Item } from '@/types/item.types';
+import type { CatalogEntry, Item, ListMember } from '@/types/item.types';
 
-export interface StepDraft {
-  /** A catalog entry becomes an item when the routine is saved. */
-  source: Item | CatalogEntry;
-  memberId: string | null;
-}
+/** An entry of the catalog becomes an item when the routine is saved. */
+export type StepDraft =
+  | { source: 'own'; item: Item; memberId: string | null }
+  | { source: 'catalog'; item: CatalogEntry; memberId: null };
 
 /** A routine as its builder holds it. A new one has no id. */
 export interface RoutineDraft extends Pick<Item, 'name' | 'icon' | 'groupId'> {
@@ -34,26 +33,36 @@ export function newRoutineDraft(name: string): RoutineDraft {
 
 export function getRoutineDraft(app: AppRuntime, routineId: string): RoutineDraft {
   const { name, icon, groupId } = getItem(app, routineId);
-  const steps = membersOf(app, routineId).map(({ itemId, memberId }) => ({
-    source: getItem(app, itemId),
+  const steps = membersOf(app, routineId).map(({ itemId, memberId }): StepDraft => ({
+    source: 'own',
+    item: getItem(app, itemId),
     memberId,
   }));
   return { routineId, name, icon, groupId, steps };
 }
 
 /** A list starts on its first member. */
-export function newStepDraft(app: AppRuntime, source: StepDraft['source']): StepDraft {
-  const [member] = source.kind === 'list' ? listMembers(app, source.id) : [];
-  return { source, memberId: member?.id ?? null };
+export function ownStep(app: AppRuntime, item: Item): StepDraft {
+  const [member] = listMembers(app, item.id);
+  return { source: 'own', item, memberId: member?.id ?? null };
+}
+
+export function catalogStep(item: CatalogEntry): StepDraft {
+  return { source: 'catalog', item, memberId: null };
+}
+
+export function listStepMembers(app: AppRuntime, { source, item }: StepDraft): ListMember[] {
+  return source === 'own' ? listMembers(app, item.id) : [];
 }
 
 /** Takes the user's own item wherever they have one of that name. */
 export function starterSteps(app: AppRuntime, starter: RoutineStarter): StepDraft[] {
-  const sources = [...selectItems(app.db), ...CATALOG];
-  return starter.stepNames
-    .flatMap((name) => findByName(sources, name) ?? [])
-    .filter((source) => source.kind !== 'routine')
-    .map((source) => newStepDraft(app, source));
+  const items = selectItems(app.db);
+  return starter.stepNames.flatMap((name) => {
+    const own = findByName(items, name);
+    if (own) return own.kind === 'routine' ? [] : [ownStep(app, own)];
+    return CATALOG.filter((entry) => entry.name === name).map(catalogStep);
+  });
 }
 
 export function saveRoutineDraft(
@@ -68,11 +77,10 @@ export function saveRoutineDraft(
     if (routineId) changeItem(app, routineId, fields);
     const id = routineId ?? addItem(app, { kind: 'routine', ...fields }).id;
 
-    const members = steps.map(({ source, memberId }, sortOrder) => {
-      const itemId = 'id' in source ? source.id : addCatalogItem(app, source).id;
-      const { addedAt } = before.find((member) => member.itemId === itemId) ?? {
-        addedAt: joinedAt,
-      };
+    const members = steps.map(({ source, item, memberId }, sortOrder) => {
+      const itemId = source === 'own' ? item.id : addCatalogItem(app, item).id;
+      const kept = before.find((member) => member.itemId === itemId);
+      const addedAt = kept ? kept.addedAt : joinedAt;
       return { routineId: id, itemId, memberId, sortOrder, addedAt };
     });
     replaceRoutineMembers(app.db, id, members);
@@ -85,10 +93,10 @@ function membersOf(app: AppRuntime, routineId: string) {
 }
 
 function checkSteps(steps: StepDraft[]): void {
-  const sources = steps.map((step) => step.source);
-  if (sources.some((source) => source.kind === 'routine')) {
+  const items = steps.map((step) => step.item);
+  if (items.some((item) => item.kind === 'routine')) {
     throw new Refusal('A routine can’t be a step of another.', 'steps');
   }
-  const twin = sources.find((source, index) => findByName(sources.slice(0, index), source.name));
+  const twin = items.find((item, index) => findByName(items.slice(0, index), item.name));
   if (twin) throw new Refusal(`“${twin.name}” is in the routine twice.`, 'steps');
 }

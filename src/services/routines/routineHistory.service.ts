@@ -1,10 +1,13 @@
 import { countLogsPerRange, selectLastTimeBefore } from '@/db/activity.queries';
+import { isAtOrAfter, latest } from '@/lib/collections';
+import type { RoutineStep } from '@/lib/routines/steps';
 import { daysFrom, weekStart } from '@/lib/time/day';
 import { currentDay, dayAt, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Completion, RoutineStep } from '@/types/routine.types';
 import type { Day } from '@/types/time.types';
 import { getSteps } from './routine.service';
+
+export type Completion = 'complete' | 'partial' | 'empty';
 
 /** This week and the three before it, and when the routine was last complete. */
 export function getRoutineHistory(app: AppRuntime, routineId: string) {
@@ -33,23 +36,27 @@ function stepsOn(app: AppRuntime, steps: RoutineStep[], day: Day): RoutineStep[]
   return steps.filter(({ addedAt }) => addedAt === null || dayAt(app, addedAt) <= day);
 }
 
-/** Walks back in jumps: no day is complete between a missing step's last log and now. */
+/** Walks back from today, skipping the days on which some step is known to be missing. */
 function findLastCompletion(app: AppRuntime, steps: RoutineStep[], today: Day): number | null {
-  let day = today;
-  while (Number.isFinite(day) && stepsOn(app, steps, day).length > 0) {
+  let day: Day | null = today;
+  while (day !== null) {
     const { from, to } = rangeOfDay(app, day);
-    const latest = stepsOn(app, steps, day).map(({ item, addedAt }) => ({
+    const lastLogs: LastLog[] = stepsOn(app, steps, day).map(({ item, addedAt }) => ({
       at: selectLastTimeBefore(app.db, item.id, to),
-      dayBeforeJoining: addedAt === null ? -Infinity : dayAt(app, addedAt) - 1,
+      addedAt,
     }));
-    const missing = latest.filter(({ at }) => at === null || at < from);
-    if (missing.length === 0) return Math.max(...latest.map(({ at }) => at ?? from));
-
-    day = Math.min(
-      ...missing.map(({ at, dayBeforeJoining }) =>
-        Math.max(at === null ? -Infinity : dayAt(app, at), dayBeforeJoining),
-      ),
-    );
+    const missing = lastLogs.find(({ at }) => !isAtOrAfter(at, from));
+    if (!missing) return latest(lastLogs.map(({ at }) => at));
+    day = lastDayNotMissing(app, missing);
   }
   return null;
+}
+
+type LastLog = Pick<RoutineStep, 'addedAt'> & { at: number | null };
+
+/** The day of the step's last log, or the day before it joined the routine if that is later. */
+function lastDayNotMissing(app: AppRuntime, { at, addedAt }: LastLog): Day | null {
+  const lastLogged = at === null ? null : dayAt(app, at);
+  const beforeJoining = addedAt === null ? null : dayAt(app, addedAt) - 1;
+  return latest([lastLogged, beforeJoining]);
 }

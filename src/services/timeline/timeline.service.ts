@@ -1,7 +1,10 @@
 import { countLogsPerRange } from '@/db/activity.queries';
-import { selectItems } from '@/db/item.queries';
-import { selectMemberNames } from '@/db/list.queries';
-import { hasNoteWith, selectEntries, type TextMatch } from '@/db/timeline.queries';
+import {
+  hasNoteWith,
+  selectEntries,
+  selectLoggableNames,
+  type TextMatch,
+} from '@/db/timeline.queries';
 import { search } from '@/lib/text/search';
 import { fold } from '@/lib/text/text';
 import { daysOfMonth } from '@/lib/time/month';
@@ -29,15 +32,15 @@ export function findEntry(app: AppRuntime, logId: string): LogEntry | undefined 
 }
 
 function matchText(app: AppRuntime, foldedText: string): TextMatch {
-  const named = [...selectItems(app.db), ...selectMemberNames(app.db)];
+  const named = selectLoggableNames(app.db);
   // A word that stands in a note is no typo: "later" must not bring up every "Water".
   const matches = hasNoteWith(app.db, foldedText)
     ? named.filter(({ name }) => fold(name).includes(foldedText))
     : search(named, foldedText, ({ name }) => name);
   return {
     foldedText,
-    itemIds: matches.filter((match) => 'kind' in match).map(({ id }) => id),
-    memberIds: matches.filter((match) => !('kind' in match)).map(({ id }) => id),
+    itemIds: matches.filter((match) => match.source === 'item').map(({ id }) => id),
+    memberIds: matches.filter((match) => match.source === 'member').map(({ id }) => id),
   };
 }
 

@@ -1,11 +1,26 @@
 import { latest } from '@/lib/collections';
-import { isOnToday, listWithReadings, type WithReading } from '@/services/books/reading.service';
+import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
+import { type Tile, toTile } from '@/lib/today/tile';
 import { listGroups } from '@/services/groups/group.service';
+import { isOnToday, listItemStates } from '@/services/items/itemState.service';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { getStepsByRoutine } from '@/services/routines/routine.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Group } from '@/types/item.types';
-import type { RunningDuration, Tile, TodaySection } from '@/types/today.types';
+import type { Group, Item, ItemState } from '@/types/item.types';
+
+export interface RunningDuration {
+  item: Item;
+  since: number;
+}
+
+export interface TodaySection {
+  /** Null for the items that have no group. */
+  group: Group | null;
+  tiles: Tile[];
+  /** The latest log of any of the group's items. */
+  lastAt: number | null;
+  reminders: ReminderFacts[];
+}
 
 export interface Today {
   sections: TodaySection[];
@@ -17,31 +32,21 @@ export interface Today {
 
 /** The order depends on groups and creation alone, so logging never moves a tile. */
 export function getToday(app: AppRuntime): Today {
-  const items = listWithReadings(app);
+  const items = listItemStates(app);
   const stepsByRoutine = getStepsByRoutine(app, items);
   const groups = listGroups(app);
   const allReminders = listReminders(app, items, groups);
 
-  function toTile(member: WithReading): Tile {
-    const { id, kind } = member.item;
-    const reminders = allReminders.filter(({ itemId }) => itemId === id);
-    if (kind !== 'routine') return { ...member, reminders, stepCount: null };
-
-    const steps = stepsByRoutine.get(id) ?? [];
-    return {
-      ...member,
-      reminders,
-      stepCount: steps.length,
-      todayCount: steps.filter((step) => step.isDone).length,
-      lastAt: latest(steps.map((step) => step.lastAt)),
-    };
+  function tileOf(state: ItemState): Tile {
+    const reminders = allReminders.filter(({ itemId }) => itemId === state.item.id);
+    return toTile(state, stepsByRoutine.get(state.item.id) ?? [], reminders);
   }
 
   function toSection(group: Group | null): TodaySection {
     const members = items.filter(({ item }) => item.groupId === (group?.id ?? null));
     return {
       group,
-      tiles: members.filter((member) => isOnToday(app, member)).map(toTile),
+      tiles: members.filter((member) => isOnToday(app, member)).map(tileOf),
       lastAt: latest(members.map((member) => member.lastAt)),
       reminders: allReminders.filter(({ groupId }) => groupId === group?.id),
     };

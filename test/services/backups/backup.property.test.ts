@@ -36,7 +36,7 @@ test('any data survives a backup and a restore', async () => {
       const item = addItem(app, { name: `${index} ${name}` });
       const place = addPlace(app, item.name, { lat, lng });
       const log = logItem(app, item.id, { ...details, ...atPlace(app, place.id) });
-      photos.forEach((bytes) => attachPhoto(app, { logId: log.id }, bytes));
+      photos.forEach((bytes) => attachPhoto(app, { kind: 'log', id: log.id }, bytes));
     });
 
     await restore(fresh, await zipOf(app));

@@ -4,7 +4,7 @@ import { addItem, changeItem, listActivity } from '@/services/items/item.service
 import { mergeItems } from '@/services/items/merge.service';
 import { wake } from '@/services/lifecycle/lifecycle.service';
 import { logItem, moveLogs, removeLogs } from '@/services/logs/logging.service';
-import { getAlertPlan } from '@/services/reminders/alertSync.service';
+import { getAlerts } from '@/services/reminders/alertSync.service';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import { restore, zipOf } from '../../support/backups';
@@ -90,7 +90,7 @@ function afterAnyActions(check) {
 
 test('after any actions, what is pending equals a fresh calculation', () =>
   afterAnyActions((app, scheduler) => {
-    const planned = getAlertPlan(app).pending.map(({ id, fireAt, text, actions }) => [
+    const planned = getAlerts(app).pending.map(({ id, fireAt, text, actions }) => [
       id,
       { id, fireAt, actions, ...text, at: expect.any(Number) },
     ]);

@@ -7,7 +7,7 @@ import { getSteps, runRoutine } from '@/services/routines/routine.service';
 import {
   getRoutineDraft,
   newRoutineDraft,
-  newStepDraft,
+  ownStep,
   saveRoutineDraft,
   starterSteps,
 } from '@/services/routines/routineDraft.service';
@@ -86,7 +86,7 @@ describe('a step', () => {
   test('that is a list logs the member chosen in the builder', () => {
     const app = createTestApp();
     const snack = addList(app, 'Snack', ['Apple', 'Nuts']);
-    const steps = [{ source: snack, memberId: snack.ids.Nuts }];
+    const steps = [{ source: 'own', item: snack, memberId: snack.ids.Nuts }];
     const routine = saveRoutineDraft(app, { ...newRoutineDraft('Break'), steps });
 
     expect(runRoutine(app, routine).logs).toMatchObject([{ memberId: snack.ids.Nuts }]);
@@ -125,7 +125,7 @@ describe('a step', () => {
     const run = runRoutine(app, addRoutine(app, 'Bedtime', books));
 
     expect(loggedNames(app, run)).toEqual(['Audio']);
-    expect(run.needPage).toMatchObject([{ item: { name: 'Paper' } }]);
+    expect(run.needAnswer).toMatchObject([{ item: { name: 'Paper' } }]);
   });
 });
 
@@ -153,7 +153,7 @@ describe('the builder', () => {
   test('fills a starter from the user’s own items where it can', () => {
     const { app, water } = appWithMorning();
 
-    expect(starterSteps(app, ROUTINE_STARTERS[0])[0].source.id).toBe(water.id);
+    expect(starterSteps(app, ROUTINE_STARTERS[0])[0].item.id).toBe(water.id);
   });
 });
 
@@ -189,7 +189,7 @@ describe('the history', () => {
   test('keeps a day complete when a step is added later', () => {
     const { app, morning } = afterCompletePartialAndEmptyDays();
     const draft = getRoutineDraft(app, morning);
-    draft.steps.push(newStepDraft(app, addItem(app, { name: 'Stretch' })));
+    draft.steps.push(ownStep(app, addItem(app, { name: 'Stretch' })));
 
     saveRoutineDraft(app, draft);
 

@@ -40,7 +40,7 @@ export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'
         </Card>
       )}
       {detail && <BookCharts {...detail} />}
-      <RemindersSection owner={book} />
+      <RemindersSection itemId={itemId} groupId={null} />
       {detail ? <BookEntries book={book} {...detail} /> : <RecentLogs item={book} />}
     </Page>
   );

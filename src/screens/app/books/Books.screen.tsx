@@ -5,10 +5,11 @@ import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
 import { describeOutlook, formatPages } from '@/lib/books/bookText';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
-import { getShelf, type WithReading } from '@/services/books/reading.service';
+import { getShelf } from '@/services/books/reading.service';
 import { useSetting } from '@/stores/useApp';
 import { useAgo, useCurrentDay } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
+import type { ItemState } from '@/types/item.types';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function BooksScreen({ navigation }: ScreenProps<'Books'>) {
@@ -42,7 +43,7 @@ export function BooksScreen({ navigation }: ScreenProps<'Books'>) {
   );
 }
 
-function BookRow({ book: { item, reading, lastAt } }: { book: WithReading }) {
+function BookRow({ book: { item, reading, lastAt } }: { book: ItemState }) {
   const openItem = useOpenItem();
   const today = useCurrentDay();
   const startHour = useSetting('dayStartHour');

@@ -11,7 +11,7 @@ import { ItemRow } from '@/screens/shared/components/ItemRow';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
-import { changeGroup, listGroups, removeGroup } from '@/services/groups/group.service';
+import { changeGroup, findGroup, removeGroup } from '@/services/groups/group.service';
 import { listActivity } from '@/services/items/item.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
@@ -20,7 +20,7 @@ import type { ScreenProps } from '@/types/navigation.types';
 import { GroupOrder } from './components/GroupOrder';
 
 export function GroupScreen({ route }: ScreenProps<'Group'>) {
-  const group = useRead(listGroups).find(({ id }) => id === route.params.groupId);
+  const group = useRead(findGroup, route.params.groupId);
   return group ? <GroupPage group={group} /> : <Deleted />;
 }
 
@@ -49,7 +49,7 @@ function GroupPage({ group }: { group: Group }) {
         ))}
       </RowGroup>
       {members.length === 0 && <Hint>This group is empty. Move items into it from My items.</Hint>}
-      <RemindersSection owner={group} />
+      <RemindersSection itemId={null} groupId={group.id} />
       <Card>
         <NameField name={form.bind('name')} icon={form.bind('icon')} />
       </Card>

@@ -45,7 +45,7 @@ function ItemPage({ item }: { item: Item }) {
       footer={form.isDirty && <Button label="Save" onPress={save} />}
     >
       <SummaryCard itemId={item.id} />
-      <RemindersSection owner={item} />
+      <RemindersSection itemId={item.id} groupId={null} />
       <ItemFields form={form} />
       <ItemSwitches item={item} />
       <RecentLogs item={item} />

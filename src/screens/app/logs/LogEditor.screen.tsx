@@ -37,7 +37,7 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
   const openItem = useOpenItem();
   const { remove } = useLogActions();
   const form = useDraft(() =>
-    'logId' in target ? getLogDraft(app, target.logId) : newLogDraft(app, item.id, target.at),
+    target.kind === 'saved' ? getLogDraft(app, target.logId) : newLogDraft(app, item.id, target.at),
   );
   const leave = useLeaveGuard(form.isDirty);
   const { logId, page } = form.values;

@@ -22,7 +22,7 @@ export function RoutineScreen({ route, navigation }: ScreenProps<'Routine'>) {
         <IconButton
           icon={Pencil}
           label="Edit routine"
-          onPress={() => navigation.navigate('RoutineBuilder', { routineId })}
+          onPress={() => navigation.navigate('RoutineBuilder', { kind: 'saved', routineId })}
         />
       }
     >

@@ -19,7 +19,7 @@ import { StepCard } from './components/StepCard';
 export function RoutineBuilderScreen({ route: { params } }: ScreenProps<'RoutineBuilder'>) {
   const app = useApp();
   const goToToday = useGoToToday();
-  const isNew = 'name' in params;
+  const isNew = params.kind === 'new';
   const form = useDraft(() =>
     isNew ? newRoutineDraft(params.name) : getRoutineDraft(app, params.routineId),
   );
@@ -46,7 +46,7 @@ export function RoutineBuilderScreen({ route: { params } }: ScreenProps<'Routine
           activeItemScale={1.02}
           rowGap={8}
           data={steps.value}
-          keyExtractor={(step) => step.source.name}
+          keyExtractor={(step) => step.item.name}
           renderItem={({ item }) => <StepCard step={item} steps={steps} />}
           onDragEnd={({ data }) => steps.onChange(data)}
         />

@@ -16,7 +16,8 @@ import { SummaryCard } from './components/SummaryCard';
 export function StatsScreen({ route, navigation }: ScreenProps<'Stats'>) {
   const sheets = useSheets();
   const [latestLog] = useRead(listEntries, {}, 1);
-  const item = useRead(findItem, route.params?.itemId ?? latestLog?.itemId ?? '');
+  const subject = route.params ?? latestLog;
+  const item = useRead(findItem, subject ? subject.itemId : null);
 
   const chooseItem = () =>
     sheets.open(

@@ -24,7 +24,8 @@ export function useLogActions() {
   }
 
   return {
-    edit: (logId: string) => navigation.navigate('LogEditor', { logId }, { pop: true }),
+    edit: (logId: string) =>
+      navigation.navigate('LogEditor', { kind: 'saved', logId }, { pop: true }),
     remove,
   };
 }

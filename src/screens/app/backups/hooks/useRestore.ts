@@ -5,9 +5,12 @@ import { countOf } from '@/lib/text/text';
 import { formatClock } from '@/lib/time/dateText';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { hasRecords } from '@/services/backups/backupWriter.service';
-import { restoreBackup, type StoredBackup } from '@/services/backups/restore.service';
+import {
+  type BackupSummary,
+  restoreBackup,
+  type StoredBackup,
+} from '@/services/backups/restore.service';
 import { useApp, useStatus } from '@/stores/useApp';
-import type { BackupSummary } from '@/types/backup.types';
 
 export function useRestore(onRestored: () => void) {
   const app = useApp();

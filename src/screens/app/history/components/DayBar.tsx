@@ -18,7 +18,11 @@ export function DayBar({ day, today }: { day: Day; today: Day }) {
 
   function addLog(item: Item) {
     const noon = dayStart(day, 12);
-    navigation.navigate('LogEditor', { itemId: item.id, at: day === today ? app.now() : noon });
+    navigation.navigate('LogEditor', {
+      kind: 'new',
+      itemId: item.id,
+      at: day === today ? app.now() : noon,
+    });
   }
 
   return (

@@ -6,11 +6,11 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { MAP_PAGE } from '@/lib/places/mapPage';
+import { MAP_PAGE, type MapEvent, type MapPin } from '@/lib/places/mapPage';
 import { MAP_OFFLINE } from '@/lib/places/places';
 import { useApp } from '@/stores/useApp';
 import { useTheme } from '@/stores/useTheme';
-import type { Coordinates, MapEvent, MapPin } from '@/types/place.types';
+import type { Coordinates } from '@/types/place.types';
 import { useMapAvailability } from '../hooks/useMapAvailability';
 
 interface PinMapProps<Pin extends MapPin> {

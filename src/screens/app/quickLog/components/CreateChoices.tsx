@@ -21,7 +21,7 @@ export function CreateChoices({ name }: { name: string }) {
     // Saving checks too, but by then the form would have been filled in for nothing.
     requireRoomFor(app, kind);
     if (kind === 'book') navigation.navigate('NewBook', { name });
-    else if (kind === 'routine') navigation.navigate('RoutineBuilder', { name });
+    else if (kind === 'routine') navigation.navigate('RoutineBuilder', { kind: 'new', name });
     else navigation.navigate('NewItem', { kind, name });
   }
 

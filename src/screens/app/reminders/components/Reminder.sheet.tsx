@@ -4,12 +4,13 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheets';
 import { SwitchRow } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { toReminderDraft } from '@/lib/reminders/reminderDraft';
 import { describeState } from '@/lib/reminders/reminderText';
 import { stateOf } from '@/lib/reminders/reminderTimes';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
 import { useDraft } from '@/screens/shared/hooks/useDraft';
 import {
+  findReminderOwner,
+  getReminderDraft,
   previewReminder,
   type ReminderTarget,
   removeReminder,
@@ -18,26 +19,19 @@ import {
 import { useApp, useStatus } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
-import type { ReminderType } from '@/types/reminder.types';
 import { BlockedBanner } from './BlockedBanner';
 import { ReminderChoices } from './ReminderChoices';
 import { ReminderTiming } from './ReminderTiming';
 
-interface ReminderSheetProps {
-  /** The item's or group's. */
-  name: string;
-  /** A saved reminder, or just the owner and kind of a new one. */
-  reminder: ReminderTarget & { type: ReminderType };
-}
-
-export function ReminderSheet({ name, reminder }: ReminderSheetProps) {
+export function ReminderSheet(reminder: ReminderTarget) {
   const app = useApp();
   const close = useCloseSheet();
   const uses24h = useStatus('uses24h');
   const now = useNow();
-  const form = useDraft(() => toReminderDraft(reminder));
+  const form = useDraft(() => getReminderDraft(app, reminder));
   const preview = useRead(previewReminder, reminder, form.values);
-  const savedId = reminder.id;
+  const savedId = reminder.reminderId;
+  const name = useRead(findReminderOwner, reminder)?.name;
 
   const save = () =>
     form.submit((draft) => {

@@ -20,7 +20,7 @@ export function ReminderChoices({
 }) {
   const { type, repeats, isQuiet } = form.values;
   const isPro = useSetting('isPro');
-  const hasGoal = Boolean(useRead(findItem, itemId ?? '')?.goalPerDay);
+  const hasGoal = Boolean(useRead(findItem, itemId)?.goalPerDay);
   const hasInterval = type !== 'dailyAt';
 
   return (

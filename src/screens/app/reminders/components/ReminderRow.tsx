@@ -3,10 +3,9 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useSheets } from '@/components/overlays/sheets';
 import { Row } from '@/components/Row';
 import { describeRule, describeState } from '@/lib/reminders/reminderText';
-import { stateOf } from '@/lib/reminders/reminderTimes';
+import { type ReminderFacts, stateOf } from '@/lib/reminders/reminderTimes';
 import { useStatus } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
-import type { ReminderFacts } from '@/types/reminder.types';
 import { ReminderSheet } from './Reminder.sheet';
 
 /** Away from its item or group, the row leads with that name. */
@@ -30,7 +29,15 @@ export function ReminderRow({
         ? { chip: reminder.icon, title: reminder.name, detail: `${rule}\n${when}` }
         : { icon: state.kind === 'paused' ? BellOff : Bell, title: rule, detail: when })}
       detailTone={state.kind === 'overdue' ? 'warning' : 'muted'}
-      onPress={() => sheets.open(<ReminderSheet name={reminder.name} reminder={reminder} />)}
+      onPress={() =>
+        sheets.open(
+          <ReminderSheet
+            reminderId={reminder.id}
+            itemId={reminder.itemId}
+            groupId={reminder.groupId}
+          />,
+        )
+      }
     />
   );
 }

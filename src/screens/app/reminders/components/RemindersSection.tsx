@@ -4,19 +4,15 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { useRead } from '@/stores/useRead';
-import type { Group, Item } from '@/types/item.types';
+import type { ReminderOwner } from '@/types/reminder.types';
 import { ReminderSheet } from './Reminder.sheet';
 import { ReminderRow } from './ReminderRow';
 
-export function RemindersSection({ owner }: { owner: Item | Group }) {
+export function RemindersSection(owner: ReminderOwner) {
   const sheets = useSheets();
   const reminders = useRead(listReminders).filter(
-    ({ itemId, groupId }) => (itemId ?? groupId) === owner.id,
+    ({ itemId, groupId }) => itemId === owner.itemId && groupId === owner.groupId,
   );
-  const fresh =
-    'kind' in owner
-      ? ({ type: 'afterLast', itemId: owner.id, groupId: null } as const)
-      : ({ type: 'groupSilence', itemId: null, groupId: owner.id } as const);
 
   return (
     <RowGroup caption="Reminders">
@@ -26,7 +22,7 @@ export function RemindersSection({ owner }: { owner: Item | Group }) {
       <Row
         icon={Plus}
         title="Add a reminder"
-        onPress={() => sheets.open(<ReminderSheet name={owner.name} reminder={fresh} />)}
+        onPress={() => sheets.open(<ReminderSheet {...owner} reminderId={null} />)}
       />
     </RowGroup>
   );

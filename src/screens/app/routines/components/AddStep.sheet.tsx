@@ -6,35 +6,35 @@ import { findByName } from '@/lib/text/text';
 import { MatchList } from '@/screens/shared/components/MatchList';
 import { searchItems } from '@/services/items/item.service';
 import { findMatches } from '@/services/quickLog/quickLog.service';
-import type { StepDraft } from '@/services/routines/routineDraft.service';
-import { useSetting } from '@/stores/useApp';
+import { catalogStep, ownStep, type StepDraft } from '@/services/routines/routineDraft.service';
+import { useApp, useSetting } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
-
-type Source = StepDraft['source'];
 
 export function AddStepSheet({
   taken,
   onPick,
 }: {
-  taken: Source[];
-  onPick: (source: Source) => void;
+  taken: StepDraft[];
+  onPick: (step: StepDraft) => void;
 }) {
+  const app = useApp();
   const close = useCloseSheet();
   const isPro = useSetting('isPro');
   const [text, setText] = useState('');
   const everyItem = useRead(searchItems, '');
   const { own, catalog, custom } = useRead(findMatches, text);
 
-  const isOffered = (source: Source) =>
-    source.kind !== 'routine' && !findByName(taken, source.name);
+  const takenItems = taken.map((step) => step.item);
+  const isOffered = ({ kind, name }: StepDraft['item']) =>
+    kind !== 'routine' && !findByName(takenItems, name);
   const matches = {
     own: (text.trim() === '' ? everyItem : own).filter(({ item }) => isOffered(item)),
     catalog: catalog.filter(isOffered),
     custom: custom && isOffered(custom) ? custom : null,
   };
 
-  function pick(source: Source) {
-    onPick(source);
+  function pick(step: StepDraft) {
+    onPick(step);
     close();
   }
 
@@ -44,8 +44,8 @@ export function AddStepSheet({
       <MatchList
         matches={matches}
         newItemNote={isPro ? undefined : 'Takes a slot'}
-        onPickOwn={pick}
-        onPickNew={pick}
+        onPickOwn={(item) => pick(ownStep(app, item))}
+        onPickNew={(entry) => pick(catalogStep(entry))}
       />
     </Sheet>
   );

@@ -8,25 +8,19 @@ import { FREE_SLOTS } from '@/lib/pro/slots';
 import { countOf } from '@/lib/text/text';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
 import { countUsedSlots } from '@/services/pro/plan.service';
-import { newStepDraft, type StepDraft } from '@/services/routines/routineDraft.service';
-import { useApp, useSetting } from '@/stores/useApp';
+import type { StepDraft } from '@/services/routines/routineDraft.service';
+import { useSetting } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 import { AddStepSheet } from './AddStep.sheet';
 
 export function AddStep({ value: steps, onChange, error }: Binding<StepDraft[]>) {
-  const app = useApp();
   const sheets = useSheets();
   const isPro = useSetting('isPro');
   const freeSlots = Math.max(0, FREE_SLOTS - useRead(countUsedSlots));
-  const newItemCount = steps.filter(({ source }) => !('id' in source)).length;
+  const newItemCount = steps.filter(({ source }) => source === 'catalog').length;
 
   const openSheet = () =>
-    sheets.open(
-      <AddStepSheet
-        taken={steps.map((step) => step.source)}
-        onPick={(source) => onChange([...steps, newStepDraft(app, source)])}
-      />,
-    );
+    sheets.open(<AddStepSheet taken={steps} onPick={(step) => onChange([...steps, step])} />);
 
   return (
     <View className="gap-2">

@@ -6,10 +6,9 @@ import { Text } from '@/components/Text';
 import { chunk } from '@/lib/collections';
 import { formatDay } from '@/lib/time/dateText';
 import { dateOf } from '@/lib/time/day';
-import { getRoutineHistory } from '@/services/routines/routineHistory.service';
+import { type Completion, getRoutineHistory } from '@/services/routines/routineHistory.service';
 import { useAgo, useCurrentDay } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
-import type { Completion } from '@/types/routine.types';
 import type { Day } from '@/types/time.types';
 
 const LOOKS: Record<Completion, { label: string; className: string }> = {

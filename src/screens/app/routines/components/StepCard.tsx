@@ -9,8 +9,7 @@ import { Icon, IconChip } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { moveBy } from '@/lib/collections';
 import type { Binding } from '@/screens/shared/hooks/useDraft';
-import { listMembers } from '@/services/lists/list.service';
-import type { StepDraft } from '@/services/routines/routineDraft.service';
+import { listStepMembers, type StepDraft } from '@/services/routines/routineDraft.service';
 import { useRead } from '@/stores/useRead';
 
 interface StepCardProps {
@@ -19,10 +18,10 @@ interface StepCardProps {
 }
 
 export function StepCard({ step, steps }: StepCardProps) {
-  const { source } = step;
-  const index = steps.value.findIndex((other) => other.source.name === source.name);
-  const members = useRead(listMembers, 'id' in source ? source.id : '');
-  const note = 'id' in source ? source.hidden && 'Hidden, so skipped' : 'New item';
+  const { source, item } = step;
+  const index = steps.value.findIndex((other) => other.item.name === item.name);
+  const members = useRead(listStepMembers, step);
+  const note = source === 'own' ? item.hidden && 'Hidden, so skipped' : 'New item';
   const replaceWith = (others: StepDraft[]) =>
     steps.onChange(steps.value.flatMap((other, position) => (position === index ? others : other)));
 
@@ -32,11 +31,11 @@ export function StepCard({ step, steps }: StepCardProps) {
         <Sortable.Handle>
           <View testID="drag-handle" className="flex-row items-center gap-1.5 p-2">
             <Icon icon={GripVertical} tone="muted" />
-            <IconChip icon={source.icon} />
+            <IconChip icon={item.icon} />
           </View>
         </Sortable.Handle>
         <View accessible className="flex-1 px-1">
-          <Text variant="label">{source.name}</Text>
+          <Text variant="label">{item.name}</Text>
           {note && (
             <Text variant="detail" tone="muted">
               {note}
@@ -46,18 +45,18 @@ export function StepCard({ step, steps }: StepCardProps) {
         <IconButton
           isPlain
           icon={ArrowUp}
-          label={`Move ${source.name} up`}
+          label={`Move ${item.name} up`}
           isDisabled={index === 0}
           onPress={() => steps.onChange(moveBy(steps.value, index, -1))}
         />
         <IconButton
           isPlain
           icon={X}
-          label={`Remove ${source.name}`}
+          label={`Remove ${item.name}`}
           onPress={() => replaceWith([])}
         />
       </View>
-      {members.length > 0 && (
+      {source === 'own' && members.length > 0 && (
         <View className="p-2">
           <ChipRow>
             {members.map(({ id, name }) => (
@@ -65,7 +64,7 @@ export function StepCard({ step, steps }: StepCardProps) {
                 key={id}
                 label={name}
                 isSelected={id === step.memberId}
-                onPress={() => replaceWith([{ source, memberId: id }])}
+                onPress={() => replaceWith([{ source, item, memberId: id }])}
               />
             ))}
           </ChipRow>

@@ -24,9 +24,9 @@ export function useRunRoutine() {
 
   function run(routine: Item, chosenIds?: string[]) {
     const result = runRoutine(app, routine.id, chosenIds);
-    const { logs, needPage, skipped } = result;
+    const { logs, needAnswer, skipped } = result;
     const steps = { label: 'Steps', onPress: () => showSteps(routine) };
-    const pages = needPage.map(({ item }) => ({
+    const pages = needAnswer.map(({ item }) => ({
       label: `Log page: ${item.name}`,
       onPress: () => sheets.open(<PageSheet book={item} />),
     }));
@@ -44,7 +44,7 @@ export function useRunRoutine() {
     } else if (skipped.length > 0) {
       toasts.show({ title: 'All done today', detail: routine.name, actions: [steps] });
     } else {
-      navigation.navigate('RoutineBuilder', { routineId: routine.id });
+      navigation.navigate('RoutineBuilder', { kind: 'saved', routineId: routine.id });
     }
   }
 

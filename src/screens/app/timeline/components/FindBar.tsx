@@ -16,10 +16,10 @@ interface FindBarProps {
   onChange: (filter: LogFilter) => void;
 }
 
-export function FindBar({ filter: { text = '', itemId = '', groupId }, onChange }: FindBarProps) {
+export function FindBar({ filter: { text = '', itemId, groupId }, onChange }: FindBarProps) {
   const sheets = useSheets();
   const groups = useRead(listGroups);
-  const item = useRead(findItem, itemId);
+  const item = useRead(findItem, itemId ?? null);
   const scope = item ?? groups.find((group) => group.id === groupId);
 
   function pickGroup(id: string) {
@@ -50,7 +50,7 @@ export function FindBar({ filter: { text = '', itemId = '', groupId }, onChange 
         </View>
         <IconButton icon={ListFilter} label="Filter by item or group" onPress={openFilter} />
       </View>
-      {(itemId !== '' || groupId !== undefined) && (
+      {(itemId !== undefined || groupId !== undefined) && (
         <ChipRow>
           <Chip
             icon={X}

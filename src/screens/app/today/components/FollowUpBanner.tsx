@@ -1,6 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Banner } from '@/components/Banner';
-import { markChanged } from '@/services/commit';
 import { useApp, useStatus } from '@/stores/useApp';
 import type { FollowUp } from '@/types/app.types';
 
@@ -20,7 +19,7 @@ export function FollowUpBanner() {
       icon={TriangleAlert}
       title={FAILURES[failed]}
       message="Your logs are saved."
-      action={{ label: 'Retry', onPress: () => markChanged(app) }}
+      action={{ label: 'Retry', onPress: app.requestFollowUps }}
     />
   );
 }

@@ -9,8 +9,8 @@ import { Text } from '@/components/Text';
 import { summarizeReminders } from '@/lib/reminders/reminderText';
 import { joinParts } from '@/lib/text/text';
 import { formatElapsed } from '@/lib/time/elapsed';
+import type { TodaySection } from '@/services/today/today.service';
 import { useClock } from '@/stores/useClock';
-import type { TodaySection } from '@/types/today.types';
 import { ItemTile } from './ItemTile';
 
 export function GroupSection({ section }: { section: TodaySection }) {

@@ -1,11 +1,10 @@
 import { dequal } from 'dequal';
 import { memo } from 'react';
 import { Pressable } from 'react-native-gesture-handler';
-import { describeTile } from '@/lib/today/tileText';
+import { describeTile, type Tile } from '@/lib/today/tile';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
 import { useClock } from '@/stores/useClock';
-import type { Tile } from '@/types/today.types';
 import { TileFace } from './TileFace';
 
 interface ItemTileProps {

@@ -4,7 +4,7 @@ import { Divided } from '@/components/Divided';
 import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
 import { useIsCramped } from '@/components/useIsCramped';
-import type { Tile } from '@/types/today.types';
+import type { Tile } from '@/lib/today/tile';
 import { useSuggestions } from '../hooks/useSuggestions';
 import { ItemTile } from './ItemTile';
 

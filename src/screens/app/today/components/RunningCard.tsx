@@ -9,8 +9,8 @@ import { useTapShield } from '@/components/overlays/tapShield';
 import { Text } from '@/components/Text';
 import { formatTimer } from '@/lib/time/elapsed';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
+import type { RunningDuration } from '@/services/today/today.service';
 import { useApp } from '@/stores/useApp';
-import type { RunningDuration } from '@/types/today.types';
 
 export function RunningCard({ item, since }: RunningDuration) {
   const { tap } = useItemActions();

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useToasts } from '@/components/overlays/toasts';
-import type { RunningDuration } from '@/types/today.types';
+import type { RunningDuration } from '@/services/today/today.service';
 import { RunningCard } from './RunningCard';
 
 interface RunningDockProps {

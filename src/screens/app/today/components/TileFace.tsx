@@ -9,8 +9,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { formatPages } from '@/lib/books/bookText';
 import { currentPage } from '@/lib/books/pace';
-import type { TileText } from '@/lib/today/tileText';
-import type { Tile } from '@/types/today.types';
+import type { Tile, TileText } from '@/lib/today/tile';
 
 interface TileFaceProps {
   tile: Tile;

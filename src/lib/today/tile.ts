@@ -1,11 +1,32 @@
 import { formatPages } from '@/lib/books/bookText';
 import { finishedAt } from '@/lib/books/pace';
+import { latest } from '@/lib/collections';
 import { formatLastLog } from '@/lib/items/itemText';
 import { cooldownMinutesLeft } from '@/lib/logs/cooldown';
 import { summarizeReminders } from '@/lib/reminders/reminderText';
+import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
+import type { RoutineStep } from '@/lib/routines/steps';
 import { joinParts } from '@/lib/text/text';
 import { formatMinutes } from '@/lib/time/elapsed';
-import type { Tile } from '@/types/today.types';
+import type { ItemState } from '@/types/item.types';
+
+/** All that a tile on Today shows. */
+export interface Tile extends ItemState {
+  /** Set for a routine. */
+  steps: { done: number; total: number } | null;
+  reminders: ReminderFacts[];
+}
+
+/** A routine has no logs of its own, so its time is that of its steps' latest log. */
+export function toTile(state: ItemState, steps: RoutineStep[], reminders: ReminderFacts[]): Tile {
+  if (state.item.kind !== 'routine') return { ...state, reminders, steps: null };
+  return {
+    ...state,
+    reminders,
+    steps: { done: steps.filter((step) => step.isDone).length, total: steps.length },
+    lastAt: latest(steps.map((step) => step.lastAt)),
+  };
+}
 
 /** "1h 30m left", or null outside a cooldown. */
 export function describeCooldown({ item, lastAt }: Pick<Tile, 'item' | 'lastAt'>, now: number) {
@@ -13,26 +34,23 @@ export function describeCooldown({ item, lastAt }: Pick<Tile, 'item' | 'lastAt'>
   return minutes > 0 ? `${formatMinutes(minutes)} left` : null;
 }
 
-/** A routine has no time of its own until its last step is done. */
-function describeElapsed(
-  { runningSince, stepCount, todayCount, lastAt }: Tile,
-  now: number,
-): string {
+function describeElapsed({ runningSince, steps, lastAt }: Tile, now: number): string {
   if (runningSince !== null) return 'running';
-  if (stepCount === 0) return 'no steps yet';
-  if (stepCount !== null && todayCount < stepCount) return `${stepCount - todayCount} to go`;
+  if (steps?.total === 0) return 'no steps yet';
+  if (steps && steps.done < steps.total) return `${steps.total - steps.done} to go`;
   return formatLastLog(lastAt, now);
 }
 
 /** All the text on a tile. */
 export function describeTile(tile: Tile, now: number) {
-  const { item, todayCount, reading } = tile;
-  const target = tile.stepCount ?? item.goalPerDay;
+  const { item, steps, reading } = tile;
+  const done = steps ? steps.done : tile.todayCount;
+  const target = steps ? steps.total : item.goalPerDay;
   const isMet = reading
     ? finishedAt(reading) !== null
-    : target !== null && target > 0 && todayCount >= target;
+    : target !== null && target > 0 && done >= target;
   const elapsed = describeElapsed(tile, now);
-  const count = target === null ? String(todayCount) : `${todayCount}/${target}`;
+  const count = target === null ? String(done) : `${done}/${target}`;
   const cooldown = describeCooldown(tile, now);
   const { hasReminder, overdue } = summarizeReminders(tile.reminders, now);
 
