@@ -96,7 +96,7 @@ function addBooks(app: AppRuntime): void {
   function read(name: string, totalPages: number, pagesByDaysAgo: Record<number, number>) {
     const { id } = addBook(app, { name, isAudio: false, totalPages: `${totalPages}`, page: '' });
     for (const [days, page] of Object.entries(pagesByDaysAgo)) {
-      logItem(app, id, { at: daysAgo(app, Number(days), 8), page, readNumber: 1 });
+      logItem(app, id, { at: daysAgo(app, Number(days), 8), page });
     }
   }
   read('The Time Machine', 120, { 20: 14, 18: 40, 17: 52, 14: 95, 12: 120 });

@@ -30,6 +30,10 @@ export function selectRunningLogs(db: Database): LogRecord[] {
   return db.getAllSync(`SELECT * FROM logs WHERE state = 'running'`);
 }
 
+export function selectRunningLog(db: Database, itemId: string): LogRecord | null {
+  return db.getFirstSync(`SELECT * FROM logs WHERE itemId = ? AND state = 'running'`, itemId);
+}
+
 export function countLogs(db: Database, itemIds: string[]): number {
   const sql = `SELECT count(*) FROM logs WHERE itemId IN ${JSON_LIST}`;
   return getNumber(db, sql, JSON.stringify(itemIds)) ?? 0;

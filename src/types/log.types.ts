@@ -40,6 +40,9 @@ export interface MixPart {
   amount: number;
 }
 
+/** What a caller may say about a log. Its state and its read follow from that. */
+export type LogDetails = Omit<LogChanges, 'state' | 'readNumber'> & { mix?: MixPart[] };
+
 /** A log with all that its row shows. */
 export interface LogEntry extends Log {
   itemName: string;

@@ -1,3 +1,4 @@
+import { insertLog } from '@/db/log.queries';
 import { addItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
 import { createTestApp } from '../support/testApp';
@@ -5,9 +6,10 @@ import { createTestApp } from '../support/testApp';
 test('an item cannot have two running logs', () => {
   const app = createTestApp();
   const nap = addItem(app, { name: 'Nap', kind: 'duration' });
-  logItem(app, nap.id);
+  const log = { itemId: nap.id, at: 0, createdAt: 0, state: 'running' };
+  insertLog(app.db, { ...log, id: 'first' });
 
-  expect(() => logItem(app, nap.id)).toThrow('UNIQUE constraint failed');
+  expect(() => insertLog(app.db, { ...log, id: 'second' })).toThrow('UNIQUE constraint failed');
 });
 
 test.each([0, 11])('a scale of %i is refused', (scale) => {

@@ -61,8 +61,9 @@ test('sleep shows for a day after it ended', async () => {
 
 test('the buttons are the Now card’s plain items', async () => {
   const { app, coffee } = fourCoffees();
+  const snack = addList(app, 'Snack', ['Apple']);
 
-  logItem(app, addList(app, 'Snack', ['Apple']).id);
+  logItem(app, snack.id, { memberId: snack.ids.Apple });
 
   expect((await widgetAt(app, '2027-03-01T12:00')).buttons).toEqual([
     { itemId: coffee.id, name: 'Coffee' },

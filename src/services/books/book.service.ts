@@ -9,10 +9,9 @@ import { ensureGroup } from '@/services/groups/group.service';
 import { addItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Reading } from '@/types/book.types';
 import type { Item } from '@/types/item.types';
 import type { Log } from '@/types/log.types';
-import { allowedPages, findReading } from './reading.service';
+import { allowedPages, getReading } from './reading.service';
 
 const BOOKS_GROUP = { name: 'Books', icon: ITEM_KINDS.book.icon };
 
@@ -49,16 +48,10 @@ export function addBook(app: AppRuntime, draft: BookDraft): Item {
   });
 }
 
-export function getReading(app: AppRuntime, itemId: string): Reading {
-  const reading = findReading(app, itemId);
-  if (!reading) throw new Refusal('That book has been deleted.');
-  return reading;
-}
-
 export function logPage(app: AppRuntime, itemId: string, text: string): Log {
   const reading = getReading(app, itemId);
   const page = parsePage(text, allowedPages(app, reading, app.now()));
-  return logItem(app, itemId, { page, readNumber: reading.readNumber });
+  return logItem(app, itemId, { page });
 }
 
 export function changeTotalPages(app: AppRuntime, itemId: string, text: string): void {

@@ -1,17 +1,17 @@
 import { selectLogTimes } from '@/db/activity.queries';
-import { selectNeighbourPages, selectReading } from '@/db/book.queries';
+import { selectNeighbourPages, selectReading, selectReadNumberAfter } from '@/db/book.queries';
 import { finishedAt, paceOf } from '@/lib/books/pace';
-import { isInRange, MAX_TOTAL_PAGES, pageRange, type PageRange } from '@/lib/books/pages';
+import { MAX_TOTAL_PAGES, pageRange, type PageRange } from '@/lib/books/pages';
 import { byLatestLog, sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors/refusal';
 import { daysUpTo } from '@/lib/time/day';
+import { getItem } from '@/services/items/item.service';
 import { listItemStates } from '@/services/items/itemState.service';
 import { currentDay, dayAt, dayStartHour } from '@/services/time/day.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Reading } from '@/types/book.types';
 import type { ItemState } from '@/types/item.types';
-import type { Log } from '@/types/log.types';
 
 const DAYS_CHARTED = 14;
 
@@ -24,6 +24,21 @@ export function findReading(
   return selectReading(app.db, itemId, readNumber);
 }
 
+export function getReading(
+  app: AppRuntime,
+  itemId: string,
+  readNumber: number | null = null,
+): Reading {
+  const reading = findReading(app, itemId, readNumber);
+  if (!reading) throw new Refusal(`${getItem(app, itemId).name} has no pages.`);
+  return reading;
+}
+
+/** The read that was under way at a time, which is the one that a forgotten page joins. */
+export function getReadingAt(app: AppRuntime, itemId: string, at: number): Reading {
+  return getReading(app, itemId, selectReadNumberAfter(app.db, itemId, at));
+}
+
 /** The pages that fit at a time. A log that is not saved yet comes after others of that time. */
 export function allowedPages(
   app: AppRuntime,
@@ -33,14 +48,6 @@ export function allowedPages(
 ): PageRange {
   const { before, after } = selectNeighbourPages(app.db, reading, { at, seq });
   return pageRange(before, after, reading.totalPages);
-}
-
-export function checkPageOrder(app: AppRuntime, { itemId, readNumber, page, at, seq }: Log): void {
-  if (page === null) return;
-  const reading = findReading(app, itemId, readNumber);
-  if (reading && !isInRange(page, allowedPages(app, reading, at, seq))) {
-    throw new Refusal(`At that time, page ${page} would be out of order.`, 'at');
-  }
 }
 
 /** What Book detail shows of a paper book. */

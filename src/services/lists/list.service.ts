@@ -1,4 +1,4 @@
-import { insertMember, replaceMixParts, selectMembers, updateMember } from '@/db/list.queries';
+import { insertMember, selectMembers, updateMember } from '@/db/list.queries';
 import { Refusal } from '@/lib/errors/refusal';
 import { suggestIcon } from '@/lib/items/catalog';
 import { FREE_LIST_MEMBERS } from '@/lib/pro/slots';
@@ -72,10 +72,5 @@ export function parseMix(draft: MixDraft): MixPart[] {
 }
 
 export function logMix(app: AppRuntime, listId: string, draft: MixDraft): Log {
-  const parts = parseMix(draft);
-  return commit(app, () => {
-    const log = logItem(app, listId);
-    replaceMixParts(app.db, log, parts);
-    return log;
-  });
+  return logItem(app, listId, { mix: parseMix(draft) });
 }

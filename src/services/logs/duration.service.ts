@@ -1,12 +1,12 @@
-import { selectRunningLogs, updateLog } from '@/db/log.queries';
+import { selectRunningLog, updateLog } from '@/db/log.queries';
 import { Refusal } from '@/lib/errors/refusal';
 import { commit } from '@/services/commit';
 import type { AppRuntime } from '@/types/app.types';
 import type { Log, LogRecord } from '@/types/log.types';
 import { changeLog, getLog } from './logging.service';
 
-export function findRunningLog(app: AppRuntime, itemId: string): LogRecord | undefined {
-  return selectRunningLogs(app.db).find((log) => log.itemId === itemId);
+export function findRunningLog(app: AppRuntime, itemId: string): LogRecord | null {
+  return selectRunningLog(app.db, itemId);
 }
 
 export function stopDuration(app: AppRuntime, running: LogRecord): Log {
@@ -20,5 +20,5 @@ export function resumeDuration(app: AppRuntime, logId: string): Log {
   if (findRunningLog(app, getLog(app, logId).itemId)) {
     throw new Refusal('It has been started again since. Stop that one first.');
   }
-  return changeLog(app, logId, { state: 'running', endAt: null });
+  return changeLog(app, logId, { endAt: null });
 }

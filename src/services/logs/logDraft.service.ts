@@ -1,9 +1,12 @@
-import { selectReadNumberAfter } from '@/db/book.queries';
-import { replaceMixParts } from '@/db/list.queries';
 import { parsePage } from '@/lib/books/pages';
 import { decimalToText, parseDecimal } from '@/lib/text/numbers';
 import { parseNote } from '@/lib/text/text';
-import { allowedPages, findReading } from '@/services/books/reading.service';
+import {
+  allowedPages,
+  findReading,
+  getReading,
+  getReadingAt,
+} from '@/services/books/reading.service';
 import { commit } from '@/services/commit';
 import { findItem, getItem } from '@/services/items/item.service';
 import { type MixDraft, parseMix } from '@/services/lists/list.service';
@@ -12,7 +15,7 @@ import { atPlace } from '@/services/places/place.service';
 import { findEntry } from '@/services/timeline/timeline.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
-import type { Log, LogChanges, LogTarget } from '@/types/log.types';
+import type { Log, LogDetails, LogTarget } from '@/types/log.types';
 import type { PhotoDraft } from '@/types/photo.types';
 import { changeLog, getLog, logItem } from './logging.service';
 
@@ -80,13 +83,13 @@ export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
 export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
   const { logId, itemId, endAt } = draft;
   const saved = logId ? getLog(app, logId) : undefined;
-  const parts = draft.mix ? parseMix(draft.mix) : [];
-  const changes: LogChanges = {
+  const changes: LogDetails = {
     at: draft.at,
     // With no end given, a duration that was stopped from its notification meanwhile stays stopped.
-    ...(endAt !== null && { endAt, state: 'done' }),
+    ...(endAt !== null && { endAt }),
     memberId: draft.mix ? null : draft.memberId,
-    ...parsePageOf(app, draft, saved),
+    mix: draft.mix ? parseMix(draft.mix) : [],
+    page: parsePageOf(app, draft, saved),
     amount: parseDecimal(draft.amount, 'amount'),
     scale: draft.scale,
     note: parseNote(draft.note),
@@ -95,19 +98,12 @@ export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
 
   commit(app, () => {
     const log = logId ? changeLog(app, logId, changes) : logItem(app, itemId, changes);
-    replaceMixParts(app.db, log, parts);
     setPhotos(app, { kind: 'log', id: log.id }, draft.photos);
   });
 }
 
-function parsePageOf(app: AppRuntime, { itemId, at, page }: LogDraft, saved?: Log): LogChanges {
-  // A forgotten page joins the read that was under way at its time.
-  const reading = findReading(
-    app,
-    itemId,
-    saved?.readNumber ?? selectReadNumberAfter(app.db, itemId, at),
-  );
-  if (page === null || !reading) return {};
-  const range = allowedPages(app, reading, at, saved?.seq);
-  return { page: parsePage(page, range), readNumber: reading.readNumber };
+function parsePageOf(app: AppRuntime, { itemId, at, page }: LogDraft, saved?: Log): number | null {
+  if (page === null) return null;
+  const reading = saved ? getReading(app, itemId, saved.readNumber) : getReadingAt(app, itemId, at);
+  return parsePage(page, allowedPages(app, reading, at, saved?.seq));
 }

@@ -1,7 +1,12 @@
 import { describeOutlook } from '@/lib/books/bookText';
 import { describeDetails } from '@/lib/logs/logText';
-import { changeTotalPages, getReading, logPage, readAgain } from '@/services/books/book.service';
-import { getListening, getReadingDetail, getShelf } from '@/services/books/reading.service';
+import { changeTotalPages, logPage, readAgain } from '@/services/books/book.service';
+import {
+  getListening,
+  getReading,
+  getReadingDetail,
+  getShelf,
+} from '@/services/books/reading.service';
 import { newLogDraft, saveLogDraft } from '@/services/logs/logDraft.service';
 import { moveLogs, removeLogs } from '@/services/logs/logging.service';
 import { currentDay } from '@/services/time/day.service';

@@ -62,7 +62,7 @@ test.each([
 ])('merging %j with %j is refused: %s', (first, second, message) => {
   const app = createTestApp();
   const [a, b] = [addItem(app, { name: 'A', ...first }), addItem(app, { name: 'B', ...second })];
-  [a, b].forEach((item) => logItem(app, item.id));
+  [a, b].filter(({ kind }) => kind === 'duration').forEach((item) => logItem(app, item.id));
 
   expect(() => mergeItems(app, a.id, [b.id])).toThrow(message);
 });

@@ -15,6 +15,10 @@ test('a log made during the cooldown is marked early', () => {
   expect(takeTwoPills(30).second.early).toBe(true);
 });
 
+test('a log made in the cooldown’s last second is early', () => {
+  expect(takeTwoPills(120 - 1 / 60).second.early).toBe(true);
+});
+
 test('a log made exactly when the cooldown ends is not early', () => {
   expect(takeTwoPills(120).second.early).toBe(false);
 });

@@ -2,6 +2,7 @@ import { ProRequired } from '@/lib/errors/refusal';
 import { ROUTINE_STARTERS } from '@/lib/items/catalog';
 import { describeRun } from '@/lib/routines/routineText';
 import { addItem, changeItem, getItem, removeItem } from '@/services/items/item.service';
+import { setMembers } from '@/services/lists/list.service';
 import { getLog, logItem } from '@/services/logs/logging.service';
 import { getSteps, runRoutine } from '@/services/routines/routine.service';
 import {
@@ -116,6 +117,27 @@ describe('a step', () => {
     const run = runRoutine(app, addRoutine(app, 'Evening', [fast]), [fast.id]);
 
     expect([describeRun(run), getLog(app, log.id).state]).toEqual(['Skipped Fast', 'running']);
+  });
+
+  test('that has been running since yesterday is not started again by a tap', () => {
+    const app = createTestApp();
+    const fast = addItem(app, { name: 'Fast', kind: 'duration' });
+    logItem(app, fast.id);
+    app.advance(DAY);
+
+    expect(runRoutine(app, addRoutine(app, 'Evening', [fast])).logs).toEqual([]);
+  });
+
+  test('whose member has left its list waits for a choice', () => {
+    const app = createTestApp();
+    const snack = addList(app, 'Snack', ['Apple', 'Nuts']);
+    const routine = addRoutine(app, 'Break', [snack]);
+    setMembers(app, snack.id, [{ memberId: snack.ids.Nuts, name: 'Nuts' }]);
+
+    expect(runRoutine(app, routine)).toMatchObject({
+      logs: [],
+      needAnswer: [{ item: { name: 'Snack' } }],
+    });
   });
 
   test('that is an audiobook is logged, while a paper book waits for its page', () => {

@@ -1,7 +1,7 @@
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
-import { getReading } from '@/services/books/book.service';
+import { getReading } from '@/services/books/reading.service';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';
 import { PageForm } from './PageForm';

@@ -1,0 +1,49 @@
+import { selectMembers } from '@/db/list.queries';
+import { selectRunningLog } from '@/db/log.queries';
+import { isInRange } from '@/lib/books/pages';
+import { Refusal } from '@/lib/errors/refusal';
+import { countOf } from '@/lib/text/text';
+import { allowedPages, findReading, getReading } from '@/services/books/reading.service';
+import type { AppRuntime } from '@/types/app.types';
+import type { Item } from '@/types/item.types';
+import type { Log, LogDetails, MixPart } from '@/types/log.types';
+
+type NewLog = Pick<LogDetails, 'memberId' | 'mix' | 'endAt' | 'page'>;
+
+/** What a log of each kind has to come with. */
+export function checkNewLog(app: AppRuntime, item: Item, log: NewLog): void {
+  const { memberId = null, mix = [], endAt = null, page = null } = log;
+  if (item.kind === 'routine') throw new Refusal('A routine is logged through its steps.');
+  if (item.kind === 'list' && memberId === null && mix.length === 0) {
+    throw new Refusal('Choose which one it was.', 'memberId');
+  }
+  if (item.kind === 'book' && page === null && findReading(app, item.id)) {
+    throw new Refusal('Enter the page.', 'page');
+  }
+  if (item.kind === 'duration' && endAt === null && selectRunningLog(app.db, item.id)) {
+    throw new Refusal(`${item.name} is already running.`);
+  }
+}
+
+/** What holds for every log, new or changed. It runs before the transaction commits. */
+export function checkSavedLog(app: AppRuntime, item: Item, log: Log, mix: MixPart[] = []): void {
+  if (log.endAt !== null && item.kind !== 'duration')
+    throw new Refusal('Only a duration has an end.');
+  if (log.page !== null) checkPage(app, log, log.page);
+
+  const memberIds = mix.map((part) => part.memberId);
+  if (log.memberId !== null) memberIds.push(log.memberId);
+  const isMember = (id: string) =>
+    selectMembers(app.db, item.id).some((member) => member.id === id);
+  if (!memberIds.every(isMember)) throw new Refusal(`That isn’t in ${item.name}.`, 'memberId');
+}
+
+function checkPage(app: AppRuntime, { itemId, readNumber, at, seq }: Log, page: number): void {
+  const reading = getReading(app, itemId, readNumber);
+  if (page > reading.totalPages) {
+    throw new Refusal(`The book has ${countOf(reading.totalPages, 'page')}.`, 'page');
+  }
+  if (!isInRange(page, allowedPages(app, reading, at, seq))) {
+    throw new Refusal(`At that time, page ${page} would be out of order.`, 'at');
+  }
+}
