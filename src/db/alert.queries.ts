@@ -1,12 +1,12 @@
 import type { Database } from '@/types/database.types';
 
-/** Each alert that the system has been asked for, by id, with the JSON of what it was last sent. */
-export function selectScheduledAlerts(db: Database): Map<string, string> {
-  const rows = db.getAllSync<{ id: string; alert: string }>('SELECT * FROM scheduledAlerts');
+/** Each alert that the system has been asked for, by id, with its JSON, or null when in doubt. */
+export function selectScheduledAlerts(db: Database): Map<string, string | null> {
+  const rows = db.getAllSync<{ id: string; alert: string | null }>('SELECT * FROM scheduledAlerts');
   return new Map(rows.map(({ id, alert }) => [id, alert]));
 }
 
-export function recordScheduledAlert(db: Database, id: string, alertJson: string): void {
+export function recordScheduledAlert(db: Database, id: string, alertJson: string | null): void {
   db.runSync('REPLACE INTO scheduledAlerts VALUES (?, ?)', id, alertJson);
 }
 
@@ -18,5 +18,5 @@ export function forgetScheduledAlert(db: Database, id: string): void {
  * Keeps the ids, which are needed to cancel, but no longer trusts that the system has the alerts.
  */
 export function doubtScheduledAlerts(db: Database): void {
-  db.runSync(`UPDATE scheduledAlerts SET alert = ''`);
+  db.runSync('UPDATE scheduledAlerts SET alert = NULL');
 }

@@ -1,5 +1,5 @@
 import { fold } from '@/lib/text/text';
-import type { Database } from '@/types/database.types';
+import type { Database, SqlValue } from '@/types/database.types';
 import { getNumber } from './sql';
 
 /** The user's records. Each table comes after those that it refers to. */
@@ -18,21 +18,19 @@ export const BACKUP_TABLES = [
   'photos',
 ] as const;
 
-type Table = (typeof BACKUP_TABLES)[number];
+export type Table = (typeof BACKUP_TABLES)[number];
 
 /** Few enough rows to be handled within a frame. */
-export const SLICE_ROWS = 100;
+export const PAGE_ROWS = 250;
 
 /** The order of the rows stands for `seq`, and `foldedNote` follows from the note. */
 const DERIVED_COLUMNS = ['seq', 'foldedNote'];
 
-function columnsOf(db: Database, table: Table) {
+export function columnsOf(db: Database, table: Table): string[] {
   return db
-    .getAllSync<{ name: string; type: string }>(
-      'SELECT name, type FROM pragma_table_info(?)',
-      table,
-    )
-    .filter(({ name }) => !DERIVED_COLUMNS.includes(name));
+    .getAllSync<{ name: string }>('SELECT name FROM pragma_table_info(?)', table)
+    .map(({ name }) => name)
+    .filter((name) => !DERIVED_COLUMNS.includes(name));
 }
 
 /** A database of an older version lacks the tables that came later. */
@@ -45,37 +43,34 @@ export function countRecords(db: Database, ...tables: Table[]): number {
   return getNumber(db, `SELECT ${counts.join(' + ')}`) ?? 0;
 }
 
-/**
- * A table in order, a slice at a time, as JSON objects without their nulls and with commas between.
- */
-export function* readSlices(db: Database, table: Table): Generator<{ json: string; rows: number }> {
-  const fields = columnsOf(db, table).map(({ name, type }) => {
-    // SQLite's JSON functions round a number to 15 digits, and quote() does not.
-    const value = type === 'TEXT' ? `json_quote(${name})` : `quote(${name})`;
-    return `iif(${name} IS NULL, NULL, '"${name}":' || ${value})`;
-  });
-  const readAfter = (rowId: number) =>
-    db.getFirstSync<{ json: string; rows: number; lastRowId: number }>(
-      `SELECT group_concat(json, ',' || char(10)) AS json, count(*) AS rows, max(rowId) AS lastRowId
-       FROM (SELECT rowid AS rowId, '{' || concat_ws(',', ${fields}) || '}' AS json
-             FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${SLICE_ROWS})`,
-      rowId,
-    );
-
-  for (let slice = readAfter(0); slice?.rows; slice = readAfter(slice.lastRowId)) yield slice;
+/** A table in order, a page at a time. A row is its values, in the order of `columnsOf`. */
+export function* readPages(db: Database, table: Table): Generator<SqlValue[][]> {
+  const sql = `SELECT rowid AS position, ${columnsOf(db, table)} FROM ${table}
+               WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS}`;
+  let position = 0;
+  for (;;) {
+    const rows = db.getAllSync<{ position: number }>(sql, position);
+    const last = rows.at(-1);
+    if (!last) return;
+    yield rows.map((row) => Object.values(row).slice(1));
+    position = last.position;
+  }
 }
 
-/**
- * Returns a function that appends a JSON array of rows. It throws for a row that breaks a
- * constraint.
- */
-export function prepareInsert(db: Database, table: Table): (jsonArray: string) => void {
-  const names = columnsOf(db, table).map(({ name }) => name);
-  const values = names.map((name) => `record ->> '$.${name}'`);
+/** Appends a page, given as JSON. Throws for an unknown column, or a row that breaks a constraint. */
+export function insertPage(db: Database, table: Table, columns: string[], json: string): void {
+  // The names come from a file, and go into SQL.
+  const known = columnsOf(db, table);
+  if (!columns.every((name) => known.includes(name)))
+    throw new Error(`Unknown column in ${table}.`);
+
+  const values = columns.map((_, index) => `record ->> '$[${index}]'`);
   // Materialized, so that a row is parsed once rather than once for each column.
-  const sql = `WITH records AS MATERIALIZED (SELECT jsonb(value) AS record FROM json_each(?))
-               INSERT INTO ${table} (${names}) SELECT ${values} FROM records`;
-  return (jsonArray) => void db.runSync(sql, jsonArray);
+  db.runSync(
+    `WITH records AS MATERIALIZED (SELECT jsonb(value) AS record FROM json_each(?))
+     INSERT INTO ${table} (${columns}) SELECT ${values} FROM records`,
+    json,
+  );
 }
 
 /** The references that foreign keys cannot express. */
@@ -99,8 +94,9 @@ export function replaceRecords(db: Database, source: Database): void {
   [...BACKUP_TABLES].reverse().forEach((table) => db.runSync(`DELETE FROM ${table}`));
 
   for (const table of BACKUP_TABLES) {
-    const insert = prepareInsert(db, table);
-    for (const { json } of readSlices(source, table)) insert(`[${json}]`);
+    for (const rows of readPages(source, table)) {
+      insertPage(db, table, columnsOf(source, table), JSON.stringify(rows));
+    }
   }
 
   const notes = db.getAllSync<{ seq: number; note: string }>(

@@ -1,24 +1,38 @@
+import { Refusal } from '@/lib/errors/refusal';
 import type { Database } from '@/types/database.types';
 import { initial } from './migrations/001-initial';
+import { secondRelease } from './migrations/002-second-release';
 import { getNumber } from './sql';
 
 /** Append only: a released migration is never edited. */
-export const MIGRATIONS = [initial];
+export const MIGRATIONS = [initial, secondRelease];
 
 /** Brings the database up to date. A step that fails is rolled back, and nothing is ever wiped. */
 export function migrate(db: Database, migrations = MIGRATIONS): void {
-  db.execSync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  db.execSync('PRAGMA journal_mode = WAL');
   // Up to 32 MB, which only a search, merge or restore over years of logs ever fills.
   db.execSync('PRAGMA cache_size = -32000');
 
   const version = getNumber(db, 'PRAGMA user_version') ?? 0;
   if (version > migrations.length) {
-    throw new Error('This data was saved by a newer version of Awhile. Update the app.');
+    throw new Refusal('This data was saved by a newer version of Awhile. Update the app.');
   }
-  migrations.slice(version).forEach((sql, index) => {
-    db.withTransactionSync(() => {
-      db.execSync(sql);
-      db.execSync(`PRAGMA user_version = ${version + index + 1}`);
-    });
+
+  // With foreign keys on, dropping a table to rebuild it would delete all that refers to it.
+  db.execSync('PRAGMA foreign_keys = OFF');
+  try {
+    migrations.slice(version).forEach((sql, index) => runStep(db, sql, version + index + 1));
+  } finally {
+    db.execSync('PRAGMA foreign_keys = ON');
+  }
+}
+
+function runStep(db: Database, sql: string, version: number): void {
+  db.withTransactionSync(() => {
+    db.execSync(sql);
+    if (db.getFirstSync('PRAGMA foreign_key_check')) {
+      throw new Error(`Migration ${version} would leave a broken reference.`);
+    }
+    db.execSync(`PRAGMA user_version = ${version}`);
   });
 }

@@ -1,12 +1,10 @@
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { preferencesOf } from '@/lib/settings/preferences';
 import type { Settings } from '@/types/settings.types';
 
 const DEFAULT_SETTINGS: Settings = {
-  theme: 'system',
-  dayStartHour: 0,
-  healthEnabled: false,
-  superFastLog: false,
+  ...preferencesOf({}),
   onboarded: false,
   isPro: false,
   lastBackupAt: null,

@@ -1,5 +1,6 @@
-import { migrate } from '@/db/migrate';
-import { openTestDatabase } from '../support/testApp';
+import { migrate, MIGRATIONS } from '@/db/migrate';
+import { appWithLogs } from '../support/backups';
+import { countRows, openTestDatabase } from '../support/testApp';
 
 const FIRST = `CREATE TABLE things (name TEXT); INSERT INTO things VALUES ('kept')`;
 
@@ -28,4 +29,24 @@ test('a migration that fails midway leaves the data as it was', () => {
 
 test('data from a newer app is refused', () => {
   expect(() => migrate(databaseAtVersionOne(), [])).toThrow('Update the app');
+});
+
+describe('with 10 logs', () => {
+  test('rebuilding the items table by SQLite’s recipe keeps them', () => {
+    const app = appWithLogs(10);
+    const { sql } = app.db.getFirstSync(`SELECT sql FROM sqlite_schema WHERE name = 'items'`);
+    const rebuild = `${sql.replace('items', 'newItems')};
+      INSERT INTO newItems SELECT * FROM items; DROP TABLE items; ALTER TABLE newItems RENAME TO items`;
+
+    migrate(app.db, [...MIGRATIONS, rebuild]);
+
+    expect(countRows(app, 'logs')).toBe(10);
+  });
+
+  test('a migration that would leave them without their item is rolled back', () => {
+    const app = appWithLogs(10);
+
+    expect(() => migrate(app.db, [...MIGRATIONS, 'DELETE FROM items'])).toThrow('broken reference');
+    expect(countRows(app, 'items')).toBe(1);
+  });
 });

@@ -1,5 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { BACKUP_TABLES } from '@/db/backup.queries';
+import { pageEntry } from '@/lib/backups/backupFormat';
 import { backUp } from '@/services/backups/backup.service';
 import { restoreBackup } from '@/services/backups/restore.service';
 import { addItem } from '@/services/items/item.service';
@@ -29,14 +30,39 @@ export function restore(app, zip, isSure = true) {
   return restoreBackup(app, 'pickFile', async () => isSure);
 }
 
-export const dataIn = (zip) => JSON.parse(strFromU8(unzipSync(zip)['awhile.json']));
+/** The manifest, with each table as a list of objects. */
+export function dataIn(zip) {
+  const files = unzipSync(zip);
+  const readJson = (name) => JSON.parse(strFromU8(files[name]));
+  const data = readJson('awhile.json');
+  for (const [name, { columns, pages }] of Object.entries(data.tables)) {
+    data.tables[name] = Array.from({ length: pages }, (_, page) =>
+      readJson(pageEntry(name, page + 1)),
+    )
+      .flat()
+      .map((values) => Object.fromEntries(columns.map((column, index) => [column, values[index]])));
+  }
+  return data;
+}
 
-/** A sound zip whose JSON has been changed by `edit`. */
+/** A sound zip whose data has been changed by `edit`. */
 export function withEditedData(zip, edit) {
+  const files = unzipSync(zip);
   const data = dataIn(zip);
   edit(data);
-  return zipSync({ ...unzipSync(zip), 'awhile.json': strToU8(JSON.stringify(data)) });
+  for (const [name, rows] of Object.entries(data.tables)) {
+    files[pageEntry(name, 1)] = strToU8(JSON.stringify(rows.map(Object.values)));
+    data.tables[name] = {
+      columns: Object.keys(rows[0] ?? {}),
+      rows: rows.length,
+      pages: Math.min(1, rows.length),
+    };
+  }
+  return zipSync({ ...files, 'awhile.json': strToU8(JSON.stringify(data)) });
 }
+
+export const withoutPhotos = (zip) =>
+  zipSync(unzipSync(zip, { filter: ({ name }) => !name.startsWith('photos/') }));
 
 /** Every record in order, with each photo's bytes in place of its file's name. */
 export function everythingIn(app) {

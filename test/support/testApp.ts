@@ -10,8 +10,8 @@ beforeAll(async () => {
   sqlJs = await initSqlJs();
 });
 
-export function openTestDatabase() {
-  return createSqlJsDatabases(sqlJs).openDatabase();
+export function openTestDatabase(bytes?) {
+  return createSqlJsDatabases(sqlJs, bytes).openDatabase();
 }
 
 /** The real runtime, services and SQLite, on a fake phone whose clock moves only when told to. */
@@ -19,9 +19,10 @@ export function createTestApp({
   now = '2027-03-01T08:00',
   plan = 'free',
   onboarded = true,
+  database = undefined,
   platform = process.env.EXPO_OS ?? 'android',
 } = {}) {
-  const device = createFakeDevice(createSqlJsDatabases(sqlJs), at(now), platform);
+  const device = createFakeDevice(createSqlJsDatabases(sqlJs, database), at(now), platform);
   device.billing.status = plan;
   const app = launch(device);
   app.settings.setState({ onboarded, isPro: plan === 'pro' });

@@ -1,13 +1,11 @@
 import { format } from 'date-fns/format';
 import * as v from 'valibot';
 import { Refusal } from '@/lib/errors/refusal';
-import { THEME_NAMES } from '@/lib/settings/themes';
-import { LATEST_DAY_START_HOUR } from '@/lib/time/day';
-import type { Preferences, Settings } from '@/types/settings.types';
 
 // docs/backup-format.md describes all of this for readers outside the app.
 
-export const DATA_ENTRY = 'awhile.json';
+export const MANIFEST_ENTRY = 'awhile.json';
+export const pageEntry = (table: string, page: number) => `tables/${table}-${page}.json`;
 export const photoEntry = (fileName: string) => `photos/${fileName}`;
 
 /** The last two keep a backup within the plain zip format. */
@@ -26,39 +24,6 @@ export function checkLimits(measures: Partial<Record<Measure, number>>): void {
     const { max, text } = LIMITS[measure as Measure];
     if (value > max) throw new Refusal(`A backup holds at most ${text}.`);
   }
-}
-
-const wholeNumber = v.pipe(v.number(), v.integer(), v.minValue(0));
-
-const preferencesSchema = v.object({
-  theme: v.picklist(['system', ...THEME_NAMES]),
-  dayStartHour: v.pipe(wholeNumber, v.maxValue(LATEST_DAY_START_HOUR)),
-  healthEnabled: v.boolean(),
-  superFastLog: v.boolean(),
-});
-
-const headerSchema = v.object({ app: v.literal('awhile'), version: wholeNumber });
-
-/** The rows are checked by loading them, against the database's own constraints. */
-const dataSchema = v.object({
-  ...headerSchema.entries,
-  createdAt: wholeNumber,
-  settings: preferencesSchema,
-  tables: v.record(v.string(), v.custom<unknown[]>(Array.isArray)),
-});
-
-export type BackupData = v.InferOutput<typeof dataSchema>;
-
-/** Only the settings that travel in a backup. */
-export const preferencesOf = (settings: Settings): Preferences =>
-  v.parse(preferencesSchema, settings);
-
-export function parseBackupData(text: string, newestVersion: number): BackupData {
-  const json: unknown = JSON.parse(text);
-  if (v.parse(headerSchema, json).version > newestVersion) {
-    throw new Refusal('This backup is from a newer Awhile. Update the app to restore it.');
-  }
-  return v.parse(dataSchema, json);
 }
 
 const BACKUPS_KEPT = 7;

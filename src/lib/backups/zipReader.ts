@@ -4,7 +4,7 @@ import { crc32 } from './checksum';
 
 // fflate's readers check no checksum, and its streaming one cuts a file short at any bytes that
 // look like a zip marker. So entries are found through the zip's own directory, and each is
-// checked. The offsets are those of the zip format's end record, directory record and local header.
+// checked.
 
 export interface ZipSource {
   size: number;
@@ -20,49 +20,73 @@ export interface ZipEntry {
   headerOffset: number;
 }
 
-const END_RECORD = { signature: 0x06054b50, length: 22 };
-const DIRECTORY_RECORD = { signature: 0x02014b50, length: 46 };
-const LOCAL_HEADER_LENGTH = 30;
+// Each of the format's records: its signature, its fixed length, and the offsets of its fields.
+const END_RECORD = { signature: 0x06054b50, length: 22, directoryLength: 12, directoryOffset: 16 };
+const DIRECTORY_RECORD = {
+  signature: 0x02014b50,
+  length: 46,
+  method: 10,
+  crc: 16,
+  storedSize: 20,
+  size: 24,
+  nameLength: 28,
+  extraLength: 30,
+  commentLength: 32,
+  headerOffset: 42,
+};
+const LOCAL_HEADER = { length: 30, nameLength: 26, extraLength: 28 };
+
 const MAX_COMMENT_LENGTH = 0xffff;
 const MAX_DIRECTORY_LENGTH = 64_000_000;
 const PIECE_LENGTH = 64 * 1024;
 
-const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+function numbersIn(bytes: Uint8Array) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  return {
+    uint16: (offset: number) => view.getUint16(offset, true),
+    uint32: (offset: number) => view.getUint32(offset, true),
+  };
+}
 
 export function readDirectory(zip: ZipSource): ZipEntry[] {
   const { offset, length } = findDirectory(zip);
   const bytes = zip.read(offset, length);
-  const view = viewOf(bytes);
   const entries: ZipEntry[] = [];
-
   for (let at = 0; at < length;) {
-    const short = (field: number) => view.getUint16(at + field, true);
-    const long = (field: number) => view.getUint32(at + field, true);
-    if (long(0) !== DIRECTORY_RECORD.signature) throw new Error('The zip’s directory is damaged.');
-
-    const nameStart = at + DIRECTORY_RECORD.length;
-    entries.push({
-      // Some Windows tools write backslashes.
-      name: strFromU8(bytes.subarray(nameStart, nameStart + short(28))).replaceAll('\\', '/'),
-      isCompressed: short(10) !== 0,
-      crc: long(16),
-      storedSize: long(20),
-      size: long(24),
-      headerOffset: long(42),
-    });
-    at = nameStart + short(28) + short(30) + short(32);
+    const { entry, recordLength } = parseDirectoryRecord(bytes.subarray(at));
+    entries.push(entry);
+    at += recordLength;
   }
   return entries;
 }
 
+function parseDirectoryRecord(bytes: Uint8Array): { entry: ZipEntry; recordLength: number } {
+  const { uint16, uint32 } = numbersIn(bytes);
+  if (uint32(0) !== DIRECTORY_RECORD.signature) throw new Error('The zip’s directory is damaged.');
+
+  const nameEnd = DIRECTORY_RECORD.length + uint16(DIRECTORY_RECORD.nameLength);
+  const trailer = uint16(DIRECTORY_RECORD.extraLength) + uint16(DIRECTORY_RECORD.commentLength);
+  const entry = {
+    // Some Windows tools write backslashes.
+    name: strFromU8(bytes.subarray(DIRECTORY_RECORD.length, nameEnd)).replaceAll('\\', '/'),
+    isCompressed: uint16(DIRECTORY_RECORD.method) !== 0,
+    crc: uint32(DIRECTORY_RECORD.crc),
+    storedSize: uint32(DIRECTORY_RECORD.storedSize),
+    size: uint32(DIRECTORY_RECORD.size),
+    headerOffset: uint32(DIRECTORY_RECORD.headerOffset),
+  };
+  return { entry, recordLength: nameEnd + trailer };
+}
+
 function findDirectory(zip: ZipSource): { offset: number; length: number } {
   const tailLength = Math.min(zip.size, END_RECORD.length + MAX_COMMENT_LENGTH);
-  const tail = viewOf(zip.read(zip.size - tailLength, tailLength));
+  const tail = numbersIn(zip.read(zip.size - tailLength, tailLength));
 
   for (let at = tailLength - END_RECORD.length; at >= 0; at--) {
-    if (tail.getUint32(at, true) !== END_RECORD.signature) continue;
-    const length = tail.getUint32(at + 12, true);
-    if (length <= MAX_DIRECTORY_LENGTH) return { length, offset: tail.getUint32(at + 16, true) };
+    if (tail.uint32(at) !== END_RECORD.signature) continue;
+    const length = tail.uint32(at + END_RECORD.directoryLength);
+    const offset = tail.uint32(at + END_RECORD.directoryOffset);
+    if (length <= MAX_DIRECTORY_LENGTH) return { length, offset };
   }
   throw new Error('The zip has no directory.');
 }
@@ -73,12 +97,12 @@ export async function readEntry(
   entry: ZipEntry,
   progress: Progress,
 ): Promise<Uint8Array> {
-  const header = viewOf(zip.read(entry.headerOffset, LOCAL_HEADER_LENGTH));
+  const header = numbersIn(zip.read(entry.headerOffset, LOCAL_HEADER.length));
   const start =
     entry.headerOffset +
-    LOCAL_HEADER_LENGTH +
-    header.getUint16(26, true) +
-    header.getUint16(28, true);
+    LOCAL_HEADER.length +
+    header.uint16(LOCAL_HEADER.nameLength) +
+    header.uint16(LOCAL_HEADER.extraLength);
 
   const bytes = new Uint8Array(entry.size);
   let filled = 0;

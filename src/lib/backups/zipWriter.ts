@@ -10,22 +10,14 @@ export function createZipWriter(write: (bytes: Uint8Array) => void) {
     write(bytes);
   });
 
-  /** Returns the function that takes the file's bytes, piece by piece. */
-  function openFile(filename: string) {
-    const file: ZipInputFile = { filename, size: 0, crc: 0, compression: 0 };
+  /** A checksum that is given is taken on trust, which saves a pass over the bytes. */
+  function addFile(filename: string, bytes: Uint8Array, crc = crc32(bytes)): void {
+    const file: ZipInputFile = { filename, size: bytes.length, crc, compression: 0 };
     zip.add(file);
-    return (bytes: Uint8Array, isLast = false, crc = crc32(bytes, file.crc)) => {
-      Object.assign(file, { crc, size: file.size + bytes.length });
-      file.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, isLast);
-    };
+    file.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
   }
 
-  return {
-    openFile,
-    /** Takes the checksum on trust, which saves a pass over the bytes. */
-    addFile: (name: string, bytes: Uint8Array, crc: number) => openFile(name)(bytes, true, crc),
-    end: () => zip.end(),
-  };
+  return { addFile, end: () => zip.end() };
 }
 
 export type ZipWriter = ReturnType<typeof createZipWriter>;

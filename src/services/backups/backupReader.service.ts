@@ -1,19 +1,8 @@
 import { strFromU8 } from 'fflate';
-import {
-  backupTablesIn,
-  hasMismatchedRecords,
-  prepareInsert,
-  SLICE_ROWS,
-} from '@/db/backup.queries';
-import { migrate, MIGRATIONS } from '@/db/migrate';
+import { MIGRATIONS } from '@/db/migrate';
 import { selectAllPhotos, updatePhoto } from '@/db/photo.queries';
-import {
-  type BackupData,
-  checkLimits,
-  DATA_ENTRY,
-  parseBackupData,
-  photoEntry,
-} from '@/lib/backups/backupFormat';
+import { checkLimits, MANIFEST_ENTRY, photoEntry } from '@/lib/backups/backupFormat';
+import { type Manifest, parseManifest } from '@/lib/backups/manifest';
 import { readDirectory, readEntry, type ZipEntry, type ZipSource } from '@/lib/backups/zipReader';
 import { sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors/refusal';
@@ -22,6 +11,7 @@ import type { AppRuntime } from '@/types/app.types';
 import type { Progress } from '@/types/backup.types';
 import type { Database } from '@/types/database.types';
 import type { FilePath } from '@/types/files.types';
+import { loadRecords } from './backupRecords.service';
 import type { Stage } from './transfer.service';
 
 type EntryFinder = (name: string) => ZipEntry;
@@ -35,7 +25,7 @@ export async function unpackBackup(
   path: FilePath,
   staging: Database,
   stage: Stage,
-): Promise<Pick<BackupData, 'createdAt' | 'settings'>> {
+): Promise<Pick<Manifest, 'createdAt' | 'settings'>> {
   const { files } = app.device;
   const zip: ZipSource = {
     size: files.size(path) ?? 0,
@@ -46,13 +36,15 @@ export async function unpackBackup(
 
   try {
     const findEntry = indexEntries(readDirectory(zip));
-    checkLimits({ dataBytes: findEntry(DATA_ENTRY).size });
+    checkLimits({ dataBytes: findEntry(MANIFEST_ENTRY).size });
     const text = strFromU8(
-      await readEntry(zip, findEntry(DATA_ENTRY), stage('Reading the backup')),
+      await readEntry(zip, findEntry(MANIFEST_ENTRY), stage('Reading the backup')),
     );
-    const data = parseBackupData(text, MIGRATIONS.length);
+    const data = parseManifest(text, MIGRATIONS.length);
 
-    await loadRecords(staging, data, stage('Checking the logs'));
+    const readText = async (name: string) =>
+      strFromU8(await readEntry(zip, findEntry(name), async () => {}));
+    await loadRecords(staging, data, readText, stage('Checking the logs'));
     await unpackPhotos(app, zip, findEntry, staging, stage('Checking the photos'));
     return { createdAt: data.createdAt, settings: data.settings };
   } catch (error) {
@@ -63,45 +55,17 @@ export async function unpackBackup(
 /** Looks beside the data file, since zipping a backup again often puts it in a folder. */
 function indexEntries(entries: ZipEntry[]): EntryFinder {
   const dataFiles = entries.filter(
-    ({ name }) => name.split('/').at(-1) === DATA_ENTRY && !name.includes('__MACOSX/'),
+    ({ name }) => name.split('/').at(-1) === MANIFEST_ENTRY && !name.includes('__MACOSX/'),
   );
   if (dataFiles.length > 1) throw new Refusal('This zip holds several backups. Zip only one.');
 
-  const folder = dataFiles[0]?.name.slice(0, -DATA_ENTRY.length) ?? '';
+  const folder = dataFiles[0]?.name.slice(0, -MANIFEST_ENTRY.length) ?? '';
   const byName = new Map(entries.map((entry) => [entry.name, entry]));
   return (name) => {
     const entry = byName.get(folder + name);
     if (!entry) throw new Error(`${name} is missing.`);
     return entry;
   };
-}
-
-/**
- * An older backup is loaded into the tables of its own version, and then migrated like any
- * database.
- */
-async function loadRecords(
-  staging: Database,
-  { version, tables }: BackupData,
-  progress: Progress,
-): Promise<void> {
-  migrate(staging, MIGRATIONS.slice(0, version));
-  const totalRows = sum(Object.values(tables).map((rows) => rows.length));
-  let rowsDone = 0;
-
-  for (const table of backupTablesIn(staging)) {
-    const rows = tables[table];
-    if (!rows) throw new Error(`The table ${table} is missing.`);
-    const insert = prepareInsert(staging, table);
-    for (let start = 0; start < rows.length; start += SLICE_ROWS) {
-      insert(JSON.stringify(rows.slice(start, start + SLICE_ROWS)));
-      await progress((rowsDone + start) / totalRows);
-    }
-    rowsDone += rows.length;
-  }
-
-  migrate(staging);
-  if (hasMismatchedRecords(staging)) throw new Error('The records contradict each other.');
 }
 
 /** Each file gets a new name of our own, so no name from the zip ever becomes a path. */

@@ -1,12 +1,14 @@
 import { strToU8 } from 'fflate';
-import { BACKUP_TABLES, countRecords, readSlices } from '@/db/backup.queries';
+import { BACKUP_TABLES, columnsOf, countRecords, PAGE_ROWS, readPages } from '@/db/backup.queries';
 import { MIGRATIONS } from '@/db/migrate';
 import { selectAllPhotos } from '@/db/photo.queries';
-import { checkLimits, DATA_ENTRY, photoEntry, preferencesOf } from '@/lib/backups/backupFormat';
+import { checkLimits, MANIFEST_ENTRY, pageEntry, photoEntry } from '@/lib/backups/backupFormat';
 import { crc32 } from '@/lib/backups/checksum';
+import type { PagedManifest } from '@/lib/backups/manifest';
 import { createZipWriter, type ZipWriter } from '@/lib/backups/zipWriter';
-import { sum } from '@/lib/collections';
+import { chunk, sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors/refusal';
+import { preferencesOf } from '@/lib/settings/preferences';
 import type { AppRuntime } from '@/types/app.types';
 import type { Progress } from '@/types/backup.types';
 import type { Database } from '@/types/database.types';
@@ -34,7 +36,15 @@ export async function writeBackup(
     const photos = await writePhotos(app, zip, selectAllPhotos(snapshot), (done) =>
       progress(done / 2),
     );
-    await writeData(app, zip, snapshot, photos, (done) => progress((1 + done) / 2));
+    const manifest: PagedManifest = {
+      app: 'awhile',
+      version: MIGRATIONS.length,
+      layout: 'paged',
+      createdAt: app.now(),
+      settings: preferencesOf(app.settings.getState()),
+      tables: await writeTables(zip, snapshot, photos, (done) => progress((1 + done) / 2)),
+    };
+    zip.addFile(MANIFEST_ENTRY, strToU8(JSON.stringify(manifest)));
     zip.end();
     checkLimits({ totalBytes: files.size(path) ?? 0 });
   } finally {
@@ -68,39 +78,31 @@ async function writePhotos(
   return written;
 }
 
-async function writeData(
-  app: AppRuntime,
+async function writeTables(
   zip: ZipWriter,
   snapshot: Database,
   photos: Photo[],
   progress: Progress,
-): Promise<void> {
-  const push = zip.openFile(DATA_ENTRY);
+): Promise<PagedManifest['tables']> {
+  const tables: PagedManifest['tables'] = {};
+  const photoPages = chunk(photos.map(Object.values), PAGE_ROWS);
   const totalRows = countRecords(snapshot, ...BACKUP_TABLES);
   let dataBytes = 0;
   let rowsDone = 0;
 
-  function write(text: string, isLast = false) {
-    const bytes = strToU8(text);
-    dataBytes += bytes.length;
-    checkLimits({ dataBytes });
-    push(bytes, isLast);
-  }
-
-  const settings = JSON.stringify(preferencesOf(app.settings.getState()));
-  write(`{"app":"awhile","version":${MIGRATIONS.length},"createdAt":${app.now()},\n`);
-  write(`"settings":${settings},\n"tables":{\n`);
-
-  for (const table of BACKUP_TABLES.filter((name) => name !== 'photos')) {
-    write(`"${table}":[`);
-    let separator = '\n';
-    for (const { json, rows } of readSlices(snapshot, table)) {
-      write(separator + json);
-      separator = ',\n';
-      rowsDone += rows;
-      await progress(rowsDone / totalRows);
+  for (const table of BACKUP_TABLES) {
+    const written = { columns: columnsOf(snapshot, table), rows: 0, pages: 0 };
+    for (const rows of table === 'photos' ? photoPages : readPages(snapshot, table)) {
+      const bytes = strToU8(JSON.stringify(rows));
+      dataBytes += bytes.length;
+      checkLimits({ dataBytes });
+      written.pages += 1;
+      written.rows += rows.length;
+      zip.addFile(pageEntry(table, written.pages), bytes);
+      await progress((rowsDone + written.rows) / totalRows);
     }
-    write('],\n');
+    rowsDone += written.rows;
+    tables[table] = written;
   }
-  write(`"photos":${JSON.stringify(photos)}}}\n`, true);
+  return tables;
 }

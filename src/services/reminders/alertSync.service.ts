@@ -70,7 +70,7 @@ async function cancelOutdated(
   }
 }
 
-async function send(app: AppRuntime, alert: Alert, lastSent: string | undefined): Promise<void> {
+async function send(app: AppRuntime, alert: Alert, lastSent?: string | null): Promise<void> {
   const { id, fireAt, text, actions } = alert;
   const json = JSON.stringify([fireAt, text, actions]);
   const earliest = app.now() + MIN_LEAD_MS;
@@ -80,7 +80,7 @@ async function send(app: AppRuntime, alert: Alert, lastSent: string | undefined)
   if (lastSent !== undefined && (isImminent || mayBeRunningLate(app, alert))) return;
 
   // Noted first, so that the alert can be cancelled even if the app dies during the call.
-  recordScheduledAlert(app.db, id, '');
+  recordScheduledAlert(app.db, id, null);
   const result = await app.device.scheduler.schedule(
     id,
     isImminent ? earliest : fireAt,

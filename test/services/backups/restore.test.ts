@@ -10,6 +10,7 @@ import {
   PHOTO,
   restore,
   withEditedData,
+  withoutPhotos,
   zipOf,
 } from '../../support/backups';
 import { addReminder, firedTimes, runUntil } from '../../support/reminders';
@@ -68,11 +69,7 @@ test.each([
   ['some other zip', () => zipSync({ 'notes.txt': strToU8('hello') }), UNREADABLE],
   ['a byte off in the JSON', flipByteIn('Item of 3'), UNREADABLE],
   ['a byte off in a photo', flipByteIn('a photo'), UNREADABLE],
-  [
-    'without its photo',
-    (zip) => zipSync({ 'awhile.json': unzipSync(zip)['awhile.json'] }),
-    UNREADABLE,
-  ],
+  ['without its photo', withoutPhotos, UNREADABLE],
   ['without a table', editing((data) => delete data.tables.places), UNREADABLE],
   ['of the wrong shape', editing((data) => (data.tables.logs[0].at = 'noon')), UNREADABLE],
   ['pointing at no item', editing((data) => (data.tables.logs[0].itemId = 'gone')), UNREADABLE],
@@ -162,4 +159,16 @@ test('the backup’s reminders replace the ones that were set', async () => {
   await runUntil(other, '23:00');
 
   expect(firedTimes(other)).toEqual(['09:00']);
+});
+
+test('a setting that an older backup lacks takes its default', async () => {
+  const app = appWithLogs(1);
+  app.settings.setState({ dayStartHour: 4 });
+
+  await restore(
+    app,
+    withEditedData(await zipOf(app), (data) => delete data.settings.dayStartHour),
+  );
+
+  expect(app.settings.getState().dayStartHour).toBe(0);
 });

@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs';
+import { BACKUP_TABLES } from '@/db/backup.queries';
+import { logItem } from '@/services/logs/logging.service';
+import { itemNamed } from '../../dev/sample/sample';
+import { restore } from '../support/backups';
+import { createTestApp, openTestDatabase } from '../support/testApp';
+import { at } from '../support/time';
+
+// Both files were written by release 1.0.0, from the same data, with a row in every table.
+const readFixture = (name) => new Uint8Array(readFileSync(`test/fixtures/${name}`));
+const rowsOf = (db, table) => db.getAllSync(`SELECT * FROM ${table} ORDER BY rowid`);
+const releasedRows = (table) => rowsOf(openTestDatabase(readFixture('database-v1.db')), table);
+const upgradedApp = () => createTestApp({ database: readFixture('database-v1.db'), plan: 'pro' });
+
+describe('a database of version 1', () => {
+  test.each([...BACKUP_TABLES, 'discardedPhotos', 'handledPresses'])('keeps its %s', (table) => {
+    const rows = rowsOf(upgradedApp().db, table);
+
+    expect(rows).not.toEqual([]);
+    expect(rows).toMatchObject(releasedRows(table));
+  });
+
+  test('still knows the alerts that it has to cancel', () => {
+    const ids = (rows) => rows.map(({ id }) => id).sort();
+
+    expect(ids(rowsOf(upgradedApp().db, 'scheduledAlerts'))).toEqual(
+      ids(releasedRows('scheduledAlerts')),
+    );
+  });
+
+  test('takes a new log, which counts from the old ones', () => {
+    const app = upgradedApp();
+
+    const log = logItem(app, itemNamed(app, 'Ibuprofen').id);
+
+    expect(log).toMatchObject({ previousAt: at('2027-03-01T07:55'), early: true });
+  });
+});
+
+test.each(BACKUP_TABLES)(
+  'a backup of version 1 gives the same %s as its database',
+  async (table) => {
+    const app = createTestApp();
+    const records = ({ db }) => rowsOf(db, table).map(({ fileName, ...row }) => row);
+
+    await restore(app, readFixture('backup-v1.zip'));
+
+    expect(records(app)).toEqual(records(upgradedApp()));
+  },
+);
