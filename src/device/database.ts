@@ -5,9 +5,9 @@ interface Statement {
 }
 
 /** What is needed of expo-sqlite's connection. */
-export interface Connection extends Omit<
+export interface Connection extends Pick<
   TemporaryDatabase,
-  'runSync' | 'getFirstSync' | 'getAllSync'
+  'execSync' | 'isInTransactionSync' | 'closeSync'
 > {
   prepareSync(sql: string): Statement;
 }
@@ -50,8 +50,22 @@ function reusingStatements(connection: Connection): TemporaryDatabase {
       getAllSync<T>(sql, ...params)[0] ?? null,
     runSync: getAllSync,
     execSync: (sql) => connection.execSync(sql),
-    withTransactionSync: (task) => connection.withTransactionSync(task),
+    withTransactionSync: (task) => runTransaction(connection, task),
     isInTransactionSync: () => connection.isInTransactionSync(),
     closeSync: () => connection.closeSync(),
   };
+}
+
+/**
+ * On a full disk SQLite rolls back by itself. expo-sqlite's own method then rolls back again, and
+ * throws that error in place of the true one.
+ */
+function runTransaction(connection: Connection, task: () => void): void {
+  connection.execSync('BEGIN');
+  try {
+    task();
+    connection.execSync('COMMIT');
+  } finally {
+    if (connection.isInTransactionSync()) connection.execSync('ROLLBACK');
+  }
 }

@@ -7,9 +7,9 @@ export function handleAlertButtons(app: AppRuntime): void {
     try {
       const screenRequest = respondToAlert(app, response);
       if (screenRequest) app.status.setState({ screenRequest });
-    } catch {
+    } catch (error) {
       // The alert stays in the tray, to be pressed again.
-      return notifyNotSaved(app);
+      return notifyNotSaved(app, error);
     }
     // With no screen, the system ends the app as soon as this resolves.
     await Promise.all([app.device.scheduler.dismiss(response.alertId), app.settled()]);

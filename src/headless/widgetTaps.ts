@@ -6,8 +6,8 @@ export function handleWidgetTaps(app: AppRuntime): void {
   app.device.widgets.onWake(async (press) => {
     try {
       if (press) logWidgetPress(app, press);
-    } catch {
-      await notifyNotSaved(app);
+    } catch (error) {
+      await notifyNotSaved(app, error);
     }
     app.requestFollowUps();
     await app.settled();

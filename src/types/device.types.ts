@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import type { StateStorage } from 'zustand/middleware';
 import type { BackupFolder } from './backup.types';
 import type { Billing } from './billing.types';
 import type { Database, TemporaryDatabase } from './database.types';
@@ -30,7 +29,11 @@ export interface Device {
   openSnapshot(): TemporaryDatabase;
   /** An empty database in memory. */
   openScratchDatabase(): TemporaryDatabase;
-  preferences: StateStorage;
+  preferences: {
+    getItem(key: string): string | null;
+    setItem(key: string, value: string): void;
+    removeItem(key: string): void;
+  };
   now(): number;
   /** Resolves once waiting taps and drawing have had their turn. */
   giveWay(): Promise<void>;

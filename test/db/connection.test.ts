@@ -43,3 +43,11 @@ test('a statement that has failed can be run again', () => {
 
   expect(namesIn(db)).toEqual(['first', 'second']);
 });
+
+test('a transaction that runs out of space says so', () => {
+  db.execSync('PRAGMA max_page_count = 4');
+
+  const write = () => db.withTransactionSync(() => db.runSync(INSERT, 'x'.repeat(100_000)));
+
+  expect(write).toThrow('disk is full');
+});

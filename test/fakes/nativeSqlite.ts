@@ -11,16 +11,6 @@ export function connectNatively(name: string): Connection {
     closeSync: () => sqlite.close(),
     isInTransactionSync: () => sqlite.isTransaction,
 
-    withTransactionSync(task) {
-      sqlite.exec('BEGIN');
-      try {
-        task();
-        sqlite.exec('COMMIT');
-      } finally {
-        if (sqlite.isTransaction) sqlite.exec('ROLLBACK');
-      }
-    },
-
     prepareSync(sql) {
       const statement = sqlite.prepare(sql);
       const columns = statement.columns().map((column) => column.name);

@@ -1,7 +1,10 @@
-/** The result of `work`, or null if it fails or takes longer than `ms`. */
-export function orNullAfter<T>(ms: number, work: Promise<T>): Promise<T | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), ms);
-    void work.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
+/** The result of `work`, which fails if it takes longer than `ms`. */
+export function withTimeout<T>(ms: number, work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`No answer within ${ms} ms.`)), ms);
+    void work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
+
+/** For a call to the system that waits for neither the user nor the network. */
+export const inTime = <T>(call: Promise<T>) => withTimeout(10_000, call);

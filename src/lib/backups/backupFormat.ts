@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import * as v from 'valibot';
 import { Refusal } from '@/lib/errors/refusal';
 
 // docs/backup-format.md describes all of this for readers outside the app.

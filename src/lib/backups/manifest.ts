@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { Refusal } from '@/lib/errors/refusal';
-import { preferencesOf } from '@/lib/settings/preferences';
+import { preferencesSchema } from '@/lib/settings/preferences';
 
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 
@@ -8,7 +8,7 @@ const header = { app: v.literal('awhile'), version: count };
 const shared = {
   ...header,
   createdAt: count,
-  settings: v.pipe(v.looseObject({}), v.transform(preferencesOf)),
+  settings: preferencesSchema,
 };
 
 /** Version 1 has its rows in the manifest. They are checked by loading them into a database. */

@@ -5,7 +5,7 @@ import { THEME_NAMES } from './themes';
 
 const hour = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(LATEST_DAY_START_HOUR));
 
-const preferencesSchema = v.object({
+export const preferencesSchema = v.object({
   theme: v.fallback(v.picklist(['system', ...THEME_NAMES]), 'system'),
   dayStartHour: v.fallback(hour, 0),
   healthEnabled: v.fallback(v.boolean(), false),

@@ -10,7 +10,7 @@ export function useLifecycle(): void {
   const [resumes, setResumes] = useState(0);
   useOnResume(() => setResumes(resumes + 1));
 
-  useEffect(() => void clearUp(app), [app]);
+  useEffect(() => clearUp(app), [app]);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;

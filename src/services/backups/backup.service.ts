@@ -1,7 +1,8 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { selectItems } from '@/db/item.queries';
 import { dailiesToPrune, dailyName } from '@/lib/backups/backupFormat';
-import { Refusal } from '@/lib/errors/refusal';
+import { explainFailure } from '@/lib/errors/failure';
+import { recordError } from '@/services/errors/errorLog.service';
 import { sweepPhotoFiles } from '@/services/photos/photo.service';
 import { currentDay, dayAt } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -32,9 +33,8 @@ export async function backUp(app: AppRuntime): Promise<void> {
       );
       sweepPhotoFiles(app);
     } catch (error) {
-      const why =
-        error instanceof Refusal ? error.message : 'Check that your phone has free space.';
-      app.settings.setState({ backupFailure: { at, why } });
+      recordError(app, 'The backup failed', error);
+      app.settings.setState({ backupFailure: { at, why: explainFailure(error) } });
     } finally {
       files.remove(DRAFT);
     }

@@ -1,3 +1,4 @@
+import { recordError } from '@/services/errors/errorLog.service';
 import { deleteDiscardedPhotos } from '@/services/photos/photo.service';
 import { syncAlerts } from '@/services/reminders/alertSync.service';
 import { syncWidgets } from '@/services/widgets/widget.service';
@@ -15,12 +16,15 @@ const FOLLOW_UPS: [FollowUp, (app: AppRuntime) => Promise<void> | void][] = [
  */
 export async function runFollowUps(app: AppRuntime): Promise<void> {
   const failedFollowUps: FollowUp[] = [];
-  for (const [name, run] of FOLLOW_UPS) {
-    try {
-      await run(app);
-    } catch {
-      failedFollowUps.push(name);
-    }
-  }
+  await Promise.all(
+    FOLLOW_UPS.map(async ([name, run]) => {
+      try {
+        await run(app);
+      } catch (error) {
+        recordError(app, `Updating ${name} failed`, error);
+        failedFollowUps.push(name);
+      }
+    }),
+  );
   app.status.setState({ failedFollowUps });
 }

@@ -1,5 +1,7 @@
+import { finishAll } from '@/lib/async/finishAll';
 import { backUpIfDue } from '@/services/backups/backup.service';
 import { refreshScreens } from '@/services/commit';
+import { recordError } from '@/services/errors/errorLog.service';
 import { refreshPlan } from '@/services/pro/billing.service';
 import { rebuildAlerts } from '@/services/reminders/reminderAccess.service';
 import { refreshSleep } from '@/services/sleep/sleep.service';
@@ -17,15 +19,21 @@ export function tick(app: AppRuntime): void {
 }
 
 /** Runs on launch only: a resume may be the return from the gallery, with a picture to take in. */
-export async function clearUp(app: AppRuntime): Promise<void> {
-  app.device.pictures.deleteLeftovers();
+export function clearUp(app: AppRuntime): void {
+  try {
+    app.device.pictures.deleteLeftovers();
+  } catch (error) {
+    recordError(app, 'Deleting cached pictures failed', error);
+  }
 }
 
 /** Runs on launch and on every resume. */
 export async function wake(app: AppRuntime): Promise<void> {
   app.status.setState(app.device.calendarStyle());
   refreshScreens(app);
-  await Promise.all([catchUp(app), refreshPlan(app), refreshSleep(app)]);
+  await finishAll([catchUp(app), refreshPlan(app), refreshSleep(app)]).catch((error: unknown) =>
+    recordError(app, 'Catching up failed', error),
+  );
   await app.settled();
 }
 

@@ -1,4 +1,4 @@
-import { orNullAfter } from '@/lib/async/timeout';
+import { withTimeout } from '@/lib/async/timeout';
 import { Refusal } from '@/lib/errors/refusal';
 import { MAP_OFFLINE, MAP_TIMEOUT_MS, placeAt } from '@/lib/places/places';
 import { tidy } from '@/lib/text/text';
@@ -19,7 +19,7 @@ export async function findHere(app: AppRuntime): Promise<{ fix: Fix; place?: Pla
   const { locator } = app.device;
   if (!(await locator.requestAccess())) return 'denied';
 
-  const fix = await orNullAfter(FIX_TIMEOUT_MS, locator.getFix());
+  const fix = await withTimeout(FIX_TIMEOUT_MS, locator.getFix()).catch(() => null);
   if (!fix) throw new Refusal('Your location couldn’t be found. Pick a place instead.');
   return { fix, place: placeAt(fix, listPlaces(app)) };
 }
@@ -32,7 +32,9 @@ export async function searchAddress(app: AppRuntime, text: string): Promise<Foun
   // Asked before the clock starts, since the user may take longer than the search is given.
   if (app.device.platform === 'android') await app.device.locator.requestAccess();
 
-  const found = await orNullAfter(MAP_TIMEOUT_MS, addressSearch.search(tidy(text)));
+  const found = await withTimeout(MAP_TIMEOUT_MS, addressSearch.search(tidy(text))).catch(
+    () => null,
+  );
   if (found === null) throw new Refusal(MAP_OFFLINE, 'text');
   if (typeof found === 'string') throw new Refusal(SEARCH_OBSTACLES[found], 'text');
   if (found.length === 0) throw new Refusal('No address found. Try adding the town.', 'text');

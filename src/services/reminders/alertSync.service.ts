@@ -6,6 +6,8 @@ import {
   selectScheduledAlerts,
 } from '@/db/alert.queries';
 import { selectRunningLogs } from '@/db/log.queries';
+import { finishAll } from '@/lib/async/finishAll';
+import { inTime } from '@/lib/async/timeout';
 import { isAtOrAfter } from '@/lib/collections';
 import { parseAlertId } from '@/lib/reminders/alertId';
 import { type Alert, type Alerts, deriveAlerts } from '@/lib/reminders/alerts';
@@ -37,20 +39,27 @@ export function getAlerts(app: AppRuntime): Alerts {
   );
 }
 
-/** Makes the system's alerts match the data, touching only what differs. */
+/** Makes the system's alerts match the data. An alert that fails holds up no other. */
 export async function syncAlerts(app: AppRuntime): Promise<void> {
+  const failures: unknown[] = [];
+  const carryOn = (step: Promise<void>) => step.catch((error: unknown) => failures.push(error));
+
   if (app.status.getState().areAlertsInDoubt) {
-    await refreshReminderBlock(app);
     doubtScheduledAlerts(app.db);
-    app.status.setState({ areAlertsInDoubt: false });
+    await carryOn(refreshReminderBlock(app));
+    app.status.setState({ areAlertsInDoubt: failures.length > 0 });
   }
 
   const alerts = getAlerts(app);
   const scheduled = selectScheduledAlerts(app.db);
 
-  await cancelOutdated(app, alerts, [...scheduled.keys()]);
-  for (const alert of alerts.pending) await send(app, alert, scheduled.get(alert.id));
-  await clearAnsweredFromTray(app, alerts);
+  // Cancelling comes first, because iOS has only so many places.
+  await carryOn(cancelOutdated(app, alerts, [...scheduled.keys()]));
+  await carryOn(
+    finishAll(alerts.pending.map((alert) => send(app, alert, scheduled.get(alert.id)))),
+  );
+  await carryOn(clearAnsweredFromTray(app, alerts));
+  if (failures.length > 0) throw failures[0];
 }
 
 async function cancelOutdated(
@@ -61,13 +70,16 @@ async function cancelOutdated(
   const pending = new Set(alerts.pending.map(({ id }) => id));
   const current = new Set(alerts.current.map(({ id }) => id));
 
-  for (const id of scheduledIds) {
-    // The system may be late with an alert that is due. It stays for as long as it is called for.
-    const mayStillArrive = current.has(id) && parseAlertId(id).firesAt <= app.now();
-    if (pending.has(id) || mayStillArrive) continue;
-    await app.device.scheduler.cancel(id);
-    forgetScheduledAlert(app.db, id);
-  }
+  // The system may be late with an alert that is due. It stays for as long as it is called for.
+  const mayStillArrive = (id: string) => current.has(id) && parseAlertId(id).firesAt <= app.now();
+  const outdated = scheduledIds.filter((id) => !pending.has(id) && !mayStillArrive(id));
+
+  await finishAll(
+    outdated.map(async (id) => {
+      await inTime(app.device.scheduler.cancel(id));
+      forgetScheduledAlert(app.db, id);
+    }),
+  );
 }
 
 async function send(app: AppRuntime, alert: Alert, lastSent?: string | null): Promise<void> {
@@ -81,11 +93,8 @@ async function send(app: AppRuntime, alert: Alert, lastSent?: string | null): Pr
 
   // Noted first, so that the alert can be cancelled even if the app dies during the call.
   recordScheduledAlert(app.db, id, null);
-  const result = await app.device.scheduler.schedule(
-    id,
-    isImminent ? earliest : fireAt,
-    text,
-    actions,
+  const result = await inTime(
+    app.device.scheduler.schedule(id, isImminent ? earliest : fireAt, text, actions),
   );
   recordScheduledAlert(app.db, id, json);
   if (result === 'blocked') await refreshReminderBlock(app);
@@ -99,9 +108,10 @@ function mayBeRunningLate(app: AppRuntime, { fireAt, answeredAt }: Alert): boole
 }
 
 async function clearAnsweredFromTray(app: AppRuntime, alerts: Alerts): Promise<void> {
-  for (const { id, shownAt } of await app.device.scheduler.listShown()) {
+  const { scheduler } = app.device;
+  const answered = (await inTime(scheduler.listShown())).filter(({ id, shownAt }) => {
     const alert = alerts.current.find((candidate) => candidate.id === id);
-    const isAnswered = !alert || isAtOrAfter(alert.answeredAt, shownAt);
-    if (isAnswered && parseAlertId(id).source !== 'notice') await app.device.scheduler.dismiss(id);
-  }
+    return alert ? isAtOrAfter(alert.answeredAt, shownAt) : parseAlertId(id).source !== 'notice';
+  });
+  await finishAll(answered.map(({ id }) => inTime(scheduler.dismiss(id))));
 }

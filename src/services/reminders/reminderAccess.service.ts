@@ -1,8 +1,9 @@
+import { inTime } from '@/lib/async/timeout';
 import type { AppRuntime } from '@/types/app.types';
 import type { ReminderBlock } from '@/types/scheduler.types';
 
 export async function refreshReminderBlock(app: AppRuntime): Promise<void> {
-  const state = await app.device.scheduler.permissionState();
+  const state = await inTime(app.device.scheduler.permissionState());
   app.status.setState({ reminderBlock: state === 'granted' ? null : state });
 }
 

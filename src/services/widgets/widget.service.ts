@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { countLogsPerRange, selectLastTimeBefore } from '@/db/activity.queries';
+import { inTime } from '@/lib/async/timeout';
 import { isBounce } from '@/lib/logs/bounce';
 import { recentSleep, staleFrom } from '@/lib/sleep/sessions';
 import { alphabet } from '@/lib/text/text';
@@ -84,6 +85,6 @@ export function logWidgetPress(app: AppRuntime, { itemId, at }: WidgetPress): vo
 export async function syncWidgets(app: AppRuntime): Promise<void> {
   const { widgets } = app.device;
   // Showing empties the queue, so it waits until every press is saved.
-  for (const press of await widgets.queuedPresses()) logWidgetPress(app, press);
-  await widgets.show(buildWidgetTimeline(app));
+  for (const press of await inTime(widgets.queuedPresses())) logWidgetPress(app, press);
+  await inTime(widgets.show(buildWidgetTimeline(app)));
 }

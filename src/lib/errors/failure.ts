@@ -1,0 +1,17 @@
+import { Refusal } from './refusal';
+
+// As SQLite, Android and iOS each word it.
+const OUT_OF_SPACE = /disk is full|ENOSPC|no space left|enough space|out of space|Code=640/i;
+const DAMAGED_DATABASE = /malformed|not a database/i;
+
+export const messageOf = (error: unknown) =>
+  error instanceof Error ? error.message : String(error);
+
+/** Why something failed, for the user. It names a cause only when the error does. */
+export function explainFailure(error: unknown): string {
+  const message = messageOf(error);
+  if (error instanceof Refusal) return message;
+  if (OUT_OF_SPACE.test(message)) return 'Your phone is out of space. Free some, then try again.';
+  if (DAMAGED_DATABASE.test(message)) return 'Awhile’s data is damaged. Restore a backup.';
+  return 'Try again. The cause is in Awhile’s error log.';
+}
