@@ -62,6 +62,12 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            { target: './src/screens/shared', from: './src/screens', except: ['./shared'] },
+            {
+              target: './src/screens/app/settings/components',
+              from: './src/screens/app/settings',
+              except: ['./components'],
+            },
             { target: ['./src', './index.ts'], from: ['./dev', './test'] },
             { target: './src/*.{ts,tsx}', from: './src/device' },
           ],

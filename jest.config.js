@@ -29,8 +29,10 @@ function phoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
     moduleNameMapper: {
       ...moduleNameMapper,
-      // From its source, as Metro loads it. In the compiled copy, Babel misses the worklets.
+      // From their source, as Metro loads them. In the compiled copy, Babel misses the worklets.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+import { getResponderNode } from 'react-native-web/dist/modules/useResponderEvents/ResponderSystem';
 
 // What the app and its libraries call on a phone, and react-native-web lacks.
 
@@ -39,3 +40,21 @@ for (const style of document.querySelectorAll('style')) {
     style.textContent = style.textContent.replace(rootOnly, '$1');
   }
 }
+
+// HeroUI's icons give their drawing two props that only a phone knows, and React warns about them.
+const printError = console.error;
+console.error = (...parts) => {
+  if (!['accessibilityElementsHidden', 'importantForAccessibility'].includes(parts[1]))
+    printError(...parts);
+};
+
+// On a phone, a control is pressed only if it got the touch. In a browser any click presses it, even
+// one that the bounce guard took.
+let responder: unknown = null;
+window.addEventListener('mousedown', () => (responder = getResponderNode()));
+function dropTakenClick(event: MouseEvent) {
+  const control = (event.target as Element).closest('#root [tabindex="0"]');
+  const isByKeyboard = event.detail === 0;
+  if (control && control !== responder && !isByKeyboard) event.stopPropagation();
+}
+window.addEventListener('click', dropTakenClick, { capture: true });

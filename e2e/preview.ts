@@ -12,8 +12,16 @@ export const test = base.extend({
       route.fulfill({ contentType: 'image/svg+xml', body: BLANK_TILE }),
     );
 
-    // The sample, and so what is on screen, depends on the hour.
+    // The sample, and so what is on screen, depends on the hour. Taps keep their true times, which
+    // Playwright's clock would replace with the time when they are handled.
+    const context = page.context();
+    await context.addInitScript(() => {
+      window.trueTime = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+    });
     await page.clock.setSystemTime('2027-02-20T12:00Z');
+    await context.addInitScript(() => {
+      Object.defineProperty(Event.prototype, 'timeStamp', window.trueTime);
+    });
     await run(page);
 
     expect(complaints).toEqual([]);
@@ -36,8 +44,29 @@ export async function openSample(page, sample) {
 export const control = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last();
 
+/** Pauses after each tap, so that the next is not taken for a bounce. */
 export async function tap(page, ...names) {
-  for (const name of names) await control(page, name).click();
+  for (const name of names) {
+    await control(page, name).click();
+    await page.waitForTimeout(500);
+  }
+}
+
+/** Two taps, with time between them for something else to appear under the finger. */
+export async function doubleTap(page, locator) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  const spot = { x: x + width / 2, y: y + height * 0.7, button: 'left', clickCount: 1 };
+  const devTools = await page.context().newCDPSession(page);
+
+  // The taps carry their own times, as a phone's do, however slowly this machine draws.
+  const start = Date.now() / 1000;
+  for (const timestamp of [start, start + 0.3]) {
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      await devTools.send('Input.dispatchMouseEvent', { ...spot, type, timestamp });
+    }
+    await page.waitForTimeout(400);
+  }
 }
 
 export async function drag(page, locator, { dx = 0, dy = 0 }) {

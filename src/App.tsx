@@ -1,21 +1,27 @@
-import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { BounceGuard } from '@/components/BounceGuard';
+import { ReportErrorContext } from '@/components/Boundary';
 import { FontGate } from '@/components/FontGate';
+import { Overlays } from '@/components/overlays/Overlays';
 import { Navigation } from '@/navigation/Navigation';
 import { DataErrorScreen } from '@/screens/startup/DataError.screen';
+import { recordError } from '@/services/errors/errorLog.service';
 import { AppContext } from '@/stores/useApp';
 import type { AppRuntime } from '@/types/app.types';
 
 export function App({ app }: { app: AppRuntime }) {
+  const report = (error: unknown) => recordError(app, 'Drawing failed', error);
   return (
     <Providers>
-      <ErrorBoundary FallbackComponent={DataErrorScreen}>
+      <ErrorBoundary FallbackComponent={DataErrorScreen} onError={report}>
         <AppContext value={app}>
-          <Navigation />
+          <ReportErrorContext value={report}>
+            <Navigation />
+          </ReportErrorContext>
         </AppContext>
       </ErrorBoundary>
     </Providers>
@@ -35,9 +41,11 @@ function Providers({ children }: PropsWithChildren) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <HeroUINativeProviderRaw config={{ devInfo: { stylingPrinciples: false } }}>
-            <FontGate>{children}</FontGate>
-          </HeroUINativeProviderRaw>
+          <BounceGuard>
+            <Overlays>
+              <FontGate>{children}</FontGate>
+            </Overlays>
+          </BounceGuard>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

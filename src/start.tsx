@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { registerHandlers } from '@/headless/handlers';
+import { recordError } from '@/services/errors/errorLog.service';
 import type { Device } from '@/types/device.types';
 import { App, BrokenApp } from './App';
 import { createRuntime } from './runtime';
@@ -13,6 +14,7 @@ export function startApp(device: Device): void {
     registerHandlers(app);
     registerRootComponent(() => <App app={app} />);
   } catch (error) {
+    recordError({ device }, 'Starting failed', error);
     registerRootComponent(() => <BrokenApp error={error} />);
   }
 }

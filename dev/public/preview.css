@@ -11,10 +11,10 @@ body,
   margin: 0 auto;
 }
 
-/* Fields draw their own focus ring, as on a phone. */
-input,
-textarea {
-  outline: none;
+/* HeroUI draws a field's focus ring only on a phone. */
+input:focus,
+textarea:focus {
+  outline: 1.5px solid var(--accent);
 }
 
 .date-picker {

@@ -1,7 +1,6 @@
-import { Surface } from 'heroui-native/surface';
+import { Card as HeroCard } from 'heroui-native/card';
 import { cn } from 'heroui-native/utils';
 import type { PropsWithChildren } from 'react';
-import { TitleBlock } from './TitleBlock';
 
 interface CardProps extends PropsWithChildren {
   title?: string;
@@ -11,9 +10,18 @@ interface CardProps extends PropsWithChildren {
 
 export function Card({ title, detail, className, children }: CardProps) {
   return (
-    <Surface className={cn('gap-4', className)}>
-      {title !== undefined && <TitleBlock variant="heading" title={title} detail={detail} />}
+    <HeroCard className={cn('gap-4', className)}>
+      {title !== undefined && (
+        <HeroCard.Header>
+          <HeroCard.Title role="heading" className="font-semibold">
+            {title}
+          </HeroCard.Title>
+          {detail !== undefined && (
+            <HeroCard.Description className="text-sm">{detail}</HeroCard.Description>
+          )}
+        </HeroCard.Header>
+      )}
       {children}
-    </Surface>
+    </HeroCard>
   );
 }

@@ -1,9 +1,9 @@
+import { Chip as HeroChip } from 'heroui-native/chip';
 import { cn } from 'heroui-native/utils';
 import type { PropsWithChildren } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Action } from './Button';
 import { Icon, type IconSource } from './Icon';
-import { Text } from './Text';
 
 interface ChipProps extends Action {
   icon?: IconSource;
@@ -15,22 +15,22 @@ interface ChipProps extends Action {
 export function Chip({ label, icon, isSelected, className, onPress }: ChipProps) {
   const tone = isSelected ? 'accent-foreground' : 'foreground';
   return (
-    <Pressable
+    <HeroChip
+      color={isSelected ? 'accent' : 'default'}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
       className={cn(
-        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-4 active:opacity-60',
-        isSelected ? 'bg-accent' : 'bg-default',
+        'min-h-11 min-w-11 max-w-full gap-1.5 rounded-full px-4 active:opacity-60',
         className,
       )}
       onPress={() => onPress()}
     >
       {icon && <Icon icon={icon} size={16} tone={tone} />}
-      <Text variant="strong" tone={tone} numberOfLines={1} className="shrink">
+      <HeroChip.Label numberOfLines={1} className="shrink font-semibold">
         {label}
-      </Text>
-    </Pressable>
+      </HeroChip.Label>
+    </HeroChip>
   );
 }
 

@@ -1,3 +1,4 @@
+import { Separator } from 'heroui-native/separator';
 import { cn } from 'heroui-native/utils';
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
@@ -15,7 +16,9 @@ export function Divided({ isRow = false, className, children }: DividedProps) {
         .filter(isValidElement)
         .map((child, index) => (
           <Fragment key={child.key}>
-            {index > 0 && <View className={cn('bg-border', isRow ? 'my-1 w-px' : 'h-px')} />}
+            {index > 0 && (
+              <Separator orientation={isRow ? 'vertical' : 'horizontal'} thickness={1} />
+            )}
             {child}
           </Fragment>
         ))}

@@ -1,12 +1,13 @@
+import { Checkbox } from 'heroui-native/checkbox';
+import { ListGroup } from 'heroui-native/list-group';
+import { Radio } from 'heroui-native/radio';
 import { Switch } from 'heroui-native/switch';
 import { cn } from 'heroui-native/utils';
-import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { type PressableProps, View } from 'react-native';
 import { joinParts } from '@/lib/text/text';
 import { Icon, IconChip, type IconSource } from './Icon';
-import { Text, type Tone } from './Text';
+import { type Tone, TONES } from './Text';
 
 export interface RowContent {
   title: string;
@@ -34,30 +35,25 @@ function BaseRow({
   aside,
   ...control
 }: BaseRowProps) {
-  const Frame = control.onPress ? Pressable : View;
   return (
     <View className="flex-row items-center">
-      <Frame
-        accessible
+      <ListGroup.Item
         aria-label={joinParts([title, detail], ', ')}
-        className={cn(
-          'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3',
-          control.onPress && 'active:opacity-60',
-        )}
+        className={cn('min-h-14 flex-1 py-3', control.onPress && 'active:opacity-60')}
         {...control}
       >
         {icon && <Icon icon={icon} />}
         {chip && <IconChip icon={chip} />}
-        <View className="flex-1">
-          <Text variant="label">{title}</Text>
+        <ListGroup.ItemContent>
+          <ListGroup.ItemTitle>{title}</ListGroup.ItemTitle>
           {detail ? (
-            <Text variant="detail" tone={detailTone}>
+            <ListGroup.ItemDescription className={TONES[detailTone]}>
               {detail}
-            </Text>
+            </ListGroup.ItemDescription>
           ) : null}
-        </View>
+        </ListGroup.ItemContent>
         {trailing}
-      </Frame>
+      </ListGroup.Item>
       {aside && <View className="-ml-3 flex-row items-center pr-2">{aside}</View>}
     </View>
   );
@@ -66,25 +62,31 @@ function BaseRow({
 /** A pressable row ends in a chevron, unless `trailing` says otherwise. */
 export function Row({ onPress, ...content }: RowContent & { onPress?: () => void }) {
   if (!onPress) return <BaseRow {...content} />;
-  const { trailing = <Icon icon={ChevronRight} size={18} tone="muted" /> } = content;
+  const { trailing = <ListGroup.ItemSuffix /> } = content;
   return <BaseRow role="button" onPress={() => onPress()} {...content} trailing={trailing} />;
 }
+
+const EMPTY_BOX = 'border-2 border-muted';
 
 interface ToggleRowProps extends RowContent {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, trailing, ...content }: ToggleRowProps) {
+/** The whole row is the control, so the switch or box at its end only shows the state. */
+function ToggleRow({
+  value,
+  onChange,
+  trailing,
+  ...content
+}: ToggleRowProps & Pick<BaseRowProps, 'role'>) {
   return (
     <BaseRow
-      role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden className="pointer-events-none flex-row items-center gap-2">
+        <View aria-hidden className="pointer-events-none">
           {trailing}
-          <Switch isSelected={value} focusable={false} />
         </View>
       }
       {...content}
@@ -92,28 +94,20 @@ export function SwitchRow({ value, onChange, trailing, ...content }: ToggleRowPr
   );
 }
 
-interface CheckRowProps extends ToggleRowProps {
-  role?: 'checkbox' | 'radio';
+export function SwitchRow(props: ToggleRowProps) {
+  return <ToggleRow {...props} role="switch" trailing={<Switch isSelected={props.value} />} />;
 }
 
-export function CheckRow({ role = 'checkbox', value, onChange, ...content }: CheckRowProps) {
-  return (
-    <BaseRow
-      role={role}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      trailing={
-        <View
-          className={cn(
-            'size-6 items-center justify-center',
-            role === 'radio' ? 'rounded-full' : 'rounded-lg',
-            value ? 'bg-accent' : 'border-2 border-muted',
-          )}
-        >
-          {value && <Icon icon={Check} size={16} tone="accent-foreground" strokeWidth={3} />}
-        </View>
-      }
-      {...content}
-    />
+export function CheckRow(props: ToggleRowProps) {
+  const box = <Checkbox isSelected={props.value} className={cn(!props.value && EMPTY_BOX)} />;
+  return <ToggleRow {...props} role="checkbox" trailing={box} />;
+}
+
+export function RadioRow(props: ToggleRowProps) {
+  const dot = (
+    <Radio isSelected={props.value}>
+      <Radio.Indicator className={cn(!props.value && EMPTY_BOX)} />
+    </Radio>
   );
+  return <ToggleRow {...props} role="radio" trailing={dot} />;
 }

@@ -1,8 +1,9 @@
+import { ListGroup } from 'heroui-native/list-group';
 import { cn } from 'heroui-native/utils';
 import { Children, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Divided } from './Divided';
-import { useIsInSheet } from './overlays/sheets';
+import { useIsInSheet } from './overlays/sheetContext';
 import { Text } from './Text';
 
 interface SectionProps extends PropsWithChildren {
@@ -24,11 +25,13 @@ export function Section({ caption, children }: SectionProps) {
 
 /** Rows in one rounded card. With no rows it shows nothing, not even its caption. */
 export function RowGroup({ caption, children }: SectionProps) {
-  const ground = useIsInSheet() ? 'border border-border' : 'bg-surface';
+  const isInSheet = useIsInSheet();
   if (Children.toArray(children).length === 0) return null;
   return (
     <Section caption={caption}>
-      <Divided className={cn('overflow-hidden rounded-3xl', ground)}>{children}</Divided>
+      <ListGroup className={cn('p-0', isInSheet && 'border border-border')}>
+        <Divided>{children}</Divided>
+      </ListGroup>
     </Section>
   );
 }

@@ -14,7 +14,7 @@ const VARIANTS = {
   caption: 'font-medium text-xs',
 };
 
-const TONES = {
+export const TONES = {
   foreground: 'text-foreground',
   muted: 'text-muted',
   accent: 'text-accent',

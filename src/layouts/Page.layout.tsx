@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollIntoViewContext, useScrollIntoView } from '@/components/useScrollIntoView';
 import { Header, type HeaderProps } from './Header';
 
 /** Room between a focused field and the keyboard, for the field's error and the footer. */
@@ -27,14 +29,7 @@ export function Page({ footer, scrolls = true, children, ...header }: PageProps)
     <View className="flex-1 bg-background" style={{ paddingBottom: footer ? 0 : bottom }}>
       <Header {...header} />
       {scrolls ? (
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          style={{ flex: 1 }}
-          contentContainerStyle={{ flexGrow: 1 }}
-        >
-          <View className="grow gap-4 p-4 pb-8">{children}</View>
-        </KeyboardAwareScrollView>
+        <PageScroll>{children}</PageScroll>
       ) : (
         <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
           {children}
@@ -51,5 +46,24 @@ export function Page({ footer, scrolls = true, children, ...header }: PageProps)
         </KeyboardStickyView>
       )}
     </View>
+  );
+}
+
+function PageScroll({ children }: PropsWithChildren) {
+  const { scroller, content, onLayout, scrollIntoView } =
+    useScrollIntoView<KeyboardAwareScrollViewRef>();
+  return (
+    <KeyboardAwareScrollView
+      ref={scroller}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+      contentContainerStyle={{ flexGrow: 1 }}
+      onLayout={onLayout}
+    >
+      <View ref={content} collapsable={false} className="grow gap-4 p-4 pb-8">
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </View>
+    </KeyboardAwareScrollView>
   );
 }

@@ -1,8 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
-import { Overlays } from '@/components/overlays/Overlays';
 import { useLifecycle } from '@/screens/startup/useLifecycle';
+import { AppSheets } from './AppSheets';
 import { RootStack } from './RootStack';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -15,9 +15,9 @@ export function Navigation() {
     <NavigationContainer theme={theme}>
       {/* iOS 27 ignores an app-wide style, so there the stack's screens set it. */}
       {Platform.OS === 'android' && <StatusBar style={statusBarStyle} />}
-      <Overlays>
+      <AppSheets>
         <RootStack statusBarStyle={statusBarStyle} />
-      </Overlays>
+      </AppSheets>
     </NavigationContainer>
   );
 }

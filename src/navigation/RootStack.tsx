@@ -24,6 +24,7 @@ import { StatsScreen } from '@/screens/app/stats/Stats.screen';
 import { LogsScreen } from '@/screens/app/timeline/Logs.screen';
 import { AllowRemindersScreen } from '@/screens/onboarding/AllowReminders.screen';
 import { PickLookScreen } from '@/screens/onboarding/PickLook.screen';
+import { ScreenBoundary } from '@/screens/shared/components/ScreenBoundary';
 import { useSetting } from '@/stores/useApp';
 import type { StackParams } from '@/types/navigation.types';
 import { Tabs } from './Tabs';
@@ -41,7 +42,10 @@ export function RootStack({ statusBarStyle }: { statusBarStyle: 'light' | 'dark'
   const animation = useReducedMotion() ? 'none' : 'default';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation, statusBarStyle }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation, statusBarStyle }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />

@@ -2,10 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HistoryScreen } from '@/screens/app/history/History.screen';
 import { MapScreen } from '@/screens/app/places/Map.screen';
-import { usePaywall } from '@/screens/app/pro/hooks/usePaywall';
 import { useScreenRequests } from '@/screens/app/reminders/hooks/useScreenRequests';
 import { TimelineScreen } from '@/screens/app/timeline/Timeline.screen';
 import { TodayScreen } from '@/screens/app/today/Today.screen';
+import { ScreenBoundary } from '@/screens/shared/components/ScreenBoundary';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { useSetting } from '@/stores/useApp';
 import type { TabParams } from '@/types/navigation.types';
 import { TabBar } from './TabBar';
@@ -15,14 +16,16 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs() {
   const insets = useSafeAreaInsets();
   const isPro = useSetting('isPro');
-  const openPaywall = usePaywall();
+  const openSheet = useOpenSheet();
   useScreenRequests();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => (
-        <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+          <ScreenBoundary>{children}</ScreenBoundary>
+        </SafeAreaInsetsContext>
       )}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
@@ -31,7 +34,7 @@ export function Tabs() {
       <Tab.Screen
         name="Map"
         component={MapScreen}
-        listeners={{ tabPress: () => !isPro && openPaywall('map') }}
+        listeners={{ tabPress: () => !isPro && openSheet('Paywall', { feature: 'map' }) }}
       />
     </Tab.Navigator>
   );

@@ -54,6 +54,16 @@ test('a future time is refused with a message', async () => {
   expect(text('That time is in the future. Pick an earlier one.')).toBeOnTheScreen();
 });
 
+test('the message goes once the time is put right', async () => {
+  await openEditor();
+  await pick(/^When time/, '2027-03-01T12:30');
+  await press('Save');
+
+  await press('5m ago');
+
+  expect(text(/in the future/)).toBeNull();
+});
+
 test('an amount that is no number is refused with a message', async () => {
   await openEditor();
 

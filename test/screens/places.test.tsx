@@ -12,6 +12,7 @@ import {
   openFromMenu,
   openTab,
   press,
+  settle,
   text,
   wait,
 } from '../support/screens';
@@ -19,8 +20,10 @@ import { countRows, createTestApp } from '../support/testApp';
 import { MINUTE } from '../support/time';
 
 const placeNames = (app) => listEntries(app).map((entry) => entry.placeName);
-const mapSays = (event) =>
-  act(async () => fireEvent(screen.getByTestId('web-page'), 'message', JSON.stringify(event)));
+async function mapSays(event) {
+  fireEvent(screen.getByTestId('web-page'), 'message', JSON.stringify(event));
+  await settle();
+}
 
 describe('"Also ask where"', () => {
   async function tapCoffee(prepare = (_app) => {}) {

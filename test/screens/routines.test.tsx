@@ -4,7 +4,7 @@ import { logItem } from '@/services/logs/logging.service';
 import { getSteps } from '@/services/routines/routine.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import { addMorning, addPaperBook, addRoutine, logAt } from '../support/fixtures';
-import { button, heading, hold, openApp, pick, press, text, wait } from '../support/screens';
+import { button, heading, hold, openApp, pick, press, text, touch, wait } from '../support/screens';
 import { countRows, createTestApp } from '../support/testApp';
 import { localTime, MINUTE } from '../support/time';
 
@@ -39,11 +39,10 @@ test('with no step left, a tap says "All done today"', async () => {
 });
 
 test('two taps 150 ms apart make one run, whose Undo stays on screen', async () => {
-  const { app } = await openWithPillTaken();
+  await openWithPillTaken();
 
-  await press(/^Morning/);
-  await wait(app, 150);
-  await press(/^Morning/);
+  await touch(/^Morning/, { ms: 0 });
+  await touch(/^Morning/, { ms: 150 });
 
   expect(button('Undo')).toBeOnTheScreen();
 });

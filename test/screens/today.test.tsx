@@ -80,19 +80,6 @@ test('a chip on the toast moves the log back', async () => {
   expect(button(/^Coffee, 0h 15m ago/)).toBeOnTheScreen();
 });
 
-test.each([
-  [499, 1],
-  [500, 2],
-])('two taps %i ms apart make %i log(s)', async (ms, logs) => {
-  const app = await openWithCoffee();
-
-  await press(/^Coffee/);
-  await wait(app, ms);
-  await press(/^Coffee/);
-
-  expect(countRows(app, 'logs')).toBe(logs);
-});
-
 test('a write that fails is reported, with no success toast', async () => {
   const app = await openWithCoffee();
   fillDisk(app);

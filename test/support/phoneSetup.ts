@@ -12,10 +12,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+
+// Nothing has a native view here, and the sheets warn about a scroll view without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // FlashList draws the rows that fit its measured size, and nothing is measured here.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -32,11 +31,18 @@ const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: phone, screen: phone });
 
 // Jest compiles no CSS, so the themes and their colours are registered by hand.
+const DERIVED_COLORS = [
+  'overlay',
+  ...['accent', 'default', 'danger', 'danger-soft'].map((name) => `${name}-hover`),
+  ...['accent', 'success', 'warning', 'danger'].map((name) => `${name}-soft-foreground`),
+];
 Uniwind.themes.push(...THEME_NAMES);
 for (const theme of THEME_NAMES) {
   const colors = readThemeColors(theme);
-  const mixed = ['accent-hover', 'default-hover', 'danger-hover', 'danger-soft-hover'];
-  const entries = [...Object.entries(colors), ...mixed.map((name) => [name, colors.default])];
+  const entries = [
+    ...Object.entries(colors),
+    ...DERIVED_COLORS.map((name) => [name, colors.default]),
+  ];
   Uniwind.updateCSSVariables(theme, {
     '--theme': 'default',
     ...Object.fromEntries(entries.map(([name, color]) => [`--color-${name}`, color])),

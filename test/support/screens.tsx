@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '@/App';
 import { at } from './time';
 
@@ -39,8 +40,23 @@ export async function press(name, role = 'button') {
   await settle();
 }
 
+/** A press at a place and time, which the views above the control may take first, as on a phone. */
+export async function touch(name, { x = 100, y = 100, ms }) {
+  const event = { nativeEvent: { pageX: x, pageY: y, timestamp: ms } };
+  const above = [];
+  for (let node = control(name, 'button'); node; node = node.parent) {
+    if (typeof node.type === 'string') above.unshift(node);
+  }
+  if (!above.some(({ props }) => props.onStartShouldSetResponderCapture?.(event)))
+    await press(name);
+}
+
 export async function hold(name) {
-  await user.longPress(control(name, 'button'));
+  const held = control(name, 'button');
+  const isTile = held.props.accessibilityActions !== undefined;
+  if (isTile)
+    await act(async () => fireGestureHandler(getByGestureTestId(held.props.accessibilityLabel)));
+  else await user.longPress(held);
   await settle();
 }
 

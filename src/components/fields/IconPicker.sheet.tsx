@@ -6,8 +6,8 @@ import { NothingFound } from '../EmptyState';
 import { IconChip } from '../Icon';
 import { ITEM_ICONS } from '../itemIcons';
 import { Sheet } from '../overlays/Sheet';
-import { useCloseSheet } from '../overlays/sheets';
-import { SearchField } from './TextField';
+import { useCloseSheet } from '../overlays/sheetContext';
+import { SearchField } from './SearchField';
 
 /** An icon is also found by the catalog's things that use it: "tea" finds the leaf. */
 const CHOICES = Object.keys(ITEM_ICONS).map((icon) => {

@@ -1,22 +1,24 @@
 import Slider from '@react-native-community/slider';
 import { useThemeColor } from 'heroui-native/hooks';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { type FieldValues, useController } from 'react-hook-form';
+import { Repeatable } from '../BounceGuard';
 import { Text } from '../Text';
-import { Field, type FieldText } from './Field';
+import { Field, type FieldOf, type FieldText } from './Field';
 
-interface ScaleFieldProps extends PropsWithChildren<FieldText> {
-  value: number;
-  onChange: (value: number) => void;
-}
-
-export function ScaleField({ value, onChange, children, ...field }: ScaleFieldProps) {
+export function ScaleField<Draft extends FieldValues>({
+  control,
+  name,
+  children,
+  ...text
+}: PropsWithChildren<FieldOf<Draft, number | null> & FieldText>) {
+  const { value, onChange } = useController({ control, name }).field;
   const [accent, muted] = useThemeColor(['accent', 'muted']);
   return (
-    <Field {...field}>
-      <View className="flex-row items-center gap-3 pl-1">
+    <Field {...text}>
+      <Repeatable className="flex-row items-center gap-3 pl-1">
         <Slider
-          accessibilityLabel={field.label}
+          accessibilityLabel={text.label}
           minimumValue={1}
           maximumValue={10}
           step={1}
@@ -32,7 +34,7 @@ export function ScaleField({ value, onChange, children, ...field }: ScaleFieldPr
           {value}/10
         </Text>
         {children}
-      </View>
+      </Repeatable>
     </Field>
   );
 }

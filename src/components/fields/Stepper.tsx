@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
 import { stepDecimal } from '@/lib/text/numbers';
+import { Repeatable } from '../BounceGuard';
 import { IconButton } from '../Button';
 import { Input } from './Input';
 
@@ -16,7 +16,7 @@ interface StepperProps {
 export function Stepper({ name, value, onChange }: StepperProps) {
   const step = (by: number) => onChange(stepDecimal(value, by));
   return (
-    <View className="flex-row items-center">
+    <Repeatable className="flex-row items-center">
       <IconButton
         icon={Minus}
         label={`Less ${name}`}
@@ -30,9 +30,9 @@ export function Stepper({ name, value, onChange }: StepperProps) {
         inputMode="decimal"
         className="w-15 bg-transparent px-0 text-center font-bold"
         value={value}
-        onChange={onChange}
+        onChangeText={onChange}
       />
       <IconButton icon={Plus} label={`More ${name}`} onPress={() => step(1)} />
-    </View>
+    </Repeatable>
   );
 }

@@ -1,7 +1,7 @@
-import { CheckRow, type RowContent } from '../Row';
+import { RadioRow, type RowContent } from '../Row';
 import { RowGroup } from '../Section';
 import { Sheet } from './Sheet';
-import { useCloseSheet } from './sheets';
+import { useCloseSheet } from './sheetContext';
 
 interface ChoiceSheetProps<Value> {
   title: string;
@@ -28,9 +28,9 @@ export function ChoiceSheet<Value>({
     <Sheet {...sheet}>
       <RowGroup>
         {choices.map(({ value, ...row }) => (
-          <CheckRow
+          <RadioRow
             key={row.title}
-            role="radio"
+
             value={value === chosen}
             onChange={() => choose(value)}
             {...row}

@@ -1,7 +1,7 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
 import { type LayoutChangeEvent, TextInput, View } from 'react-native';
-import { useScrollIntoView } from '../useScrollIntoView';
+import { ScrollIntoViewContext, useScrollIntoView } from '../useScrollIntoView';
 
 /**
  * A sheet's content. A tall sheet cannot rise above the keyboard, so it gets shorter instead, and
@@ -23,7 +23,7 @@ export function SheetScroll({ children }: PropsWithChildren) {
       onLayout={keepFieldInView}
     >
       <View ref={content} collapsable={false}>
-        {children}
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>
     </BottomSheetScrollView>
   );

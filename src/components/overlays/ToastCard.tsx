@@ -1,49 +1,59 @@
+import { Toast, type ToastComponentProps } from 'heroui-native/toast';
 import { cn } from 'heroui-native/utils';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Badge } from '../Badge';
 import type { Action } from '../Button';
 import { ActionChips } from '../Chip';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useIsCramped } from '../useIsCramped';
-import { useTapShield } from './tapShield';
-import { type Toast, useToasts } from './toasts';
+import { useTopSheet } from './overlayStore';
 
-export function ToastCard({ toast }: { toast: Toast }) {
-  const { title, detail, mark, isError, actions = [], chipRows = [] } = toast;
-  const { hide } = useToasts();
-  const shield = useTapShield();
+export interface ToastContent {
+  title: string;
+  detail?: string;
+  /** A warning beside the title, such as "early". */
+  mark?: string;
+  isError?: boolean;
+  /** Buttons beside the title. */
+  actions?: Action[];
+  /** Lines of chips under the title. */
+  chipRows?: Action[][];
+}
+
+export function ToastCard({ content, ...props }: ToastComponentProps & { content: ToastContent }) {
+  const { title, detail, mark, isError, actions = [], chipRows = [] } = content;
+  const isSheetOpen = useTopSheet() !== undefined;
+  const isKeyboardUp = useKeyboardState((keyboard) => keyboard.isVisible);
   const isCramped = useIsCramped();
+  if (isSheetOpen && !isError) return null;
 
-  // Hiding comes first, since the action may show a toast of its own.
   const closing = ({ label, onPress }: Action): Action => ({
     label,
     onPress: () => {
-      hide();
-      shield();
+      props.hide(props.id);
       onPress();
     },
   });
 
   return (
-    <View className="gap-1.5 rounded-3xl border border-muted/40 bg-surface p-2.5 shadow-overlay">
+    <Toast
+      {...props}
+      role={isError ? 'alert' : 'status'}
+      placement={isSheetOpen || isKeyboardUp ? 'top' : 'bottom'}
+      className="gap-1.5 border border-muted/40 p-2.5"
+    >
       <View className="min-h-11 flex-row flex-wrap content-center items-center justify-end pl-1.5">
         <Icon icon={isError ? CircleAlert : CircleCheck} tone={isError ? 'danger' : 'accent'} />
-        <View
-          role={isError ? 'alert' : 'status'}
-          className={cn('flex-1 px-2.5', isCramped && 'min-w-4/5')}
-        >
+        <View className={cn('flex-1 px-2.5', isCramped && 'min-w-4/5')}>
           <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text className="shrink font-semibold">{title}</Text>
+            <Toast.Title className="shrink font-semibold">{title}</Toast.Title>
             {mark !== undefined && <Badge label={mark} tone="warning" />}
           </View>
-          {detail ? (
-            <Text variant="detail" tone="muted">
-              {detail}
-            </Text>
-          ) : null}
+          {detail ? <Toast.Description>{detail}</Toast.Description> : null}
         </View>
         <View className="flex-row">
           {actions.map(closing).map(({ label, onPress }) => (
@@ -63,6 +73,6 @@ export function ToastCard({ toast }: { toast: Toast }) {
       {chipRows.map((chips, row) => (
         <ActionChips key={row} actions={chips.map(closing)} />
       ))}
-    </View>
+    </Toast>
   );
 }

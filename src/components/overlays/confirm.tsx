@@ -1,5 +1,4 @@
 import { Dialog } from 'heroui-native/dialog';
-import { PortalHost } from 'heroui-native/portal';
 import { createContext, type PropsWithChildren, use, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button } from '../Button';
@@ -64,7 +63,6 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
           </Dialog.Portal>
         </Dialog>
       )}
-      <PortalHost />
     </ConfirmContext>
   );
 }

@@ -7,11 +7,15 @@ const DAMAGED_DATABASE = /malformed|not a database/i;
 export const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : String(error);
 
-/** Why something failed, for the user. It names a cause only when the error does. */
-export function explainFailure(error: unknown): string {
+/** Why something failed, in the user's words. Null unless the error itself says. */
+export function knownCause(error: unknown): string | null {
   const message = messageOf(error);
   if (error instanceof Refusal) return message;
   if (OUT_OF_SPACE.test(message)) return 'Your phone is out of space. Free some, then try again.';
   if (DAMAGED_DATABASE.test(message)) return 'Awhile’s data is damaged. Restore a backup.';
-  return 'Try again. The cause is in Awhile’s error log.';
+  return null;
+}
+
+export function explainFailure(error: unknown): string {
+  return knownCause(error) ?? 'Try again. The cause is in Awhile’s error log.';
 }

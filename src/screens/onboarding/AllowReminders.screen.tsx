@@ -12,7 +12,9 @@ export function AllowRemindersScreen() {
   const finish = () => attempt(() => finishOnboarding(app));
 
   async function allow() {
-    await attempt(() => app.device.scheduler.requestPermission());
+    await attempt(() => app.device.scheduler.requestPermission(), {
+      failure: 'Your phone couldn’t be asked',
+    });
     await finish();
   }
 

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
 import { BarePage } from '@/layouts/Bare.layout';
+import { knownCause, messageOf } from '@/lib/errors/failure';
 
 export function DataErrorScreen({ error }: { error: unknown }) {
   return (
@@ -11,10 +12,10 @@ export function DataErrorScreen({ error }: { error: unknown }) {
       <EmptyState
         icon={TriangleAlert}
         title="Awhile can’t open your data"
-        message="Nothing has been deleted. Free up some space or restart your phone, then try again. Don’t uninstall the app: that would remove your logs."
+        message="Nothing has been deleted. Don’t uninstall the app: that would remove your logs."
       />
       <Text selectable variant="detail" tone="muted" className="text-center">
-        {error instanceof Error ? error.message : String(error)}
+        {knownCause(error) ?? messageOf(error)}
       </Text>
     </BarePage>
   );

@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 import { selectOwnNames } from '@/db/name.queries';
 import { describeCause } from '@/lib/errors/cause';
+import { Refusal } from '@/lib/errors/refusal';
 import type { AppRuntime } from '@/types/app.types';
 
 const KEY = 'errorLog';
@@ -35,6 +36,7 @@ function readOwnNames({ db }: Reporter): string[] {
 }
 
 export async function shareErrorLog(app: Reporter): Promise<void> {
+  if (listErrors(app).length === 0) throw new Refusal('The error log is empty.');
   const { files, platform } = app.device;
   const path = 'cache/awhile-errors.txt';
   files.remove(path);

@@ -30,6 +30,20 @@ export function toPlaceDraft(place: Coordinates & Partial<Place>): PlaceDraft {
   return { placeId: id, name, lat, lng, radius: String(radiusM), pinned };
 }
 
+/** What the place sheet opens on: a place, or as much as is known of a new one. */
+export type PlaceTarget =
+  { kind: 'saved'; placeId: string } | { kind: 'new'; spot: Coordinates & { name?: string } };
+
+/** Null once the place has been deleted. */
+export function findPlaceDraft(app: AppRuntime, target: PlaceTarget): PlaceDraft | null {
+  const place = target.kind === 'new' ? target.spot : findPlace(app, target.placeId);
+  return place && toPlaceDraft(place);
+}
+
+export function findPlace(app: AppRuntime, id: string | null): Place | null {
+  return listPlaces(app).find((place) => place.id === id) ?? null;
+}
+
 export function savePlace(app: AppRuntime, { placeId, radius, ...draft }: PlaceDraft): Place {
   const place = {
     ...draft,
@@ -62,7 +76,7 @@ export function listPlaceVisits(app: AppRuntime): PlaceVisits[] {
 
 /** The fields that put a log at a place, or at none. */
 export function atPlace(app: AppRuntime, placeId: string | null): LogChanges {
-  const place = listPlaces(app).find(({ id }) => id === placeId);
+  const place = findPlace(app, placeId);
   return { placeId: place?.id ?? null, lat: place?.lat ?? null, lng: place?.lng ?? null };
 }
 

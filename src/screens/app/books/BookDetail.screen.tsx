@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { IconButton } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Page } from '@/layouts/Page.layout';
 import { finishedAt } from '@/lib/books/pace';
 import { RecentLogs } from '@/screens/app/items/components/RecentLogs';
@@ -13,7 +12,7 @@ import type { ScreenProps } from '@/types/navigation.types';
 import { BookCharts } from './components/BookCharts';
 import { BookEntries } from './components/BookEntries';
 import { ListeningCard } from './components/ListeningCard';
-import { PageForm } from './components/PageForm';
+import { PageCard } from './components/PageCard';
 import { ReadingCard } from './components/ReadingCard';
 
 export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'>) {
@@ -35,9 +34,7 @@ export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'
     >
       {detail ? <ReadingCard {...detail} /> : <ListeningCard book={book} />}
       {detail && finishedAt(detail.reading) === null && (
-        <Card>
-          <PageForm book={book} reading={detail.reading} />
-        </Card>
+        <PageCard book={book} reading={detail.reading} />
       )}
       {detail && <BookCharts {...detail} />}
       <RemindersSection itemId={itemId} groupId={null} />

@@ -1,3 +1,4 @@
+import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { NameField } from '@/components/fields/NameField';
@@ -8,9 +9,9 @@ import { RemindersSection } from '@/screens/app/reminders/components/RemindersSe
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
 import { Deleted } from '@/screens/shared/components/Deleted';
 import { ItemRow } from '@/screens/shared/components/ItemRow';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import { changeGroup, findGroup, removeGroup } from '@/services/groups/group.service';
 import { listActivity } from '@/services/items/item.service';
 import { useApp } from '@/stores/useApp';
@@ -28,17 +29,18 @@ function GroupPage({ group }: { group: Group }) {
   const app = useApp();
   const openItem = useOpenItem();
   const members = useRead(listActivity).filter(({ item }) => item.groupId === group.id);
-  const form = useDraft(() => ({ name: group.name, icon: group.icon }));
-  useLeaveGuard(form.isDirty);
+  const form = useForm({ defaultValues: { name: group.name, icon: group.icon } });
+  const { control } = form;
+  const { isDirty } = form.formState;
+  useLeaveGuard(isDirty);
 
-  const save = () =>
-    form.submit((draft) => {
-      changeGroup(app, group.id, draft);
-      form.reset(draft);
-    });
+  const save = useSubmit(form, (draft) => {
+    changeGroup(app, group.id, draft);
+    form.reset(draft);
+  });
 
   return (
-    <Page title={group.name} footer={form.isDirty && <Button label="Save" onPress={save} />}>
+    <Page title={group.name} footer={isDirty && <Button label="Save" onPress={save} />}>
       <RowGroup caption="Items">
         {members.map((activity) => (
           <ItemRow
@@ -51,7 +53,7 @@ function GroupPage({ group }: { group: Group }) {
       {members.length === 0 && <Hint>This group is empty. Move items into it from My items.</Hint>}
       <RemindersSection itemId={null} groupId={group.id} />
       <Card>
-        <NameField name={form.bind('name')} icon={form.bind('icon')} />
+        <NameField control={control} name="name" iconName="icon" />
       </Card>
       <GroupOrder groupId={group.id} />
       <DeleteButton

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { Button, IconButton } from '@/components/Button';
 import { Page } from '@/layouts/Page.layout';
-import { useProGate } from '@/screens/app/pro/hooks/usePaywall';
+import { useProGate } from '@/screens/app/pro/hooks/useProGate';
 import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
 import { SummaryCard } from '@/screens/app/stats/components/SummaryCard';
 import { Deleted } from '@/screens/shared/components/Deleted';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import { findItem } from '@/services/items/item.service';
 import { getItemDraft, saveItemDraft } from '@/services/items/itemDraft.service';
 import { useApp } from '@/stores/useApp';
@@ -28,25 +30,27 @@ function ItemPage({ item }: { item: Item }) {
   const app = useApp();
   const navigation = useNavigation();
   const withPro = useProGate();
-  const form = useDraft(() => getItemDraft(app, item.id));
-  useLeaveGuard(form.isDirty);
+  const [defaultValues] = useState(() => getItemDraft(app, item.id));
+  const form = useForm({ defaultValues });
+  const { control } = form;
+  const { isDirty } = form.formState;
+  useLeaveGuard(isDirty);
 
   const openStats = () => withPro('stats', () => navigation.navigate('Stats', { itemId: item.id }));
-  const save = () =>
-    form.submit((draft) => {
-      saveItemDraft(app, draft);
-      form.reset(getItemDraft(app, item.id));
-    });
+  const save = useSubmit(form, (draft) => {
+    saveItemDraft(app, draft);
+    form.reset(getItemDraft(app, item.id));
+  });
 
   return (
     <Page
       title={item.name}
       headerAction={<IconButton icon={ChartColumn} label="Stats" onPress={openStats} />}
-      footer={form.isDirty && <Button label="Save" onPress={save} />}
+      footer={isDirty && <Button label="Save" onPress={save} />}
     >
       <SummaryCard itemId={item.id} />
       <RemindersSection itemId={item.id} groupId={null} />
-      <ItemFields form={form} />
+      <ItemFields control={control} />
       <ItemSwitches item={item} />
       <RecentLogs item={item} />
       <DeleteItemButton item={item} />

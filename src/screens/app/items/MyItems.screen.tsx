@@ -4,7 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 import { IconButton } from '@/components/Button';
 import { EmptyState, NothingFound } from '@/components/EmptyState';
-import { SearchField } from '@/components/fields/TextField';
+import { SearchField } from '@/components/fields/SearchField';
 import { CheckRow, Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';

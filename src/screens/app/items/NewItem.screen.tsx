@@ -1,9 +1,11 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Page } from '@/layouts/Page.layout';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import { newItemDraft, saveItemDraft } from '@/services/items/itemDraft.service';
 import { useApp } from '@/stores/useApp';
 import type { ScreenProps } from '@/types/navigation.types';
@@ -13,21 +15,23 @@ export function NewItemScreen({ route }: ScreenProps<'NewItem'>) {
   const { kind, name } = route.params;
   const app = useApp();
   const goToToday = useGoToToday();
-  const form = useDraft(() => newItemDraft(kind, name));
-  const leave = useLeaveGuard(form.isDirty);
+  const [defaultValues] = useState(() => newItemDraft(kind, name));
+  const form = useForm({ defaultValues });
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const leave = useLeaveGuard(isDirty);
 
-  const save = () =>
-    form.submit((draft) => {
-      saveItemDraft(app, draft);
-      leave(() => goToToday(draft.name));
-    });
+  const save = useSubmit(form, (draft) => {
+    saveItemDraft(app, draft);
+    leave(() => goToToday(draft.name));
+  });
 
   return (
     <Page
       title={`New ${ITEM_KINDS[kind].label.toLowerCase()}`}
       footer={<Button label="Save" onPress={save} />}
     >
-      <ItemFields form={form} />
+      <ItemFields control={control} />
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Headline } from '@/components/Figures';
-import { useSheets } from '@/components/overlays/sheets';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Page } from '@/layouts/Page.layout';
 import { describeCheckIn } from '@/lib/journeys/checkIn';
 import { dayOf } from '@/lib/time/day';
@@ -27,7 +27,7 @@ import { JourneyEntries } from './components/JourneyEntries';
 export function JourneyScreen({ route, navigation }: ScreenProps<'Journey'>) {
   const { journeyId } = route.params;
   const app = useApp();
-  const sheets = useSheets();
+  const editor = useSheet();
   const attempt = useAttempt();
   const now = useNow();
   const uses24h = useStatus('uses24h');
@@ -59,11 +59,7 @@ export function JourneyScreen({ route, navigation }: ScreenProps<'Journey'>) {
         </Card>
         <JourneyEntries journeyId={journeyId} />
         <ButtonRow>
-          <Button
-            variant="secondary"
-            label="Edit journey"
-            onPress={() => sheets.open(<JourneySheet journey={journey} />)}
-          />
+          <Button variant="secondary" label="Edit journey" onPress={editor.open} />
           <Button
             variant="secondary"
             label={isActive ? 'Close journey' : 'Reopen journey'}
@@ -77,6 +73,9 @@ export function JourneyScreen({ route, navigation }: ScreenProps<'Journey'>) {
           onDelete={() => removeJourney(app, journeyId)}
         />
       </ProOnly>
+      <SheetModal {...editor}>
+        <JourneySheet journey={journey} />
+      </SheetModal>
     </Page>
   );
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ScaleField } from '@/components/fields/ScaleField';
@@ -6,8 +8,8 @@ import { Page } from '@/layouts/Page.layout';
 import { PhotoField } from '@/screens/app/photos/components/PhotoField';
 import { DateTimeField } from '@/screens/shared/components/DateTimeField';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import {
   listJourneyEntries,
   newEntryDraft,
@@ -20,18 +22,20 @@ import type { ScreenProps } from '@/types/navigation.types';
 export function JourneyEntryScreen({ route }: ScreenProps<'JourneyEntry'>) {
   const { journeyId, entryId } = route.params;
   const app = useApp();
-  const form = useDraft(
+  const [defaultValues] = useState(
     () =>
       listJourneyEntries(app, journeyId).find((entry) => entry.entryId === entryId) ??
       newEntryDraft(app, journeyId),
   );
-  const leave = useLeaveGuard(form.isDirty);
+  const form = useForm({ defaultValues });
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const leave = useLeaveGuard(isDirty);
 
-  const save = () =>
-    form.submit((draft) => {
-      saveJourneyEntry(app, draft);
-      leave();
-    });
+  const save = useSubmit(form, (draft) => {
+    saveJourneyEntry(app, draft);
+    leave();
+  });
 
   function remove(id: string) {
     removeJourneyEntry(app, id);
@@ -41,17 +45,18 @@ export function JourneyEntryScreen({ route }: ScreenProps<'JourneyEntry'>) {
   return (
     <Page
       title={entryId ? 'Edit entry' : 'New entry'}
-      footer={<Button label="Save" isDisabled={form.isSubmitting} onPress={save} />}
+      footer={<Button label="Save" onPress={save} />}
     >
       <Card>
         <ScaleField
+          control={control}
+          name="severity"
           label="Severity"
           hint="1 is barely there, 10 is the worst."
-          {...form.bind('severity')}
         />
-        <PhotoField {...form.bind('photos')} />
-        <TextField multiline label="Note" {...form.bind('note')} />
-        <DateTimeField label="When" {...form.bind('at')} />
+        <PhotoField control={control} name="photos" />
+        <TextField control={control} name="note" multiline label="Note" />
+        <DateTimeField control={control} name="at" label="When" />
       </Card>
       {entryId && (
         <DeleteButton

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { useSheets } from '@/components/overlays/sheets';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/types/navigation.types';
 import { JourneySheet } from './components/Journey.sheet';
 
 export function JourneysScreen({ navigation }: ScreenProps<'Journeys'>) {
-  const sheets = useSheets();
+  const editor = useSheet();
   const now = useNow();
   const uses24h = useStatus('uses24h');
   const journeys = useRead(listJourneys);
@@ -25,7 +25,7 @@ export function JourneysScreen({ navigation }: ScreenProps<'Journeys'>) {
   const open = (journeyId: string) => navigation.navigate('Journey', { journeyId });
   const start = {
     label: 'Start a journey',
-    onPress: () => sheets.open(<JourneySheet onSaved={open} />),
+    onPress: editor.open,
   };
   const rowsOf = (status: Journey['status']) =>
     journeys
@@ -56,6 +56,9 @@ export function JourneysScreen({ navigation }: ScreenProps<'Journeys'>) {
           />
         )}
       </ProOnly>
+      <SheetModal {...editor}>
+        <JourneySheet onSaved={open} />
+      </SheetModal>
     </Page>
   );
 }

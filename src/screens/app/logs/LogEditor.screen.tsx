@@ -1,4 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/fields/TextField';
@@ -8,10 +10,10 @@ import { Page } from '@/layouts/Page.layout';
 import { PhotoField } from '@/screens/app/photos/components/PhotoField';
 import { PlaceField } from '@/screens/app/places/components/PlaceField';
 import { Deleted } from '@/screens/shared/components/Deleted';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import {
   findItemOf,
   getLogDraft,
@@ -36,23 +38,22 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
   const app = useApp();
   const openItem = useOpenItem();
   const { remove } = useLogActions();
-  const form = useDraft(() =>
+  const [defaultValues] = useState(() =>
     target.kind === 'saved' ? getLogDraft(app, target.logId) : newLogDraft(app, item.id, target.at),
   );
-  const leave = useLeaveGuard(form.isDirty);
-  const { logId, page } = form.values;
+  const form = useForm({ defaultValues });
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const leave = useLeaveGuard(isDirty);
+  const { logId, page } = defaultValues;
 
-  const save = () =>
-    form.submit((draft) => {
-      saveLogDraft(app, draft);
-      leave();
-    });
+  const save = useSubmit(form, (draft) => {
+    saveLogDraft(app, draft);
+    leave();
+  });
 
   return (
-    <Page
-      title={logId ? 'Edit log' : 'Add a log'}
-      footer={<Button label="Save" isDisabled={form.isSubmitting} onPress={save} />}
-    >
+    <Page title={logId ? 'Edit log' : 'Add a log'} footer={<Button label="Save" onPress={save} />}>
       <RowGroup>
         <Row
           chip={item.icon}
@@ -61,23 +62,24 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
           onPress={() => openItem(item)}
         />
       </RowGroup>
-      <TimesCard form={form} isDuration={item.kind === 'duration'} />
-      {item.kind === 'list' && <ListChoice form={form} />}
+      <TimesCard control={control} isDuration={item.kind === 'duration'} />
+      {item.kind === 'list' && <ListChoice control={control} />}
       <Card>
         {page === null ? (
           <TextField
+            control={control}
+            name="amount"
             label={item.unit ? `Amount (${item.unit})` : 'Amount'}
             inputMode="decimal"
-            {...form.bind('amount')}
           />
         ) : (
-          <TextField label="Page" inputMode="numeric" {...form.bind('page')} value={page} />
+          <TextField control={control} name="page" label="Page" inputMode="numeric" />
         )}
-        <TextField multiline label="Note" {...form.bind('note')} />
-        <OptionalScale {...form.bind('scale')} />
-        <PhotoField {...form.bind('photos')} />
+        <TextField control={control} name="note" multiline label="Note" />
+        <OptionalScale control={control} />
+        <PhotoField control={control} name="photos" />
       </Card>
-      <PlaceField {...form.bind('placeId')} />
+      <PlaceField control={control} />
       {logId && (
         <Button variant="danger-soft" icon={Trash} label="Delete" onPress={() => remove(logId)} />
       )}

@@ -1,39 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
 import { IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { useSheets } from '@/components/overlays/sheets';
+import { SheetModal } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup, Section } from '@/components/Section';
 import { Hint } from '@/components/Text';
 import { Page } from '@/layouts/Page.layout';
 import { countOf, joinParts } from '@/lib/text/text';
-import { listPlaceVisits, type PlaceVisits } from '@/services/places/place.service';
+import {
+  listPlaceVisits,
+  type PlaceTarget,
+  type PlaceVisits,
+} from '@/services/places/place.service';
 import { useAgo } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
-import type { Coordinates } from '@/types/place.types';
+import type { Coordinates, Place } from '@/types/place.types';
 import { AddressSearchField } from './components/AddressSearchField';
 import { PinMap } from './components/PinMap';
 import { PlaceSheet } from './components/Place.sheet';
 
 export function PlacesScreen() {
-  const sheets = useSheets();
+  const [target, setTarget] = useState<PlaceTarget | null>(null);
   const places = useRead(listPlaceVisits);
   const pinned = places.filter((place) => place.pinned);
-  const edit = (place: Coordinates) => sheets.open(<PlaceSheet place={place} />);
+  const edit = ({ id }: Place) => setTarget({ kind: 'saved', placeId: id });
+  const create = (spot: Coordinates) => setTarget({ kind: 'new', spot });
   const toRow = (place: PlaceVisits) => (
     <PlaceRow key={place.id} place={place} onEdit={() => edit(place)} />
   );
 
   return (
     <Page title="Places">
-      <AddressSearchField onPick={edit} />
+      <AddressSearchField onPick={create} />
       <Section>
         <PinMap
           className="h-64"
           pins={pinned.map((place) => ({ ...place, label: place.name }))}
           onPinPress={edit}
-          onDrop={edit}
+          onDrop={create}
         />
         <Hint>Tap the map to drop a pin.</Hint>
       </Section>
@@ -45,6 +51,11 @@ export function PlacesScreen() {
           title="No places yet"
           message="Add one here, or switch on “Also ask where” for an item."
         />
+      )}
+      {target && (
+        <SheetModal hasMap close={() => setTarget(null)}>
+          <PlaceSheet target={target} />
+        </SheetModal>
       )}
     </Page>
   );

@@ -1,4 +1,4 @@
-import { SearchField } from '@/components/fields/TextField';
+import { SearchField } from '@/components/fields/SearchField';
 import { Page } from '@/layouts/Page.layout';
 import { MatchList } from '@/screens/shared/components/MatchList';
 import { CreateChoices } from './components/CreateChoices';

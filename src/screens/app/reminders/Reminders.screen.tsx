@@ -2,7 +2,7 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Bell from 'lucide-react-native/icons/bell';
 import Send from 'lucide-react-native/icons/send';
 import { EmptyState } from '@/components/EmptyState';
-import { useToasts } from '@/components/overlays/toasts';
+import { useToasts } from '@/components/overlays/useToasts';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
@@ -56,7 +56,11 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
         />
       )}
       <RowGroup caption="Make sure they arrive">
-        <Row icon={Send} title="Send a test" onPress={() => attempt(sendTest)} />
+        <Row
+          icon={Send}
+          title="Send a test"
+          onPress={() => attempt(sendTest, { failure: 'The test wasn’t sent' })}
+        />
         <Row
           icon={BatteryLow}
           title="If they come late"

@@ -1,10 +1,12 @@
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import Sortable from 'react-native-sortables';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import {
   getRoutineDraft,
   newRoutineDraft,
@@ -20,17 +22,19 @@ export function RoutineBuilderScreen({ route: { params } }: ScreenProps<'Routine
   const app = useApp();
   const goToToday = useGoToToday();
   const isNew = params.kind === 'new';
-  const form = useDraft(() =>
+  const [defaultValues] = useState(() =>
     isNew ? newRoutineDraft(params.name) : getRoutineDraft(app, params.routineId),
   );
-  const leave = useLeaveGuard(form.isDirty);
-  const steps = form.bind('steps');
+  const form = useForm({ defaultValues });
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const leave = useLeaveGuard(isDirty);
+  const steps = useController({ control, name: 'steps' }).field;
 
-  const save = () =>
-    form.submit((draft) => {
-      saveRoutineDraft(app, draft);
-      leave(isNew ? () => goToToday(draft.name) : undefined);
-    });
+  const save = useSubmit(form, (draft) => {
+    saveRoutineDraft(app, draft);
+    leave(isNew ? () => goToToday(draft.name) : undefined);
+  });
 
   return (
     <Page
@@ -47,10 +51,10 @@ export function RoutineBuilderScreen({ route: { params } }: ScreenProps<'Routine
           rowGap={8}
           data={steps.value}
           keyExtractor={(step) => step.item.name}
-          renderItem={({ item }) => <StepCard step={item} steps={steps} />}
+          renderItem={({ item }) => <StepCard step={item} control={control} />}
           onDragEnd={({ data }) => steps.onChange(data)}
         />
-        <AddStep {...steps} />
+        <AddStep control={control} />
       </Section>
     </Page>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { NothingFound } from '@/components/EmptyState';
-import { SearchField } from '@/components/fields/TextField';
+import { SearchField } from '@/components/fields/SearchField';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
 import { search } from '@/lib/text/search';

@@ -1,13 +1,11 @@
 import type { ComponentType } from 'react';
+import { ErrorLogRow, PrivacyRow } from './components/AboutRows';
 import { BackUpRow, EarlierBackupsRow, RestoreRow } from './components/BackupRows';
 import { ExportBackupRow, ExportCsvRow, ExportForAiRow } from './components/ExportRows';
-import { DayStartRow, NotificationsRow, PlanRow, PrivacyRow } from './components/GeneralRows';
+import { DayStartRow, NotificationsRow, PlanRow } from './components/GeneralRows';
 import { FollowPhoneRow, ThemeRow } from './components/LookRows';
 import { SleepRow, SuperFastLogRow } from './components/PhoneRows';
-
-export interface SettingProps {
-  title: string;
-}
+import type { SettingProps } from './components/settingProps';
 
 interface Setting extends SettingProps {
   /** Other words that the search finds it by. */
@@ -38,5 +36,8 @@ export const SETTINGS: Record<string, Setting[]> = {
     { title: 'Export CSV', keywords: 'share spreadsheet excel', Row: ExportCsvRow },
     { title: 'Export for AI', keywords: 'share markdown text', Row: ExportForAiRow },
   ],
-  About: [{ title: 'Privacy', keywords: 'data account cloud', Row: PrivacyRow }],
+  About: [
+    { title: 'Privacy', keywords: 'data account cloud', Row: PrivacyRow },
+    { title: 'Error log', keywords: 'problem bug report support', Row: ErrorLogRow },
+  ],
 };

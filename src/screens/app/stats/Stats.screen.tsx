@@ -1,6 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { EmptyState } from '@/components/EmptyState';
-import { useSheets } from '@/components/overlays/sheets';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
@@ -14,18 +14,10 @@ import { CountCharts } from './components/CountCharts';
 import { SummaryCard } from './components/SummaryCard';
 
 export function StatsScreen({ route, navigation }: ScreenProps<'Stats'>) {
-  const sheets = useSheets();
+  const picker = useSheet();
   const [latestLog] = useRead(listEntries, {}, 1);
   const subject = route.params ?? latestLog;
   const item = useRead(findItem, subject ? subject.itemId : null);
-
-  const chooseItem = () =>
-    sheets.open(
-      <ItemPickerSheet
-        title="Stats for"
-        onPick={({ id }) => navigation.setParams({ itemId: id })}
-      />,
-    );
 
   return (
     <Page title="Stats">
@@ -37,7 +29,7 @@ export function StatsScreen({ route, navigation }: ScreenProps<'Stats'>) {
                 chip={item.icon}
                 title={item.name}
                 detail="Choose another item"
-                onPress={chooseItem}
+                onPress={picker.open}
               />
             </RowGroup>
             <SummaryCard itemId={item.id} />
@@ -52,6 +44,12 @@ export function StatsScreen({ route, navigation }: ScreenProps<'Stats'>) {
           />
         )}
       </ProOnly>
+      <SheetModal {...picker}>
+        <ItemPickerSheet
+          title="Stats for"
+          onPick={({ id }) => navigation.setParams({ itemId: id })}
+        />
+      </SheetModal>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
-import { SearchField } from '@/components/fields/TextField';
+import { SearchField } from '@/components/fields/SearchField';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';
 import { searchItems } from '@/services/items/item.service';

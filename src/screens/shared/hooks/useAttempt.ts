@@ -1,29 +1,39 @@
-import { useToasts } from '@/components/overlays/toasts';
+import { useToasts } from '@/components/overlays/useToasts';
+import { explainFailure } from '@/lib/errors/failure';
 import { ProRequired, Refusal } from '@/lib/errors/refusal';
-import { usePaywall } from '@/screens/app/pro/hooks/usePaywall';
+import { recordError } from '@/services/errors/errorLog.service';
+import { useApp } from '@/stores/useApp';
+import { useOpenSheet } from './useOpenSheet';
+
+interface AttemptOptions {
+  /** What to say has failed, for anything but saving. */
+  failure?: string;
+  onRefusal?: (refusal: Refusal) => void;
+}
 
 /**
  * Runs something that the user asked for, and shows why if it fails: the paywall, the rule that it
- * broke, or that it could not be saved. Synchronous work has finished by the time this returns.
+ * broke, or what went wrong. Synchronous work has finished by the time this returns.
  */
 export function useAttempt() {
+  const app = useApp();
   const toasts = useToasts();
-  const openPaywall = usePaywall();
+  const openSheet = useOpenSheet();
 
-  return async function attempt(action: () => unknown, onRefusal?: (refusal: Refusal) => void) {
+  function report(error: unknown, { failure = 'That wasn’t saved', onRefusal }: AttemptOptions) {
+    if (error instanceof ProRequired) return openSheet('Paywall', { feature: error.feature });
+    if (error instanceof Refusal) {
+      return onRefusal ? onRefusal(error) : toasts.show({ isError: true, title: error.message });
+    }
+    recordError(app, failure, error);
+    return toasts.show({ isError: true, title: failure, detail: explainFailure(error) });
+  }
+
+  return async function attempt(action: () => unknown, options: AttemptOptions = {}) {
     try {
       await action();
     } catch (error) {
-      if (error instanceof ProRequired) {
-        openPaywall(error.feature);
-      } else if (!(error instanceof Refusal)) {
-        const detail = 'Check that your phone has free space, then try again.';
-        toasts.show({ isError: true, title: 'That wasn’t saved', detail });
-      } else if (onRefusal) {
-        onRefusal(error);
-      } else {
-        toasts.show({ isError: true, title: error.message });
-      }
+      void report(error, options);
     }
   };
 }

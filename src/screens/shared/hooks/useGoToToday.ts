@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTapShield } from '@/components/overlays/tapShield';
-import { useToasts } from '@/components/overlays/toasts';
+import { useToasts } from '@/components/overlays/useToasts';
 import { tidy } from '@/lib/text/text';
 
 /**
@@ -10,10 +9,8 @@ import { tidy } from '@/lib/text/text';
 export function useGoToToday() {
   const navigation = useNavigation();
   const toasts = useToasts();
-  const shield = useTapShield();
 
   return (newTileName?: string) => {
-    shield();
     navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
     if (newTileName) toasts.show({ title: `Added ${tidy(newTileName)} to Today` });
   };

@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
 import { Banner } from '@/components/Banner';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { backUp, isExportOverdue } from '@/services/backups/backup.service';
@@ -15,23 +14,17 @@ export function BackupBanner() {
 
   const actionOf = (label: string, run: typeof backUp) => ({
     label: transfer ? `${Math.round(transfer.fraction * 100)}%` : label,
-    onPress: () => attempt(() => run(app)),
+    onPress: () => attempt(() => run(app), { failure: 'The backup failed' }),
   });
 
   if (failure !== null) {
     return (
-      <Banner
-        icon={Archive}
-        title="The backup failed"
-        message={failure.why}
-        action={actionOf('Retry', backUp)}
-      />
+      <Banner title="The backup failed" message={failure.why} action={actionOf('Retry', backUp)} />
     );
   }
   if (!shouldExport) return null;
   return (
     <Banner
-      icon={Archive}
       title="Keep a copy somewhere safe"
       message="No backup has left this phone for a month."
       action={actionOf('Export', exportBackup)}

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';

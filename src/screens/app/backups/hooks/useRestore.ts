@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { useConfirm } from '@/components/overlays/confirm';
-import { useToasts } from '@/components/overlays/toasts';
+import { useToasts } from '@/components/overlays/useToasts';
 import { countOf } from '@/lib/text/text';
 import { formatClock } from '@/lib/time/dateText';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
@@ -38,9 +38,9 @@ export function useRestore(onRestored: () => void) {
   }
 
   return (source: StoredBackup | 'pickFile') =>
-    attempt(
-      () => restore(source),
-      ({ message }) =>
+    attempt(() => restore(source), {
+      failure: 'The backup wasn’t restored',
+      onRefusal: ({ message }) =>
         toasts.show({ isError: true, title: message, detail: 'Your data hasn’t changed.' }),
-    );
+    });
 }

@@ -2,7 +2,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Headline } from '@/components/Figures';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
-import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
 import { getListening } from '@/services/books/reading.service';
 import { useAgo } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
@@ -10,14 +9,13 @@ import type { Item } from '@/types/item.types';
 
 export function ListeningCard({ book }: { book: Item }) {
   const { tap } = useItemActions();
-  const unlessBounce = useBounceGuard();
   const { lastAt, days } = useRead(getListening, book.id);
 
   return (
     <Card>
       <Headline label="Last listened" value={useAgo(lastAt)} />
       <Headline label="Days listened" value={String(days)} />
-      <Button icon="headphones" label="Listened" onPress={() => unlessBounce(() => tap(book))} />
+      <Button icon="headphones" label="Listened" onPress={() => tap(book)} />
     </Card>
   );
 }

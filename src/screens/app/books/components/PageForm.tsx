@@ -1,14 +1,15 @@
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { Repeatable } from '@/components/BounceGuard';
 import { Button } from '@/components/Button';
 import { ActionChips } from '@/components/Chip';
 import { TextField } from '@/components/fields/TextField';
-import { useIsInSheet, useSheets } from '@/components/overlays/sheets';
 import { describeOutlook } from '@/lib/books/bookText';
 import { currentPage } from '@/lib/books/pace';
 import { toWholeNumber } from '@/lib/text/numbers';
 import { countOf, joinParts } from '@/lib/text/text';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import { logPage } from '@/services/books/book.service';
 import { getReading } from '@/services/books/reading.service';
 import { currentDay, dayStartHour } from '@/services/time/day.service';
@@ -19,17 +20,24 @@ import type { Item } from '@/types/item.types';
 
 const STEPS = [5, 10, 20];
 
-export function PageForm({ book, reading }: { book: Item; reading: Reading }) {
+interface PageFormProps {
+  form: UseFormReturn<{ page: string }>;
+  book: Item;
+  reading: Reading;
+  /** Called when the page has been logged, or the user goes to fix the last one. */
+  onLeave?: () => void;
+}
+
+export function PageForm({ form, book, reading, onLeave }: PageFormProps) {
   const app = useApp();
-  const sheets = useSheets();
   const announce = useAnnounceLogs();
   const { edit } = useLogActions();
-  const form = useDraft(() => ({ page: '' }));
-  const field = form.bind('page');
+  const { control } = form;
+  const { field, fieldState } = useController({ control, name: 'page' });
   const lastPage = currentPage(reading);
   const typedPage = toWholeNumber(field.value);
   const isBelowLast =
-    field.error !== undefined && lastPage > 0 && (typedPage ?? Infinity) <= lastPage;
+    fieldState.invalid && lastPage > 0 && typedPage !== null && typedPage <= lastPage;
 
   const steps = STEPS.map((pages) => ({
     label: `+${pages}`,
@@ -45,17 +53,16 @@ export function PageForm({ book, reading }: { book: Item; reading: Reading }) {
     ]);
   }
 
-  const save = () =>
-    form.submit(({ page }) => {
-      const log = logPage(app, book.id, page);
-      form.set('page', '');
-      sheets.closeAll();
-      announce([log], { title: `${book.name}, page ${log.page}`, describe: describeProgress });
-    });
+  const save = useSubmit(form, ({ page }) => {
+    const log = logPage(app, book.id, page);
+    form.reset();
+    onLeave?.();
+    announce([log], { title: `${book.name}, page ${log.page}`, describe: describeProgress });
+  });
 
   function fixLastEntry() {
     const [last] = listEntries(app, { itemId: book.id, readNumber: reading.readNumber }, 1);
-    sheets.closeAll();
+    onLeave?.();
     if (last) edit(last.id);
   }
 
@@ -69,9 +76,10 @@ export function PageForm({ book, reading }: { book: Item; reading: Reading }) {
             : `The book has ${countOf(reading.totalPages, 'page')}`
         }
         inputMode="numeric"
-        autoFocus={useIsInSheet()}
+
         onSubmitEditing={save}
-        {...field}
+        control={control}
+        name="page"
       />
       {isBelowLast ? (
         <Button
@@ -80,7 +88,9 @@ export function PageForm({ book, reading }: { book: Item; reading: Reading }) {
           onPress={fixLastEntry}
         />
       ) : (
-        <ActionChips actions={steps} />
+        <Repeatable>
+          <ActionChips actions={steps} />
+        </Repeatable>
       )}
       <Button label="Log page" onPress={save} />
     </>

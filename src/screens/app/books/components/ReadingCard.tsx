@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figures, Headline } from '@/components/Figures';
-import { useToasts } from '@/components/overlays/toasts';
+import { useToasts } from '@/components/overlays/useToasts';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Hint, Text } from '@/components/Text';
 import { describeOutlook, explainPace, formatPace, formatPages } from '@/lib/books/bookText';

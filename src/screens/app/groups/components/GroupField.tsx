@@ -1,14 +1,15 @@
+import { type FieldValues, useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
-import { Field } from '@/components/fields/Field';
-import { useSheets } from '@/components/overlays/sheets';
-import type { Binding } from '@/screens/shared/hooks/useDraft';
-import { listGroups } from '@/services/groups/group.service';
+import { Field, type FieldOf } from '@/components/fields/Field';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
+import { findGroup } from '@/services/groups/group.service';
 import { useRead } from '@/stores/useRead';
 import { GroupPickerSheet } from './GroupPicker.sheet';
 
-export function GroupField({ value, onChange }: Binding<string | null>) {
-  const sheets = useSheets();
-  const group = useRead(listGroups).find(({ id }) => id === value);
+export function GroupField<Draft extends FieldValues>(props: FieldOf<Draft, string | null>) {
+  const { value, onChange } = useController(props).field;
+  const picker = useSheet();
+  const group = useRead(findGroup, value);
   const name = group?.name ?? 'No group';
 
   return (
@@ -19,8 +20,11 @@ export function GroupField({ value, onChange }: Binding<string | null>) {
         label={name}
         spokenLabel={`Group, ${name}`}
         className="justify-start rounded-2xl"
-        onPress={() => sheets.open(<GroupPickerSheet onPick={onChange} />)}
+        onPress={picker.open}
       />
+      <SheetModal {...picker}>
+        <GroupPickerSheet onPick={onChange} />
+      </SheetModal>
     </Field>
   );
 }

@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { Repeatable } from '@/components/BounceGuard';
 import { IconButton } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
@@ -21,7 +22,7 @@ export function GroupOrder({ groupId }: { groupId: string }) {
         title="Order on Today"
         detail={`${position} of ${groups.length}`}
         aside={
-          <>
+          <Repeatable className="flex-row">
             <IconButton
               isPlain
               icon={ArrowUp}
@@ -36,7 +37,7 @@ export function GroupOrder({ groupId }: { groupId: string }) {
               isDisabled={position === groups.length}
               onPress={() => move(1)}
             />
-          </>
+          </Repeatable>
         }
       />
     </RowGroup>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
-import { useSheets } from '@/components/overlays/sheets';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Text } from '@/components/Text';
 import { formatDay } from '@/lib/time/dateText';
 import { dayStart } from '@/lib/time/day';
@@ -14,7 +14,7 @@ import type { Day } from '@/types/time.types';
 export function DayBar({ day, today }: { day: Day; today: Day }) {
   const app = useApp();
   const navigation = useNavigation();
-  const sheets = useSheets();
+  const picker = useSheet();
 
   function addLog(item: Item) {
     const noon = dayStart(day, 12);
@@ -30,11 +30,10 @@ export function DayBar({ day, today }: { day: Day; today: Day }) {
       <Text role="heading" variant="heading" className="flex-1">
         {formatDay(day, today)}
       </Text>
-      <Chip
-        icon={Plus}
-        label="Add a log"
-        onPress={() => sheets.open(<ItemPickerSheet title="Add a log" onPick={addLog} />)}
-      />
+      <Chip icon={Plus} label="Add a log" onPress={picker.open} />
+      <SheetModal {...picker}>
+        <ItemPickerSheet title="Add a log" onPick={addLog} />
+      </SheetModal>
     </View>
   );
 }

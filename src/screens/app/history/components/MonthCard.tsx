@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
+import { Repeatable } from '@/components/BounceGuard';
 import { Button, IconButton } from '@/components/Button';
 import { Calendar } from '@/components/Calendar';
 import { Card } from '@/components/Card';
@@ -29,7 +29,7 @@ export function MonthCard({ selected, today, onSelect }: MonthCardProps) {
 
   return (
     <Card className="gap-2 px-1.5 py-2">
-      <View className="flex-row items-center">
+      <Repeatable className="flex-row items-center">
         <IconButton isPlain icon={ChevronLeft} label="Previous month" onPress={() => turn(-1)} />
         <Text role="heading" variant="heading" className="flex-1 text-center">
           {format(dateOf(month), 'MMMM yyyy')}
@@ -41,7 +41,7 @@ export function MonthCard({ selected, today, onSelect }: MonthCardProps) {
           isDisabled={isThisMonth}
           onPress={() => turn(1)}
         />
-      </View>
+      </Repeatable>
       <Calendar
         weeks={weeks}
         renderDay={(day) =>

@@ -1,8 +1,8 @@
 import { Button, ButtonRow } from '@/components/Button';
 import { ChoiceSheet } from '@/components/overlays/Choice.sheet';
 import { useConfirm } from '@/components/overlays/confirm';
-import { useSheets } from '@/components/overlays/sheets';
-import { useToasts } from '@/components/overlays/toasts';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
+import { useToasts } from '@/components/overlays/useToasts';
 import { countOf } from '@/lib/text/text';
 import { GroupPickerSheet } from '@/screens/app/groups/components/GroupPicker.sheet';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
@@ -13,7 +13,8 @@ import type { Item, ItemChanges } from '@/types/item.types';
 
 export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => void }) {
   const app = useApp();
-  const sheets = useSheets();
+  const groupPicker = useSheet();
+  const targetPicker = useSheet();
   const toasts = useToasts();
   const confirm = useConfirm();
   const attempt = useAttempt();
@@ -45,31 +46,31 @@ export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => vo
 
   function chooseTarget() {
     checkMergeable(app, ids);
-    sheets.open(
-      <ChoiceSheet
-        title="Which one stays?"
-        detail="It keeps its settings and takes the others’ logs."
-        choices={items.map((item) => ({ value: item, title: item.name, chip: item.icon }))}
-        onChoose={mergeInto}
-      />,
-    );
+    targetPicker.open();
   }
 
   return (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={areHidden ? 'Show' : 'Hide'}
-        onPress={() => change(areHidden ? 'shown' : 'hidden', { hidden: !areHidden })}
-      />
-      <Button
-        variant="secondary"
-        label="Move to group"
-        onPress={() =>
-          sheets.open(<GroupPickerSheet onPick={(groupId) => change('moved', { groupId })} />)
-        }
-      />
-      <Button variant="secondary" label="Merge" onPress={() => attempt(chooseTarget)} />
-    </ButtonRow>
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={areHidden ? 'Show' : 'Hide'}
+          onPress={() => change(areHidden ? 'shown' : 'hidden', { hidden: !areHidden })}
+        />
+        <Button variant="secondary" label="Move to group" onPress={groupPicker.open} />
+        <Button variant="secondary" label="Merge" onPress={() => attempt(chooseTarget)} />
+      </ButtonRow>
+      <SheetModal {...groupPicker}>
+        <GroupPickerSheet onPick={(groupId) => change('moved', { groupId })} />
+      </SheetModal>
+      <SheetModal {...targetPicker}>
+        <ChoiceSheet
+          title="Which one stays?"
+          detail="It keeps its settings and takes the others’ logs."
+          choices={items.map((item) => ({ value: item, title: item.name, chip: item.icon }))}
+          onChoose={mergeInto}
+        />
+      </SheetModal>
+    </>
   );
 }

@@ -1,22 +1,24 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Field } from '@/components/fields/Field';
 import { Input } from '@/components/fields/Input';
 import { FREE_LIST_MEMBERS } from '@/lib/pro/slots';
-import { useProGate } from '@/screens/app/pro/hooks/usePaywall';
-import type { Binding } from '@/screens/shared/hooks/useDraft';
-import type { MemberDraft } from '@/services/lists/list.service';
+import { useProGate } from '@/screens/app/pro/hooks/useProGate';
+import type { ItemDraft } from '@/services/items/itemDraft.service';
 
-export function MembersField({ value: members, onChange, error }: Binding<MemberDraft[]>) {
+export function MembersField({ control }: { control: Control<ItemDraft> }) {
+  const { field, fieldState } = useController({ control, name: 'members' });
+  const { value: members, onChange } = field;
   const withPro = useProGate();
   const add = () => onChange([...members, { memberId: null, name: '' }]);
   const rename = (renamed: number, name: string) =>
     onChange(members.map((member, index) => (index === renamed ? { ...member, name } : member)));
 
   return (
-    <Field label="Members" error={error}>
+    <Field label="Members" error={fieldState.error}>
       {members.map(({ name }, index) => (
         <View key={index} className="flex-row items-center">
           <Input
@@ -24,7 +26,7 @@ export function MembersField({ value: members, onChange, error }: Binding<Member
             placeholder={`Member ${index + 1}`}
             className="min-w-0 flex-1"
             value={name}
-            onChange={(typed) => rename(index, typed)}
+            onChangeText={(typed) => rename(index, typed)}
           />
           <IconButton
             isPlain

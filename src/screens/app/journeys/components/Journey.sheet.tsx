@@ -1,9 +1,10 @@
+import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { DateTimeField } from '@/screens/shared/components/DateTimeField';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import { type JourneyDraft, saveJourney } from '@/services/journeys/journey.service';
 import { useApp } from '@/stores/useApp';
 import type { Journey } from '@/types/journey.types';
@@ -17,29 +18,33 @@ export function JourneySheet({
 }) {
   const app = useApp();
   const close = useCloseSheet();
-  const form = useDraft<JourneyDraft>(() => ({
-    journeyId: journey?.id ?? null,
-    title: journey?.title ?? '',
-    startedAt: journey?.startedAt ?? app.now(),
-    checkInHours: String(journey?.checkInHours ?? 24),
-  }));
+  const form = useForm<JourneyDraft>({
+    defaultValues: {
+      journeyId: journey?.id ?? null,
+      title: journey?.title ?? '',
+      startedAt: journey?.startedAt ?? app.now(),
+      checkInHours: String(journey?.checkInHours ?? 24),
+    },
+  });
+  const { control } = form;
+  const { isDirty } = form.formState;
 
-  const save = () =>
-    form.submit((draft) => {
-      const id = saveJourney(app, draft);
-      close();
-      onSaved?.(id);
-    });
+  const save = useSubmit(form, (draft) => {
+    const id = saveJourney(app, draft);
+    close();
+    onSaved?.(id);
+  });
 
   return (
-    <Sheet title={journey ? 'Edit journey' : 'New journey'} hasUnsavedChanges={form.isDirty}>
-      <TextField label="Title" {...form.bind('title')} />
-      <DateTimeField only="date" label="Start" {...form.bind('startedAt')} />
+    <Sheet title={journey ? 'Edit journey' : 'New journey'} hasChanges={isDirty}>
+      <TextField control={control} name="title" label="Title" />
+      <DateTimeField control={control} name="startedAt" only="date" label="Start" />
       <TextField
+        control={control}
+        name="checkInHours"
         label="Hours between check-ins"
         hint="You’re reminded this long after each entry."
         inputMode="numeric"
-        {...form.bind('checkInHours')}
       />
       <Button label="Save" onPress={save} />
     </Sheet>

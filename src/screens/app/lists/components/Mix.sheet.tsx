@@ -1,31 +1,36 @@
+import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
+import { DeletedSheet } from '@/screens/shared/components/Deleted';
+import type { SheetParams } from '@/screens/shared/hooks/useOpenSheet';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
+import { findItem } from '@/services/items/item.service';
 import { listMembers, logMix, type MixDraft } from '@/services/lists/list.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
-import type { Item } from '@/types/item.types';
 import { MixSteppers } from './MixSteppers';
 
-export function MixSheet({ list }: { list: Item }) {
+export function MixSheet({ listId }: SheetParams['Mix']) {
   const app = useApp();
   const close = useCloseSheet();
   const announce = useAnnounceLogs();
-  const members = useRead(listMembers, list.id);
-  const form = useDraft<{ mix: MixDraft }>(() => ({ mix: {} }));
+  const list = useRead(findItem, listId);
+  const members = useRead(listMembers, listId);
+  const form = useForm<{ mix: MixDraft }>({ defaultValues: { mix: {} } });
+  const { isDirty } = form.formState;
 
-  const save = () =>
-    form.submit(({ mix }) => {
-      const log = logMix(app, list.id, mix);
-      close();
-      announce([log], { title: `Logged ${list.name} mix` });
-    });
+  const save = useSubmit(form, ({ mix }) => {
+    const log = logMix(app, listId, mix);
+    close();
+    announce([log], { title: `Logged ${list?.name} mix` });
+  });
 
+  if (!list) return <DeletedSheet />;
   return (
-    <Sheet title={`${list.name} mix`} detail="Several members in one log">
-      <MixSteppers members={members} {...form.bind('mix')} />
+    <Sheet title={`${list.name} mix`} detail="Several members in one log" hasChanges={isDirty}>
+      <MixSteppers control={form.control} name="mix" members={members} />
       <Button label="Log mix" onPress={save} />
     </Sheet>
   );

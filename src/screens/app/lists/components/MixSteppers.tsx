@@ -1,18 +1,19 @@
+import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { FieldError } from '@/components/fields/Field';
+import { ErrorLine, type FieldOf } from '@/components/fields/Field';
 import { Stepper } from '@/components/fields/Stepper';
 import { RowGroup } from '@/components/Section';
 import { Text } from '@/components/Text';
-import type { Binding } from '@/screens/shared/hooks/useDraft';
 import type { MixDraft } from '@/services/lists/list.service';
 import type { ListMember } from '@/types/item.types';
 
-export function MixSteppers({
+export function MixSteppers<Draft extends FieldValues>({
+  control,
+  name: fieldName,
   members,
-  value,
-  onChange,
-  error,
-}: Binding<MixDraft> & { members: ListMember[] }) {
+}: FieldOf<Draft, MixDraft | null> & { members: ListMember[] }) {
+  const { field, fieldState } = useController({ control, name: fieldName });
+  const { value, onChange } = field;
   return (
     <>
       <RowGroup>
@@ -29,7 +30,7 @@ export function MixSteppers({
           </View>
         ))}
       </RowGroup>
-      <FieldError error={error} />
+      <ErrorLine error={fieldState.error} />
     </>
   );
 }

@@ -4,38 +4,42 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Button, ButtonRow } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet, useSheets } from '@/components/overlays/sheets';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
+import { DeletedSheet } from '@/screens/shared/components/Deleted';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import { type SheetParams, useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
+import { findItem } from '@/services/items/item.service';
 import { listMembers } from '@/services/lists/list.service';
 import { logItem } from '@/services/logs/logging.service';
 import { useApp } from '@/stores/useApp';
 import { useAgo } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
-import type { Item, MemberActivity } from '@/types/item.types';
-import { MixSheet } from './Mix.sheet';
+import type { MemberActivity } from '@/types/item.types';
 
-export function PickSheet({ list }: { list: Item }) {
+export function PickSheet({ listId }: SheetParams['Pick']) {
   const app = useApp();
-  const sheets = useSheets();
+  const openSheet = useOpenSheet();
   const close = useCloseSheet();
   const attempt = useAttempt();
   const announce = useAnnounceLogs();
   const openItem = useOpenItem();
-  const members = useRead(listMembers, list.id);
+  const members = useRead(listMembers, listId);
+  const list = useRead(findItem, listId);
+  if (!list) return <DeletedSheet />;
 
-  function pick(member: MemberActivity) {
-    const log = logItem(app, list.id, { memberId: member.id });
+  const pick = (member: MemberActivity) => {
+    const log = logItem(app, listId, { memberId: member.id });
     close();
     announce([log], { title: `Logged ${list.name}: ${member.name}` });
-  }
+  };
 
   function switchToMix() {
     close();
-    sheets.open(<MixSheet list={list} />);
+    void openSheet('Mix', { listId });
   }
 
   return (

@@ -1,22 +1,28 @@
 import Blend from 'lucide-react-native/icons/blend';
 import { useState } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
 import { Chip, ChipRow } from '@/components/Chip';
+import { ErrorLine } from '@/components/fields/Field';
 import { Section } from '@/components/Section';
 import { MixSteppers } from '@/screens/app/lists/components/MixSteppers';
-import type { DraftForm } from '@/screens/shared/hooks/useDraft';
 import { listMembers } from '@/services/lists/list.service';
 import type { LogDraft } from '@/services/logs/logDraft.service';
 import { useRead } from '@/stores/useRead';
 
-export function ListChoice({ form }: { form: DraftForm<LogDraft> }) {
-  const { itemId, memberId, mix } = form.values;
+export function ListChoice({ control }: { control: Control<LogDraft> }) {
+  const itemId = useWatch({ control, name: 'itemId' });
+  const {
+    field: { value: memberId, onChange: setMemberId },
+    fieldState,
+  } = useController({ control, name: 'memberId' });
+  const { value: mix, onChange: setMix } = useController({ control, name: 'mix' }).field;
   // What the log holds stays on offer, even if it has since left the list.
   const [heldIds] = useState(memberId ? [memberId] : Object.keys(mix ?? {}));
   const members = useRead(listMembers, itemId, heldIds);
 
   function pick(id: string) {
-    form.set('memberId', id);
-    form.set('mix', null);
+    setMemberId(id);
+    setMix(null);
   }
 
   return (
@@ -34,10 +40,11 @@ export function ListChoice({ form }: { form: DraftForm<LogDraft> }) {
           icon={Blend}
           label="A mix"
           isSelected={mix !== null}
-          onPress={() => form.set('mix', mix ?? {})}
+          onPress={() => setMix(mix ?? {})}
         />
       </ChipRow>
-      {mix && <MixSteppers members={members} {...form.bind('mix')} value={mix} />}
+      <ErrorLine error={fieldState.error} />
+      {mix && <MixSteppers control={control} name="mix" members={members} />}
     </Section>
   );
 }

@@ -1,12 +1,14 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import X from 'lucide-react-native/icons/x';
+import { type Control, useController } from 'react-hook-form';
 import { IconButton } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Field } from '@/components/fields/Field';
 import { ScaleField } from '@/components/fields/ScaleField';
-import type { Binding } from '@/screens/shared/hooks/useDraft';
+import type { LogDraft } from '@/services/logs/logDraft.service';
 
-export function OptionalScale({ value, onChange }: Binding<number | null>) {
+export function OptionalScale({ control }: { control: Control<LogDraft> }) {
+  const { value, onChange } = useController({ control, name: 'scale' }).field;
   if (value === null) {
     return (
       <Field label="Scale">
@@ -17,7 +19,7 @@ export function OptionalScale({ value, onChange }: Binding<number | null>) {
     );
   }
   return (
-    <ScaleField label="Scale" value={value} onChange={onChange}>
+    <ScaleField label="Scale" control={control} name="scale">
       <IconButton isPlain icon={X} label="Remove the scale" onPress={() => onChange(null)} />
     </ScaleField>
   );

@@ -5,9 +5,9 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { FieldError } from '@/components/fields/Field';
+import { ErrorLine } from '@/components/fields/Field';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useApp } from '@/stores/useApp';
 import { useCameraAccess } from '../hooks/useCameraAccess';
@@ -54,14 +54,14 @@ export function CameraSheet({ onTaken }: { onTaken: (uri: string) => void }) {
         )}
       </View>
       {state === 'broken' && (
-        <FieldError error="The camera didn’t start. Try the gallery instead." />
+        <ErrorLine error={{ message: 'The camera didn’t start. Try the gallery instead.' }} />
       )}
       <View className="flex-row items-center gap-2">
         <Button
           label="Take photo"
           isDisabled={state !== 'ready'}
           className="flex-1"
-          onPress={() => attempt(take)}
+          onPress={() => attempt(take, { failure: 'The photo wasn’t taken' })}
         />
         <IconButton
           icon={SwitchCamera}

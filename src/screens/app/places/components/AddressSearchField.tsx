@@ -1,12 +1,13 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { FieldError } from '@/components/fields/Field';
-import { SearchField } from '@/components/fields/TextField';
+import { ErrorLine } from '@/components/fields/Field';
+import { SearchField } from '@/components/fields/SearchField';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import { searchAddress } from '@/services/places/locate.service';
 import { useApp } from '@/stores/useApp';
 import type { FoundAddress } from '@/types/place.types';
@@ -14,12 +15,13 @@ import type { FoundAddress } from '@/types/place.types';
 /** Searches on submit only, so nothing leaves the phone while the user types. */
 export function AddressSearchField({ onPick }: { onPick: (address: FoundAddress) => void }) {
   const app = useApp();
-  const form = useDraft(() => ({ text: '' }));
+  const form = useForm({ defaultValues: { text: '' } });
   const [found, setFound] = useState<FoundAddress[]>([]);
-  const { value, onChange, error } = form.bind('text');
+  const { field, fieldState, formState } = useController({ control: form.control, name: 'text' });
+  const submit = useSubmit(form, async ({ text }) => setFound(await searchAddress(app, text)));
 
   function type(text: string) {
-    onChange(text);
+    field.onChange(text);
     setFound([]);
   }
 
@@ -32,14 +34,12 @@ export function AddressSearchField({ onPick }: { onPick: (address: FoundAddress)
     <View className="gap-2">
       <SearchField
         label="Search for an address"
-        value={value}
+        value={field.value}
         onChange={type}
-        onSubmitEditing={() =>
-          form.submit(async ({ text }) => setFound(await searchAddress(app, text)))
-        }
+        onSubmitEditing={submit}
       />
-      {form.isSubmitting && <Hint>Searching…</Hint>}
-      <FieldError error={error} />
+      {formState.isSubmitting && <Hint>Searching…</Hint>}
+      <ErrorLine error={fieldState.error} />
       <RowGroup>
         {found.map((address, index) => (
           <Row key={index} icon={MapPin} title={address.name} onPress={() => pick(address)} />

@@ -31,12 +31,15 @@ export function LogHereButton({ onFound, onNew }: LogHereButtonProps) {
 
   async function locate() {
     setIsLocating(true);
-    await attempt(async () => {
-      const here = await findHere(app);
-      if (here === 'denied') setIsDenied(true);
-      else if (!here.place) setUnmatched(here.fix);
-      else if (isWanted.current) onFound(here.place);
-    });
+    await attempt(
+      async () => {
+        const here = await findHere(app);
+        if (here === 'denied') setIsDenied(true);
+        else if (!here.place) setUnmatched(here.fix);
+        else if (isWanted.current) onFound(here.place);
+      },
+      { failure: 'Your location couldn’t be found' },
+    );
     setIsLocating(false);
   }
 

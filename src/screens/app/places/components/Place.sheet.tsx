@@ -1,41 +1,56 @@
 import Pin from 'lucide-react-native/icons/pin';
+import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
+import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
-import { SwitchRow } from '@/components/Row';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { RowGroup } from '@/components/Section';
 import { toWholeNumber } from '@/lib/text/numbers';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
-import { removePlace, savePlace, toPlaceDraft } from '@/services/places/place.service';
+import { DeletedSheet } from '@/screens/shared/components/Deleted';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
+import {
+  findPlaceDraft,
+  type PlaceDraft,
+  type PlaceTarget,
+  removePlace,
+  savePlace,
+} from '@/services/places/place.service';
 import { useApp } from '@/stores/useApp';
+import { useRead } from '@/stores/useRead';
 import type { Coordinates, Place } from '@/types/place.types';
 import { PinMap } from './PinMap';
 
 interface PlaceSheetProps {
-  /** A saved place, or as much as is known of a new one. */
-  place: Coordinates & Partial<Place>;
+  target: PlaceTarget;
   onSaved?: (place: Place) => void;
 }
 
-export function PlaceSheet({ place, onSaved }: PlaceSheetProps) {
+export function PlaceSheet({ target, onSaved }: PlaceSheetProps) {
+  const place = useRead(findPlaceDraft, target);
+  return place ? <PlaceForm place={place} onSaved={onSaved} /> : <DeletedSheet />;
+}
+
+function PlaceForm({ place, onSaved }: { place: PlaceDraft } & Pick<PlaceSheetProps, 'onSaved'>) {
   const app = useApp();
   const close = useCloseSheet();
-  const form = useDraft(() => toPlaceDraft(place));
-  const { placeId, name, lat, lng, radius } = form.values;
+  const form = useForm({ defaultValues: place });
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const { placeId } = place;
+  const [name, lat, lng, radius] = useWatch({ control, name: ['name', 'lat', 'lng', 'radius'] });
   const pin = { id: 'place', label: name || 'Here', lat, lng, radiusM: toWholeNumber(radius) ?? 0 };
 
-  const save = () =>
-    form.submit((draft) => {
-      const saved = savePlace(app, draft);
-      close();
-      onSaved?.(saved);
-    });
+  const save = useSubmit(form, (draft) => {
+    const saved = savePlace(app, draft);
+    close();
+    onSaved?.(saved);
+  });
 
   function movePin(to: Coordinates) {
-    form.set('lat', to.lat);
-    form.set('lng', to.lng);
+    form.setValue('lat', to.lat, { shouldDirty: true });
+    form.setValue('lng', to.lng, { shouldDirty: true });
   }
 
   function remove(id: string) {
@@ -45,20 +60,20 @@ export function PlaceSheet({ place, onSaved }: PlaceSheetProps) {
 
   return (
     <Sheet
-      hasMap
       title={placeId ? 'Edit place' : 'New place'}
       detail="Tap the map to move the pin"
-      hasUnsavedChanges={form.isDirty}
+      hasChanges={isDirty}
     >
       <PinMap className="h-48" pins={[pin]} onDrop={movePin} />
-      <TextField label="Name" {...form.bind('name')} />
-      <TextField label="Radius in meters" inputMode="numeric" {...form.bind('radius')} />
+      <TextField control={control} name="name" label="Name" />
+      <TextField control={control} name="radius" label="Radius in meters" inputMode="numeric" />
       <RowGroup>
-        <SwitchRow
+        <SwitchField
+          control={control}
+          name="pinned"
           icon={Pin}
           title="Pinned"
           detail="Offered when you log, and found by “Log here”"
-          {...form.bind('pinned')}
         />
       </RowGroup>
       <Button label="Save place" onPress={save} />

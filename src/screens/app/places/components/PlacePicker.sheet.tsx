@@ -1,7 +1,9 @@
 import MapIcon from 'lucide-react-native/icons/map';
+import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useSheets } from '@/components/overlays/sheets';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { listPlaces } from '@/services/places/place.service';
@@ -19,44 +21,48 @@ export function PlacePickerSheet({
   detail?: string;
   onPick: (placeId: string) => void;
 }) {
-  const sheets = useSheets();
+  const close = useCloseSheet();
+  const map = useSheet();
+  const [spot, setSpot] = useState<Coordinates | null>(null);
   const pinned = useRead(listPlaces).filter((place) => place.pinned);
 
   function pick(place: Place) {
-    sheets.closeAll();
+    map.close();
+    close();
     onPick(place.id);
   }
 
-  const create = (at: Coordinates) => sheets.open(<PlaceSheet place={at} onSaved={pick} />);
-
-  const dropPin = () =>
-    sheets.open(
-      <Sheet hasMap title="Drop a pin" detail="Tap the map where the place is">
-        <PinMap
-          className="h-96"
-          pins={pinned.map((place) => ({ ...place, label: place.name }))}
-          onPinPress={pick}
-          onDrop={create}
-        />
-      </Sheet>,
-    );
-
   return (
     <Sheet title="Where?" detail={detail}>
-      <LogHereButton onFound={pick} onNew={create} />
+      <LogHereButton onFound={pick} onNew={setSpot} />
       <RowGroup>
         {pinned.map((place) => (
           <Row key={place.id} icon="map-pin" title={place.name} onPress={() => pick(place)} />
         ))}
       </RowGroup>
-      <AddressSearchField onPick={create} />
+      <AddressSearchField onPick={setSpot} />
       <Button
         variant="ghost"
         icon={MapIcon}
         label="Drop a pin"
         className="-my-2"
-        onPress={dropPin}
+        onPress={map.open}
       />
+      <SheetModal hasMap {...map}>
+        <Sheet title="Drop a pin" detail="Tap the map where the place is">
+          <PinMap
+            className="h-96"
+            pins={pinned.map((place) => ({ ...place, label: place.name }))}
+            onPinPress={pick}
+            onDrop={setSpot}
+          />
+        </Sheet>
+      </SheetModal>
+      {spot && (
+        <SheetModal hasMap close={() => setSpot(null)}>
+          <PlaceSheet target={{ kind: 'new', spot }} onSaved={pick} />
+        </SheetModal>
+      )}
     </Sheet>
   );
 }

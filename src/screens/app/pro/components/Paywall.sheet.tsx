@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
-import { useToasts } from '@/components/overlays/toasts';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
+import { useToasts } from '@/components/overlays/useToasts';
 import { Text } from '@/components/Text';
-import { PRO_FEATURES, type ProFeature } from '@/lib/pro/features';
+import { PRO_FEATURES } from '@/lib/pro/features';
+import type { SheetParams } from '@/screens/shared/hooks/useOpenSheet';
 import { useCheckout } from '../hooks/useCheckout';
 import { LegalLinks } from './LegalLinks';
 
-export function PaywallSheet({ feature }: { feature?: ProFeature }) {
+export function PaywallSheet({ feature }: SheetParams['Paywall']) {
   const close = useCloseSheet();
   const toasts = useToasts();
   const { price, isBusy, outcome, purchase, restore } = useCheckout(() => {

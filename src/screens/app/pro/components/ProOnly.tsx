@@ -2,8 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import type { IconSource } from '@/components/Icon';
 import { PRO_FEATURES, type ProFeature } from '@/lib/pro/features';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { useSetting } from '@/stores/useApp';
-import { usePaywall } from '../hooks/usePaywall';
 
 interface ProOnlyProps extends PropsWithChildren {
   feature: ProFeature;
@@ -12,7 +12,7 @@ interface ProOnlyProps extends PropsWithChildren {
 
 /** A Pro screen's content. On the free plan it is locked, also when Pro ends while it is open. */
 export function ProOnly({ feature, icon, children }: ProOnlyProps) {
-  const openPaywall = usePaywall();
+  const openSheet = useOpenSheet();
   if (useSetting('isPro')) return children;
 
   return (
@@ -20,7 +20,7 @@ export function ProOnly({ feature, icon, children }: ProOnlyProps) {
       icon={icon}
       title="Comes with Pro"
       message={`${PRO_FEATURES[feature].reason} Everything you have logged is kept.`}
-      action={{ label: 'See what Pro adds', onPress: () => openPaywall(feature) }}
+      action={{ label: 'See what Pro adds', onPress: () => openSheet('Paywall', { feature }) }}
     />
   );
 }

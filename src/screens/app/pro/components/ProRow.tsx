@@ -2,8 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Badge } from '@/components/Badge';
 import { Row, type RowContent } from '@/components/Row';
 import type { ProFeature } from '@/lib/pro/features';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { useSetting } from '@/stores/useApp';
-import { usePaywall } from '../hooks/usePaywall';
 
 /** A row that shows a lock and opens the paywall on the free plan. */
 export function ProRow({
@@ -11,13 +11,13 @@ export function ProRow({
   onPress,
   ...content
 }: RowContent & { feature: ProFeature; onPress?: () => void }) {
-  const openPaywall = usePaywall();
+  const openSheet = useOpenSheet();
   if (useSetting('isPro')) return <Row {...content} onPress={onPress} />;
   return (
     <Row
       {...content}
       trailing={<Badge icon={Lock} tone="accent" label="Pro" />}
-      onPress={() => openPaywall(feature)}
+      onPress={() => openSheet('Paywall', { feature })}
     />
   );
 }

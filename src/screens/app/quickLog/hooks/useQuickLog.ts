@@ -3,7 +3,6 @@ import { describeLogged } from '@/lib/items/itemText';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
 import { addAndLog, findMatches, undoAddAndLog } from '@/services/quickLog/quickLog.service';
 import { useApp } from '@/stores/useApp';
@@ -15,7 +14,6 @@ export function useQuickLog() {
   const attempt = useAttempt();
   const announce = useAnnounceLogs();
   const goToToday = useGoToToday();
-  const unlessBounce = useBounceGuard();
   const { tap } = useItemActions();
   const [text, setText] = useState('');
   const matches = useRead(findMatches, text);
@@ -38,7 +36,7 @@ export function useQuickLog() {
     text,
     setText,
     matches,
-    pickOwn: (item: Item) => unlessBounce(() => logOwn(item)),
-    pickNew: (entry: CatalogEntry) => unlessBounce(() => attempt(() => logNew(entry))),
+    pickOwn: logOwn,
+    pickNew: (entry: CatalogEntry) => attempt(() => logNew(entry)),
   };
 }

@@ -1,4 +1,3 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import { Banner } from '@/components/Banner';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { fixReminderBlock } from '@/services/reminders/reminderAccess.service';
@@ -20,6 +19,7 @@ export function BlockedBanner() {
   const block = useStatus('reminderBlock');
   if (!block) return null;
 
-  const fix = () => attempt(() => fixReminderBlock(app, block));
-  return <Banner icon={BellOff} {...BLOCKS[block]} action={{ label: 'Fix', onPress: fix }} />;
+  const fix = () =>
+    attempt(() => fixReminderBlock(app, block), { failure: 'Your phone’s settings didn’t open' });
+  return <Banner {...BLOCKS[block]} action={{ label: 'Fix', onPress: fix }} />;
 }

@@ -1,13 +1,16 @@
 import Bell from 'lucide-react-native/icons/bell';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
+import { SwitchField } from '@/components/fields/SwitchField';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
-import { SwitchRow } from '@/components/Row';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { RowGroup } from '@/components/Section';
 import { describeState } from '@/lib/reminders/reminderText';
 import { stateOf } from '@/lib/reminders/reminderTimes';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
-import { useDraft } from '@/screens/shared/hooks/useDraft';
+import { DeletedSheet } from '@/screens/shared/components/Deleted';
+import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import {
   findReminderOwner,
   getReminderDraft,
@@ -28,38 +31,46 @@ export function ReminderSheet(reminder: ReminderTarget) {
   const close = useCloseSheet();
   const uses24h = useStatus('uses24h');
   const now = useNow();
-  const form = useDraft(() => getReminderDraft(app, reminder));
-  const preview = useRead(previewReminder, reminder, form.values);
+  const [defaultValues] = useState(() => getReminderDraft(app, reminder));
+  const form = useForm({ defaultValues });
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const preview = useRead(
+    previewReminder,
+    reminder,
+    useWatch({ control, compute: (draft) => draft }),
+  );
   const savedId = reminder.reminderId;
-  const name = useRead(findReminderOwner, reminder)?.name;
+  const owner = useRead(findReminderOwner, reminder);
 
-  const save = () =>
-    form.submit((draft) => {
-      saveReminder(app, reminder, draft);
-      close();
-    });
+  const save = useSubmit(form, (draft) => {
+    saveReminder(app, reminder, draft);
+    close();
+  });
 
   function remove(id: string) {
     removeReminder(app, id);
     close();
   }
 
+  if (!owner) return <DeletedSheet />;
   return (
-    <Sheet title="Reminder" detail={name} hasUnsavedChanges={form.isDirty}>
+    <Sheet title="Reminder" detail={owner.name} hasChanges={isDirty}>
       <BlockedBanner />
       <RowGroup>
-        <SwitchRow
+        <SwitchField
+          control={control}
+          name="enabled"
           icon={Bell}
           title="Remind me"
           detail={
             preview ? describeState(stateOf(preview, now), now, uses24h) : 'Check the times below'
           }
           detailTone="accent"
-          {...form.bind('enabled')}
         />
       </RowGroup>
-      <ReminderTiming form={form} groupId={reminder.groupId} />
-      <ReminderChoices form={form} itemId={reminder.itemId} />
+      <ReminderTiming control={control} groupId={reminder.groupId} />
+      <ReminderChoices control={control} itemId={reminder.itemId} />
       <Button label="Save" onPress={save} />
       {savedId && (
         <DeleteButton

@@ -1,24 +1,24 @@
+import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
-import { SwitchRow } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import type { ReminderDraft } from '@/lib/reminders/reminderDraft';
 import { MAX_REPEATS } from '@/lib/reminders/reminderTimes';
 import { ProRow } from '@/screens/app/pro/components/ProRow';
-import type { DraftForm } from '@/screens/shared/hooks/useDraft';
 import { findItem } from '@/services/items/item.service';
 import { useSetting } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 import { TimeOfDayField } from './TimeOfDayField';
 
 export function ReminderChoices({
-  form,
+  control,
   itemId,
 }: {
-  form: DraftForm<ReminderDraft>;
+  control: Control<ReminderDraft>;
   itemId: string | null;
 }) {
-  const { type, repeats, isQuiet } = form.values;
+  const [type, repeats, isQuiet] = useWatch({ control, name: ['type', 'repeats', 'isQuiet'] });
   const isPro = useSetting('isPro');
   const hasGoal = Boolean(useRead(findItem, itemId)?.goalPerDay);
   const hasInterval = type !== 'dailyAt';
@@ -27,44 +27,50 @@ export function ReminderChoices({
     <>
       <RowGroup>
         {hasInterval && (
-          <SwitchRow
+          <SwitchField
+            control={control}
+            name="repeats"
             title="Repeat until logged"
             detail={`Up to ${MAX_REPEATS} more times`}
-            {...form.bind('repeats')}
           />
         )}
         {hasInterval && repeats && (
           <View className="p-3">
             <TextField
+              control={control}
+              name="repeatMin"
               label="Minutes between repeats"
               inputMode="numeric"
-              {...form.bind('repeatMin')}
             />
           </View>
         )}
         {hasInterval && (
-          <SwitchRow
+          <SwitchField
+            control={control}
+            name="isQuiet"
             title="Quiet hours"
             detail="It waits until they end"
-            {...form.bind('isQuiet')}
           />
         )}
         {hasInterval && isQuiet && (
           <View className="gap-3 p-3">
-            <TimeOfDayField label="From" {...form.bind('quietFrom')} />
-            <TimeOfDayField label="Until" {...form.bind('quietTo')} />
+            <TimeOfDayField control={control} name="quietFrom" label="From" />
+            <TimeOfDayField control={control} name="quietTo" label="Until" />
           </View>
         )}
         {type === 'afterLast' && hasGoal && (
-          <SwitchRow
+          <SwitchField
+            control={control}
+            name="restAtGoal"
             title="Rest once today’s goal is met"
             detail="Until tomorrow, at the time of today’s first log"
-            {...form.bind('restAtGoal')}
           />
         )}
         {!isPro && <ProRow feature="reminderText" title="Your own text" />}
       </RowGroup>
-      {isPro && <TextField label="Your own text" placeholder="Optional" {...form.bind('text')} />}
+      {isPro && (
+        <TextField control={control} name="text" label="Your own text" placeholder="Optional" />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useSheets } from '@/components/overlays/sheets';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { describeRule, describeState } from '@/lib/reminders/reminderText';
 import { type ReminderFacts, stateOf } from '@/lib/reminders/reminderTimes';
@@ -16,7 +16,7 @@ export function ReminderRow({
   reminder: ReminderFacts;
   isNamed?: boolean;
 }) {
-  const sheets = useSheets();
+  const editor = useSheet();
   const uses24h = useStatus('uses24h');
   const now = useNow();
   const state = stateOf(reminder, now);
@@ -24,20 +24,21 @@ export function ReminderRow({
   const when = describeState(state, now, uses24h);
 
   return (
-    <Row
-      {...(isNamed
-        ? { chip: reminder.icon, title: reminder.name, detail: `${rule}\n${when}` }
-        : { icon: state.kind === 'paused' ? BellOff : Bell, title: rule, detail: when })}
-      detailTone={state.kind === 'overdue' ? 'warning' : 'muted'}
-      onPress={() =>
-        sheets.open(
-          <ReminderSheet
-            reminderId={reminder.id}
-            itemId={reminder.itemId}
-            groupId={reminder.groupId}
-          />,
-        )
-      }
-    />
+    <>
+      <Row
+        {...(isNamed
+          ? { chip: reminder.icon, title: reminder.name, detail: `${rule}\n${when}` }
+          : { icon: state.kind === 'paused' ? BellOff : Bell, title: rule, detail: when })}
+        detailTone={state.kind === 'overdue' ? 'warning' : 'muted'}
+        onPress={editor.open}
+      />
+      <SheetModal {...editor}>
+        <ReminderSheet
+          reminderId={reminder.id}
+          itemId={reminder.itemId}
+          groupId={reminder.groupId}
+        />
+      </SheetModal>
+    </>
   );
 }

@@ -1,13 +1,13 @@
 import { dequal } from 'dequal';
 import Lock from 'lucide-react-native/icons/lock';
+import { type Control, useController, useWatch } from 'react-hook-form';
 import { Chip, ChipRow } from '@/components/Chip';
 import { IntervalField } from '@/components/fields/IntervalField';
 import { Hint } from '@/components/Text';
 import { PRO_REMINDERS } from '@/lib/pro/features';
 import type { ReminderDraft } from '@/lib/reminders/reminderDraft';
 import { toIntervalDraft } from '@/lib/time/interval';
-import { useProGate } from '@/screens/app/pro/hooks/usePaywall';
-import type { DraftForm } from '@/screens/shared/hooks/useDraft';
+import { useProGate } from '@/screens/app/pro/hooks/useProGate';
 import { listActivity } from '@/services/items/item.service';
 import { useSetting } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
@@ -28,28 +28,30 @@ const INTERVAL_LABELS = {
 const PRESET_HOURS = { '2h': 2, '3h': 3, '4h': 4, '6h': 6, '8h': 8, '12h': 12, '1d': 24 };
 
 export function ReminderTiming({
-  form,
+  control,
   groupId,
 }: {
-  form: DraftForm<ReminderDraft>;
+  control: Control<ReminderDraft>;
   groupId: string | null;
 }) {
-  const { type, interval } = form.values;
+  const type = useWatch({ control, name: 'type' });
+  const interval = useController({ control, name: 'interval' }).field;
   const isSleepOn = useSetting('healthEnabled');
 
   return (
     <>
-      {groupId ? <ResetBy groupId={groupId} /> : <TypeChips form={form} />}
+      {groupId ? <ResetBy groupId={groupId} /> : <TypeChips control={control} />}
       {type === 'dailyAt' ? (
-        <TimeOfDayField label="Every day at" {...form.bind('timeOfDay')} />
+        <TimeOfDayField control={control} name="timeOfDay" label="Every day at" />
       ) : (
         <IntervalField
+          control={control}
+          name="interval"
           label={INTERVAL_LABELS[type]}
           hint={
             type === 'awake' && !isSleepOn ? 'This needs Sleep switched on in Settings.' : undefined
           }
           units={type === 'awake' ? ['minute', 'hour'] : ['minute', 'hour', 'day', 'week', 'month']}
-          {...form.bind('interval')}
         >
           <ChipRow>
             {Object.entries(PRESET_HOURS).map(([label, hours]) => {
@@ -58,9 +60,9 @@ export function ReminderTiming({
                 <Chip
                   key={label}
                   label={label}
-                  isSelected={dequal(preset, interval)}
+                  isSelected={dequal(preset, interval.value)}
                   className="grow px-0"
-                  onPress={() => form.set('interval', preset)}
+                  onPress={() => interval.onChange(preset)}
                 />
               );
             })}
@@ -71,21 +73,22 @@ export function ReminderTiming({
   );
 }
 
-function TypeChips({ form }: { form: DraftForm<ReminderDraft> }) {
+function TypeChips({ control }: { control: Control<ReminderDraft> }) {
   const isPro = useSetting('isPro');
+  const { value, onChange } = useController({ control, name: 'type' }).field;
   const withPro = useProGate();
 
   return (
     <ChipRow>
       {ITEM_TYPES.map(([type, label]) => {
         const feature = PRO_REMINDERS[type];
-        const choose = () => form.set('type', type);
+        const choose = () => onChange(type);
         return (
           <Chip
             key={type}
             label={label}
             icon={feature && !isPro ? Lock : undefined}
-            isSelected={type === form.values.type}
+            isSelected={type === value}
             className="grow"
             onPress={feature ? () => withPro(feature, choose) : choose}
           />

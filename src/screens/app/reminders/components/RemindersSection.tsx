@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useSheets } from '@/components/overlays/sheets';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
@@ -9,21 +9,22 @@ import { ReminderSheet } from './Reminder.sheet';
 import { ReminderRow } from './ReminderRow';
 
 export function RemindersSection(owner: ReminderOwner) {
-  const sheets = useSheets();
+  const editor = useSheet();
   const reminders = useRead(listReminders).filter(
     ({ itemId, groupId }) => itemId === owner.itemId && groupId === owner.groupId,
   );
 
   return (
-    <RowGroup caption="Reminders">
-      {reminders.map((reminder) => (
-        <ReminderRow key={reminder.id} reminder={reminder} />
-      ))}
-      <Row
-        icon={Plus}
-        title="Add a reminder"
-        onPress={() => sheets.open(<ReminderSheet {...owner} reminderId={null} />)}
-      />
-    </RowGroup>
+    <>
+      <RowGroup caption="Reminders">
+        {reminders.map((reminder) => (
+          <ReminderRow key={reminder.id} reminder={reminder} />
+        ))}
+        <Row icon={Plus} title="Add a reminder" onPress={editor.open} />
+      </RowGroup>
+      <SheetModal {...editor}>
+        <ReminderSheet {...owner} reminderId={null} />
+      </SheetModal>
+    </>
   );
 }

@@ -1,14 +1,22 @@
+import { useController } from 'react-hook-form';
+import type { FieldOf, FieldText } from '@/components/fields/Field';
+import type { ReminderDraft } from '@/lib/reminders/reminderDraft';
 import { exampleOfTimeOfDay, timeOfDayAt } from '@/lib/time/timeOfDay';
-import { DateTimeField } from '@/screens/shared/components/DateTimeField';
-import type { Binding } from '@/screens/shared/hooks/useDraft';
+import { DateTimeInput } from '@/screens/shared/components/DateTimeInput';
 
-export function TimeOfDayField({ value, onChange, ...field }: Binding<string> & { label: string }) {
+export function TimeOfDayField({
+  control,
+  name,
+  label,
+}: FieldOf<ReminderDraft, string> & FieldText) {
+  const { field, fieldState } = useController({ control, name });
   return (
-    <DateTimeField
+    <DateTimeInput
       only="time"
-      value={exampleOfTimeOfDay(value)}
-      onChange={(at) => onChange(timeOfDayAt(at))}
-      {...field}
+      label={label}
+      error={fieldState.error}
+      value={exampleOfTimeOfDay(field.value)}
+      onChange={(at) => field.onChange(timeOfDayAt(at))}
     />
   );
 }

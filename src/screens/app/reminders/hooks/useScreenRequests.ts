@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useSheets } from '@/components/overlays/sheets';
+import { useCloseSheets } from '@/components/overlays/overlayStore';
 import { describeLogged } from '@/lib/items/itemText';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
@@ -16,7 +16,7 @@ import type { ScreenRequest } from '@/types/reminder.types';
 export function useScreenRequests(): void {
   const app = useApp();
   const navigation = useNavigation();
-  const sheets = useSheets();
+  const closeSheets = useCloseSheets();
   const attempt = useAttempt();
   const announce = useAnnounceLogs();
   const goToToday = useGoToToday();
@@ -43,10 +43,9 @@ export function useScreenRequests(): void {
     }
   }
 
-  const onRequest = useEffectEvent((request: ScreenRequest) => {
+  const onRequest = useEffectEvent(async (request: ScreenRequest) => {
     app.status.setState({ screenRequest: null });
-    sheets.closeAll();
-    void attempt(() => carryOut(request));
+    if (await closeSheets()) await attempt(() => carryOut(request));
   });
   useEffect(() => {
     if (waiting) onRequest(waiting);

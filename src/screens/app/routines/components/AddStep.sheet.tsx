@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { SearchField } from '@/components/fields/TextField';
+import { SearchField } from '@/components/fields/SearchField';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { findByName } from '@/lib/text/text';
 import { MatchList } from '@/screens/shared/components/MatchList';
 import { searchItems } from '@/services/items/item.service';

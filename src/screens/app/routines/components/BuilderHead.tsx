@@ -1,21 +1,22 @@
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
 import { NameField } from '@/components/fields/NameField';
 import { Section } from '@/components/Section';
 import { ROUTINE_STARTERS, type RoutineStarter } from '@/lib/items/catalog';
 import { GroupField } from '@/screens/app/groups/components/GroupField';
-import type { DraftForm } from '@/screens/shared/hooks/useDraft';
 import { type RoutineDraft, starterSteps } from '@/services/routines/routineDraft.service';
 import { useApp } from '@/stores/useApp';
 
-export function BuilderHead({ form }: { form: DraftForm<RoutineDraft> }) {
+export function BuilderHead({ form }: { form: UseFormReturn<RoutineDraft> }) {
   const app = useApp();
-  const { routineId, name, steps } = form.values;
+  const { control } = form;
+  const [routineId, name, steps] = useWatch({ control, name: ['routineId', 'name', 'steps'] });
 
   function fillFrom(starter: RoutineStarter) {
-    form.set('name', name || starter.name);
-    form.set('icon', starter.icon);
-    form.set('steps', starterSteps(app, starter));
+    form.setValue('name', name || starter.name, { shouldDirty: true });
+    form.setValue('icon', starter.icon, { shouldDirty: true });
+    form.setValue('steps', starterSteps(app, starter), { shouldDirty: true });
   }
 
   return (
@@ -35,8 +36,8 @@ export function BuilderHead({ form }: { form: DraftForm<RoutineDraft> }) {
         </Section>
       )}
       <Card>
-        <NameField name={form.bind('name')} icon={form.bind('icon')} />
-        <GroupField {...form.bind('groupId')} />
+        <NameField control={control} name="name" iconName="icon" />
+        <GroupField control={control} name="groupId" />
       </Card>
     </>
   );

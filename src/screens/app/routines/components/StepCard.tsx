@@ -1,6 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import X from 'lucide-react-native/icons/x';
+import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { IconButton } from '@/components/Button';
@@ -8,16 +9,20 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { Icon, IconChip } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { moveBy } from '@/lib/collections';
-import type { Binding } from '@/screens/shared/hooks/useDraft';
-import { listStepMembers, type StepDraft } from '@/services/routines/routineDraft.service';
+import {
+  listStepMembers,
+  type RoutineDraft,
+  type StepDraft,
+} from '@/services/routines/routineDraft.service';
 import { useRead } from '@/stores/useRead';
 
 interface StepCardProps {
   step: StepDraft;
-  steps: Binding<StepDraft[]>;
+  control: Control<RoutineDraft>;
 }
 
-export function StepCard({ step, steps }: StepCardProps) {
+export function StepCard({ step, control }: StepCardProps) {
+  const steps = useController({ control, name: 'steps' }).field;
   const { source, item } = step;
   const index = steps.value.findIndex((other) => other.item.name === item.name);
   const members = useRead(listStepMembers, step);

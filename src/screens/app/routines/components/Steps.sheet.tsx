@@ -1,43 +1,48 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheets';
+import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { CheckRow, Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { toggle } from '@/lib/collections';
 import { describeStep } from '@/lib/routines/routineText';
+import type { RoutineStep } from '@/lib/routines/steps';
 import { countOf } from '@/lib/text/text';
+import { DeletedSheet } from '@/screens/shared/components/Deleted';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import type { SheetParams } from '@/screens/shared/hooks/useOpenSheet';
+import { findItem } from '@/services/items/item.service';
 import { getSteps } from '@/services/routines/routine.service';
 import { useNow } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
-import type { Item } from '@/types/item.types';
+import { useRunRoutine } from '../hooks/useRunRoutine';
 
-export function StepsSheet({
-  routine,
-  onRun,
-}: {
-  routine: Item;
-  onRun: (chosenIds: string[]) => void;
-}) {
+export function StepsSheet({ routineId }: SheetParams['Steps']) {
+  const routines = useRunRoutine();
   const close = useCloseSheet();
   const attempt = useAttempt();
   const openItem = useOpenItem();
   const now = useNow();
-  const steps = useRead(getSteps, routine.id);
-  const [chosenIds, setChosenIds] = useState(
-    steps.filter((step) => !step.isDone).map(({ item }) => item.id),
-  );
+  const routine = useRead(findItem, routineId);
+  const steps = useRead(getSteps, routineId);
+  const [toggledIds, setToggledIds] = useState<string[]>([]);
+  if (!routine) return <DeletedSheet />;
 
-  function run() {
-    onRun(chosenIds);
+  // A step starts out ticked unless it is done.
+  const isChosen = ({ item, isDone }: RoutineStep) =>
+    toggledIds.includes(item.id) ? isDone : !isDone;
+  const chosenIds = steps.filter(isChosen).map(({ item }) => item.id);
+
+  const run = () => {
+    routines.run(routine, chosenIds);
     close();
-  }
+  };
 
   return (
     <Sheet
       title={routine.name}
+      hasChanges={toggledIds.length > 0}
       detail={
         steps.length > 0
           ? 'Untick one to leave it out. Tick a done one to log it again.'
@@ -53,7 +58,7 @@ export function StepsSheet({
               key={id}
               {...row}
               value={chosenIds.includes(id)}
-              onChange={() => setChosenIds(toggle(chosenIds, id))}
+              onChange={() => setToggledIds(toggle(toggledIds, id))}
             />
           ) : (
             <Row key={id} {...row} />

@@ -5,7 +5,6 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { describeStep } from '@/lib/routines/routineText';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
-import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
 import { getSteps } from '@/services/routines/routine.service';
 import { useNow } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
@@ -13,7 +12,6 @@ import type { Item } from '@/types/item.types';
 
 export function TodaysSteps({ routine }: { routine: Item }) {
   const { tap, hold } = useItemActions();
-  const unlessBounce = useBounceGuard();
   const now = useNow();
   const steps = useRead(getSteps, routine.id);
   const doneCount = steps.filter((step) => step.isDone).length;
@@ -40,14 +38,10 @@ export function TodaysSteps({ routine }: { routine: Item }) {
         {doneCount < steps.length && (
           <Button
             label={doneCount === 0 ? 'Log all' : 'Log the rest'}
-            onPress={() => unlessBounce(() => tap(routine))}
+            onPress={() => tap(routine)}
           />
         )}
-        <Button
-          variant="secondary"
-          label="Choose steps"
-          onPress={() => unlessBounce(() => hold(routine))}
-        />
+        <Button variant="secondary" label="Choose steps" onPress={() => hold(routine)} />
       </ButtonRow>
     </>
   );

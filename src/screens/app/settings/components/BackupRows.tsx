@@ -1,17 +1,18 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useSheets } from '@/components/overlays/sheets';
+import { useState } from 'react';
+import { SheetModal } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { EarlierBackupsSheet } from '@/screens/app/backups/components/EarlierBackups.sheet';
 import { useRestore } from '@/screens/app/backups/hooks/useRestore';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
 import { backUp } from '@/services/backups/backup.service';
-import { listStoredBackups } from '@/services/backups/restore.service';
+import { listStoredBackups, type StoredBackup } from '@/services/backups/restore.service';
 import { useApp, useSetting } from '@/stores/useApp';
 import { useMomentFormat } from '@/stores/useClock';
-import type { SettingProps } from '../settingsList';
+import type { SettingProps } from './settingProps';
 
 export function BackUpRow({ title }: SettingProps) {
   const app = useApp();
@@ -48,18 +49,24 @@ export function RestoreRow({ title }: SettingProps) {
 
 export function EarlierBackupsRow({ title }: SettingProps) {
   const app = useApp();
-  const sheets = useSheets();
+  const [backups, setBackups] = useState<StoredBackup[] | null>(null);
   const attempt = useAttempt();
   const restore = useRestore(useGoToToday());
 
-  const open = async () =>
-    sheets.open(<EarlierBackupsSheet backups={await listStoredBackups(app)} onPick={restore} />);
+  const open = async () => setBackups(await listStoredBackups(app));
   return (
-    <Row
-      icon={Undo}
-      title={title}
-      detail="Go back a day, or undo a restore"
-      onPress={() => attempt(open)}
-    />
+    <>
+      <Row
+        icon={Undo}
+        title={title}
+        detail="Go back a day, or undo a restore"
+        onPress={() => attempt(open)}
+      />
+      {backups && (
+        <SheetModal close={() => setBackups(null)}>
+          <EarlierBackupsSheet backups={backups} onPick={restore} />
+        </SheetModal>
+      )}
+    </>
   );
 }

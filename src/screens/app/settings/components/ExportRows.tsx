@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { ChoiceSheet } from '@/components/overlays/Choice.sheet';
-import { useSheets } from '@/components/overlays/sheets';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { ProRow } from '@/screens/app/pro/components/ProRow';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
@@ -12,7 +12,9 @@ import {
   isBackupExportFree,
 } from '@/services/exports/export.service';
 import { useApp } from '@/stores/useApp';
-import type { SettingProps } from '../settingsList';
+import type { SettingProps } from './settingProps';
+
+const EXPORTING = { failure: 'The export failed' };
 
 const PERIODS = [
   ...[7, 30, 90, 365].map((days) => ({ value: days, title: `Last ${days} days` })),
@@ -26,7 +28,7 @@ export function ExportBackupRow({ title }: SettingProps) {
     icon: Share,
     title,
     detail: 'Everything, in one file',
-    onPress: () => attempt(() => exportBackup(app)),
+    onPress: () => attempt(() => exportBackup(app), EXPORTING),
   };
   return isBackupExportFree(app) ? <Row {...row} /> : <ProRow feature="exports" {...row} />;
 }
@@ -40,33 +42,33 @@ export function ExportCsvRow({ title }: SettingProps) {
       icon={Sheet}
       title={title}
       detail="For a spreadsheet"
-      onPress={() => attempt(() => exportCsv(app))}
+      onPress={() => attempt(() => exportCsv(app), EXPORTING)}
     />
   );
 }
 
 export function ExportForAiRow({ title }: SettingProps) {
   const app = useApp();
-  const sheets = useSheets();
+  const picker = useSheet();
   const attempt = useAttempt();
 
-  const choosePeriod = () =>
-    sheets.open(
-      <ChoiceSheet
-        title={title}
-        detail="Logs and notes, with no photos or coordinates. Awhile sends it nowhere."
-        choices={PERIODS}
-        onChoose={(days) => attempt(() => exportForAi(app, days))}
-      />,
-    );
-
   return (
-    <ProRow
-      feature="exports"
-      icon="sparkles"
-      title={title}
-      detail="Text to paste where you like"
-      onPress={choosePeriod}
-    />
+    <>
+      <ProRow
+        feature="exports"
+        icon="sparkles"
+        title={title}
+        detail="Text to paste where you like"
+        onPress={picker.open}
+      />
+      <SheetModal {...picker}>
+        <ChoiceSheet
+          title={title}
+          detail="Logs and notes, with no photos or coordinates. Awhile sends it nowhere."
+          choices={PERIODS}
+          onChoose={(days) => attempt(() => exportForAi(app, days), EXPORTING)}
+        />
+      </SheetModal>
+    </>
   );
 }

@@ -7,7 +7,7 @@ import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { chooseTheme } from '@/services/settings/settings.service';
 import { useApp, useSetting } from '@/stores/useApp';
 import { useTheme } from '@/stores/useTheme';
-import type { SettingProps } from '../settingsList';
+import type { SettingProps } from './settingProps';
 
 export function ThemeRow({ title }: SettingProps) {
   return (

@@ -4,7 +4,7 @@ import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { setSuperFastLog } from '@/services/settings/settings.service';
 import { connectSleep, disconnectSleep } from '@/services/sleep/sleep.service';
 import { useApp, useSetting } from '@/stores/useApp';
-import type { SettingProps } from '../settingsList';
+import type { SettingProps } from './settingProps';
 
 const FAST_LOG_DETAILS = {
   android: 'Log from the widget or a reminder without opening the app',
@@ -20,7 +20,11 @@ export function SleepRow({ title }: SettingProps) {
       title={title}
       detail={`Time awake, from ${app.device.platform === 'ios' ? 'Health' : 'Health Connect'}`}
       value={useSetting('healthEnabled')}
-      onChange={(isOn) => attempt(() => (isOn ? connectSleep(app) : disconnectSleep(app)))}
+      onChange={(isOn) =>
+        attempt(() => (isOn ? connectSleep(app) : disconnectSleep(app)), {
+          failure: 'Sleep couldn’t be switched',
+        })
+      }
     />
   );
 }

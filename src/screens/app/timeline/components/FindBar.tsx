@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
-import { SearchField } from '@/components/fields/TextField';
-import { useSheets } from '@/components/overlays/sheets';
+import { SearchField } from '@/components/fields/SearchField';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { ItemPickerSheet } from '@/screens/shared/components/ItemPicker.sheet';
 import { listGroups } from '@/services/groups/group.service';
 import { findItem } from '@/services/items/item.service';
@@ -17,26 +17,15 @@ interface FindBarProps {
 }
 
 export function FindBar({ filter: { text = '', itemId, groupId }, onChange }: FindBarProps) {
-  const sheets = useSheets();
+  const picker = useSheet();
   const groups = useRead(listGroups);
   const item = useRead(findItem, itemId ?? null);
   const scope = item ?? groups.find((group) => group.id === groupId);
 
   function pickGroup(id: string) {
-    sheets.closeAll();
+    picker.close();
     onChange({ text, groupId: id });
   }
-
-  const openFilter = () =>
-    sheets.open(
-      <ItemPickerSheet title="Show only" onPick={({ id }) => onChange({ text, itemId: id })}>
-        <ChipRow>
-          {groups.map(({ id, name, icon }) => (
-            <Chip key={id} icon={icon} label={name} onPress={() => pickGroup(id)} />
-          ))}
-        </ChipRow>
-      </ItemPickerSheet>,
-    );
 
   return (
     <View className="gap-2 px-4 pt-4 pb-1">
@@ -48,7 +37,7 @@ export function FindBar({ filter: { text = '', itemId, groupId }, onChange }: Fi
             onChange={(typed) => onChange({ itemId, groupId, text: typed })}
           />
         </View>
-        <IconButton icon={ListFilter} label="Filter by item or group" onPress={openFilter} />
+        <IconButton icon={ListFilter} label="Filter by item or group" onPress={picker.open} />
       </View>
       {(itemId !== undefined || groupId !== undefined) && (
         <ChipRow>
@@ -59,6 +48,15 @@ export function FindBar({ filter: { text = '', itemId, groupId }, onChange }: Fi
           />
         </ChipRow>
       )}
+      <SheetModal {...picker}>
+        <ItemPickerSheet title="Show only" onPick={({ id }) => onChange({ text, itemId: id })}>
+          <ChipRow>
+            {groups.map(({ id, name, icon }) => (
+              <Chip key={id} icon={icon} label={name} onPress={() => pickGroup(id)} />
+            ))}
+          </ChipRow>
+        </ItemPickerSheet>
+      </SheetModal>
     </View>
   );
 }

@@ -34,7 +34,7 @@ function AwakeRow() {
         chip="moon-star"
         title="Connect sleep"
         detail="To see how long you’ve been awake"
-        onPress={() => attempt(() => connectSleep(app))}
+        onPress={() => attempt(() => connectSleep(app), { failure: 'Sleep couldn’t be connected' })}
       />
     );
   }

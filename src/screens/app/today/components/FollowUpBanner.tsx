@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Banner } from '@/components/Banner';
 import { useApp, useStatus } from '@/stores/useApp';
 import type { FollowUp } from '@/types/app.types';
@@ -16,7 +15,6 @@ export function FollowUpBanner() {
 
   return (
     <Banner
-      icon={TriangleAlert}
       title={FAILURES[failed]}
       message="Your logs are saved."
       action={{ label: 'Retry', onPress: app.requestFollowUps }}

@@ -1,9 +1,9 @@
 import { dequal } from 'dequal';
 import { memo } from 'react';
-import { Pressable } from 'react-native-gesture-handler';
+import { Pressable } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { describeTile, type Tile } from '@/lib/today/tile';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
-import { useBounceGuard } from '@/screens/shared/hooks/useBounceGuard';
 import { useClock } from '@/stores/useClock';
 import { TileFace } from './TileFace';
 
@@ -17,29 +17,25 @@ interface ItemTileProps {
  */
 export const ItemTile = memo(function ItemTile({ tile, isSuggestion = false }: ItemTileProps) {
   const actions = useItemActions();
-  const unlessBounce = useBounceGuard();
   const text = useClock((now) => describeTile(tile, now));
-
-  const tap = () => unlessBounce(() => actions.tap(tile.item));
+  const label = isSuggestion ? `${text.label}, suggested` : text.label;
   const hold = () => actions.hold(tile.item);
+  const holding = Gesture.LongPress().runOnJS(true).onStart(hold).withTestId(label);
 
   return (
-    <Pressable
-      accessibilityRole="button"
-      accessibilityLabel={isSuggestion ? `${text.label}, suggested` : text.label}
-      accessibilityActions={[
-        { name: 'activate', label: 'Log' },
-        { name: 'longpress', label: 'More' },
-      ]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === 'activate' ? tap() : hold()
-      }
-      style={{ flexGrow: 1 }}
-      onAccessibilityTap={tap}
-      onPress={tap}
-      onLongPress={hold}
-    >
-      {({ pressed }) => <TileFace tile={tile} text={text} isPressed={pressed} />}
-    </Pressable>
+    <GestureDetector gesture={holding}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        accessibilityActions={[{ name: 'longpress', label: 'More' }]}
+        onAccessibilityAction={hold}
+        className="grow"
+        onPress={() => actions.tap(tile.item)}
+        // With a handler here, the end of a hold is not also a tap.
+        onLongPress={() => {}}
+      >
+        {({ pressed }) => <TileFace tile={tile} text={text} isPressed={pressed} />}
+      </Pressable>
+    </GestureDetector>
   );
 }, dequal);

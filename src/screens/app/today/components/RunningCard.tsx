@@ -2,10 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import Square from 'lucide-react-native/icons/square';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { BounceShield } from '@/components/BounceShield';
 import { Button } from '@/components/Button';
 import { IconChip } from '@/components/Icon';
-import { useTapShield } from '@/components/overlays/tapShield';
 import { Text } from '@/components/Text';
 import { formatTimer } from '@/lib/time/elapsed';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
@@ -14,14 +12,8 @@ import { useApp } from '@/stores/useApp';
 
 export function RunningCard({ item, since }: RunningDuration) {
   const { tap } = useItemActions();
-  const shield = useTapShield();
-
-  function stop() {
-    shield();
-    void tap(item);
-  }
   return (
-    <BounceShield className="mb-2 rounded-3xl bg-surface">
+    <View className="mb-2 rounded-3xl bg-surface">
       <View className="flex-row items-center gap-3 rounded-3xl border-2 border-accent/40 bg-accent/10 p-2.5">
         <IconChip icon={item.icon} />
         <View accessible className="flex-1">
@@ -35,10 +27,10 @@ export function RunningCard({ item, since }: RunningDuration) {
           label="Stop"
           spokenLabel={`Stop ${item.name}`}
           className="min-h-14 rounded-2xl"
-          onPress={stop}
+          onPress={() => tap(item)}
         />
       </View>
-    </BounceShield>
+    </View>
   );
 }
 

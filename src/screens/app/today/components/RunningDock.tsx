@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useToasts } from '@/components/overlays/toasts';
+import { useOverlayStore } from '@/components/overlays/overlayStore';
 import type { RunningDuration } from '@/services/today/today.service';
 import { RunningCard } from './RunningCard';
 
@@ -15,9 +15,12 @@ interface RunningDockProps {
  * Running durations float above the tab bar. At the top, starting one would push the tiles down.
  */
 export function RunningDock({ running, height, onHeight }: RunningDockProps) {
-  const { setLift } = useToasts();
+  const overlays = useOverlayStore();
   const isFocused = useIsFocused();
-  useEffect(() => setLift(isFocused ? height : 0), [setLift, isFocused, height]);
+  useEffect(
+    () => overlays.setState({ toastLift: isFocused ? height : 0 }),
+    [overlays, isFocused, height],
+  );
 
   return (
     <View

@@ -1,14 +1,11 @@
-import { useSheets } from '@/components/overlays/sheets';
 import { finishedAt } from '@/lib/books/pace';
 import { describeLogged } from '@/lib/items/itemText';
 import { formatGap } from '@/lib/time/elapsed';
-import { PageSheet } from '@/screens/app/books/components/Page.sheet';
-import { MixSheet } from '@/screens/app/lists/components/Mix.sheet';
-import { PickSheet } from '@/screens/app/lists/components/Pick.sheet';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
 import { useRunRoutine } from '@/screens/app/routines/hooks/useRunRoutine';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { findReading } from '@/services/books/reading.service';
 import { findRunningLog, resumeDuration, stopDuration } from '@/services/logs/duration.service';
 import { changeLog, logItem } from '@/services/logs/logging.service';
@@ -18,7 +15,7 @@ import type { Item } from '@/types/item.types';
 /** What tapping and holding an item do, wherever it is shown. */
 export function useItemActions() {
   const app = useApp();
-  const sheets = useSheets();
+  const openSheet = useOpenSheet();
   const attempt = useAttempt();
   const announce = useAnnounceLogs();
   const openItem = useOpenItem();
@@ -42,7 +39,7 @@ export function useItemActions() {
   function tapBook(book: Item) {
     const reading = findReading(app, book.id);
     if (!reading) log(book);
-    else if (finishedAt(reading) === null) sheets.open(<PageSheet book={book} />);
+    else if (finishedAt(reading) === null) void openSheet('Page', { bookId: book.id });
     else openItem(book);
   }
 
@@ -53,7 +50,7 @@ export function useItemActions() {
       case 'duration':
         return startOrStop(item);
       case 'list':
-        return sheets.open(<PickSheet list={item} />);
+        return openSheet('Pick', { listId: item.id });
       case 'routine':
         return routines.run(item);
       case 'book':
@@ -62,7 +59,7 @@ export function useItemActions() {
   }
 
   function hold(item: Item) {
-    if (item.kind === 'list') sheets.open(<MixSheet list={item} />);
+    if (item.kind === 'list') void openSheet('Mix', { listId: item.id });
     else if (item.kind === 'routine') routines.showSteps(item);
     else openItem(item);
   }

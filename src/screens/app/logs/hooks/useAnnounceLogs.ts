@@ -1,16 +1,15 @@
 import type { Action } from '@/components/Button';
-import { useSheets } from '@/components/overlays/sheets';
-import { type Toast, useToasts } from '@/components/overlays/toasts';
+import type { ToastContent } from '@/components/overlays/ToastCard';
+import { useToasts } from '@/components/overlays/useToasts';
 import { BACKDATES } from '@/lib/logs/backdating';
 import { describeGap } from '@/lib/logs/logText';
 import { joinParts } from '@/lib/text/text';
 import { formatClock } from '@/lib/time/dateText';
-import { PlacePickerSheet } from '@/screens/app/places/components/PlacePicker.sheet';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { getItem } from '@/services/items/item.service';
 import { moveLogs, removeLogs } from '@/services/logs/logging.service';
-import { placeLogs } from '@/services/places/place.service';
 import { useApp } from '@/stores/useApp';
 import type { Log } from '@/types/log.types';
 
@@ -27,12 +26,12 @@ interface Announcement {
 /** Confirms logs that were just saved: a haptic, and a toast with Undo, Edit and the time chips. */
 export function useAnnounceLogs() {
   const app = useApp();
-  const sheets = useSheets();
+  const openSheet = useOpenSheet();
   const toasts = useToasts();
   const attempt = useAttempt();
   const logActions = useLogActions();
 
-  function toToast(logs: Log[], announcement: Announcement, news?: string): Toast {
+  function toToast(logs: Log[], announcement: Announcement, news?: string): ToastContent {
     const [first] = logs;
     const ids = logs.map((log) => log.id);
     const {
@@ -44,11 +43,10 @@ export function useAnnounceLogs() {
 
     function backdate(at: number) {
       const moved = `Moved to ${formatClock(at, app.status.getState().uses24h)}`;
-      return attempt(
-        () => toasts.show(toToast(moveTo(at), announcement, moved)),
-        ({ message }) =>
+      return attempt(() => toasts.show(toToast(moveTo(at), announcement, moved)), {
+        onRefusal: ({ message }) =>
           toasts.show({ ...toToast(logs, announcement), isError: true, detail: message }),
-      );
+      });
     }
     const backdates = BACKDATES.map(({ label, ms }) => ({
       label,
@@ -67,18 +65,14 @@ export function useAnnounceLogs() {
     };
   }
 
-  return (logs: Log[], announcement: Announcement) => {
+  return async (logs: Log[], announcement: Announcement) => {
     // A duration is asked about when it starts, not when it stops.
     const idsToPlace = logs
       .filter((log) => log.endAt === null && getItem(app, log.itemId).askWhere)
       .map(({ id }) => id);
-    const asksWhere = idsToPlace.length > 0;
 
     app.device.haptic();
-    toasts.show({ ...toToast(logs, announcement), waitsForSheet: asksWhere });
-    if (asksWhere) {
-      const save = (placeId: string) => attempt(() => placeLogs(app, idsToPlace, placeId));
-      sheets.open(<PlacePickerSheet detail={announcement.title} onPick={save} />);
-    }
+    if (idsToPlace.length > 0) await openSheet('Where', { logIds: idsToPlace });
+    await toasts.show(toToast(logs, announcement));
   };
 }

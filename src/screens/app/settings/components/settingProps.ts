@@ -1,0 +1,3 @@
+export interface SettingProps {
+  title: string;
+}
