@@ -4,7 +4,6 @@ import { clear } from 'idb-keyval';
 import { createPictures } from '@/device/pictures';
 import { startApp } from '@/start';
 import type { Device } from '@/types/device.types';
-import { createFakeBackupFolder } from '../test/fakes/backupFolder';
 import { createFakeLocator } from '../test/fakes/locator';
 import { createFakeNetwork } from '../test/fakes/network';
 import { createFakeSleep } from '../test/fakes/sleep';
@@ -12,6 +11,7 @@ import { createFakeWidgets } from '../test/fakes/widgets';
 import { lastNights } from './sample/habits';
 import { loadSample } from './sample/load';
 import { fakeAddressSearch } from './standIns/addressSearch';
+import { openBrowserBackupFolder } from './standIns/backupFolder';
 import { createDevBilling } from './standIns/billing';
 import { openBrowserDatabases } from './standIns/database';
 import { BrowserDatePicker } from './standIns/DatePicker';
@@ -26,13 +26,14 @@ async function startPreview() {
     await clear();
   }
 
+  const platform = options.get('platform') === 'ios' ? 'ios' : 'android';
   const files = await openBrowserFiles();
   const { hour12 } = Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   const network = createFakeNetwork();
   window.ononline = window.onoffline = () => network.setOnline(navigator.onLine);
 
   const device: Device = {
-    platform: 'android',
+    platform,
     ...(await openBrowserDatabases()),
     preferences: localStorage,
     now: () => Date.now(),
@@ -43,7 +44,7 @@ async function startPreview() {
     scheduler: createBrowserScheduler(options.get('notifications') === 'denied'),
     billing: createDevBilling(localStorage),
     files,
-    backupFolder: createFakeBackupFolder(files),
+    backupFolder: await openBrowserBackupFolder(files, platform),
     pictures: createPictures({ deleteFile: URL.revokeObjectURL, deleteLeftovers: () => {} }),
     openLink: async (url) => void window.open(url),
     openAppSettings: async () => {},

@@ -7,17 +7,23 @@ import { BounceGuard } from '@/components/BounceGuard';
 import { ReportErrorContext } from '@/components/Boundary';
 import { FontGate } from '@/components/FontGate';
 import { Overlays } from '@/components/overlays/Overlays';
+import { isDamage } from '@/lib/errors/failure';
 import { Navigation } from '@/navigation/Navigation';
-import { DataErrorScreen } from '@/screens/startup/DataError.screen';
+import { StartErrorScreen } from '@/screens/startup/StartError.screen';
+import { offerRecovery } from '@/services/backups/recovery.service';
 import { recordError } from '@/services/errors/errorLog.service';
 import { AppContext } from '@/stores/useApp';
 import type { AppRuntime } from '@/types/app.types';
 
 export function App({ app }: { app: AppRuntime }) {
-  const report = (error: unknown) => recordError(app, 'Drawing failed', error);
+  function report(error: unknown) {
+    recordError(app, 'Drawing failed', error);
+    if (isDamage(error)) offerRecovery(app);
+  }
+
   return (
     <Providers>
-      <ErrorBoundary FallbackComponent={DataErrorScreen} onError={report}>
+      <ErrorBoundary FallbackComponent={StartErrorScreen} onError={report}>
         <AppContext value={app}>
           <ReportErrorContext value={report}>
             <Navigation />
@@ -31,7 +37,7 @@ export function App({ app }: { app: AppRuntime }) {
 export function BrokenApp({ error }: { error: unknown }) {
   return (
     <Providers>
-      <DataErrorScreen error={error} />
+      <StartErrorScreen error={error} />
     </Providers>
   );
 }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { migrate } from '@/db/migrate';
+import { openData } from '@/services/backups/recovery.service';
 import { markChanged } from '@/services/commit';
 import { createSettingsStore } from '@/stores/settings.store';
 import type { AppRuntime, Status } from '@/types/app.types';
@@ -8,17 +8,17 @@ import { oneAtATime } from './lib/async/oneAtATime';
 import { runFollowUps } from './services/lifecycle/followUp.service';
 import { readCachedSleep } from './services/sleep/sleep.service';
 
-/** Opens the data and wires the stores. Throws when the database cannot open or migrate. */
+/** Opens the data and wires the stores. */
 export function createRuntime(device: Device): AppRuntime {
-  const db = device.openDatabase();
-  migrate(db);
+  const settings = createSettingsStore(device.preferences);
+  const { db, openFailure } = openData(device, settings);
 
   const followUps = oneAtATime(() => runFollowUps(app));
   const app: AppRuntime = {
     device,
     db,
     now: device.now,
-    settings: createSettingsStore(device.preferences),
+    settings,
     status: createStore<Status>(() => ({
       ...device.calendarStyle(),
       reminderBlock: null,
@@ -26,6 +26,8 @@ export function createRuntime(device: Device): AppRuntime {
       lastSleep: readCachedSleep(device.files),
       sleepObstacle: null,
       failedFollowUps: [],
+      openFailure,
+      isRecoveryOffered: false,
       transfer: null,
       screenRequest: null,
     })),

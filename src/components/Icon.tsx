@@ -2,6 +2,7 @@ import { useThemeColor } from 'heroui-native/hooks';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { createElement } from 'react';
 import { View } from 'react-native';
 import { ITEM_ICONS } from './itemIcons';
 import type { Tone } from './Text';
@@ -16,14 +17,14 @@ interface IconProps {
   strokeWidth?: number;
 }
 
+/** A map, since an object would also answer to a name such as "constructor". */
+const ICONS_BY_NAME = new Map(Object.entries(ITEM_ICONS));
+const iconNamed = (name: string) => ICONS_BY_NAME.get(name) ?? CircleDot;
+
 export function Icon({ icon, size = 20, tone = 'foreground', strokeWidth }: IconProps) {
   const color = useThemeColor(tone);
-  const Drawing = typeof icon === 'string' ? (ITEM_ICONS[icon] ?? CircleDot) : icon;
-  return (
-    <View aria-hidden>
-      <Drawing size={size} color={color} strokeWidth={strokeWidth} />
-    </View>
-  );
+  const drawing = typeof icon === 'string' ? iconNamed(icon) : icon;
+  return <View aria-hidden>{createElement(drawing, { size, color, strokeWidth })}</View>;
 }
 
 export function IconChip({ icon, isSolid = false }: { icon: IconSource; isSolid?: boolean }) {

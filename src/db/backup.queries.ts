@@ -1,4 +1,5 @@
 import { fold } from '@/lib/text/text';
+import type { BackupCounts } from '@/types/backup.types';
 import type { Database, SqlValue } from '@/types/database.types';
 import { getNumber } from './sql';
 
@@ -23,8 +24,8 @@ export type Table = (typeof BACKUP_TABLES)[number];
 /** Few enough rows to be handled within a frame. */
 export const PAGE_ROWS = 250;
 
-/** The order of the rows stands for `seq`, and `foldedNote` follows from the note. */
-const DERIVED_COLUMNS = ['seq', 'foldedNote'];
+/** The order of the rows stands for `seq`, and the others are worked out again on restoring. */
+const DERIVED_COLUMNS = ['seq', 'foldedNote', 'fingerprint'];
 
 export function columnsOf(db: Database, table: Table): string[] {
   return db
@@ -64,6 +65,7 @@ export function insertPage(db: Database, table: Table, columns: string[], json: 
   if (!columns.every((name) => known.includes(name)))
     throw new Error(`Unknown column in ${table}.`);
 
+  const loaded = getNumber(db, `SELECT max(rowid) FROM ${table}`) ?? 0;
   const values = columns.map((_, index) => `record ->> '$[${index}]'`);
   // Materialized, so that a row is parsed once rather than once for each column.
   db.runSync(
@@ -71,39 +73,25 @@ export function insertPage(db: Database, table: Table, columns: string[], json: 
      INSERT INTO ${table} (${columns}) SELECT ${values} FROM records`,
     json,
   );
+  if (table === 'logs') foldNotesAfter(db, loaded);
 }
 
-/** The references that foreign keys cannot express. */
-export function hasMismatchedRecords(db: Database): boolean {
-  const mismatch = getNumber(
-    db,
-    `SELECT 1 FROM items WHERE (kind = 'book') <> (id IN (SELECT itemId FROM books))
-     UNION ALL
-     SELECT 1 FROM routineMembers
-     JOIN items AS routine ON routine.id = routineId JOIN items AS step ON step.id = itemId
-     WHERE routine.kind <> 'routine' OR step.kind = 'routine'
-     UNION ALL
-     SELECT 1 FROM logs JOIN listMembers ON listMembers.id = memberId WHERE listId <> itemId
-     LIMIT 1`,
-  );
-  return mismatch !== null;
-}
-
-/** Call it inside a transaction. */
-export function replaceRecords(db: Database, source: Database): void {
-  [...BACKUP_TABLES].reverse().forEach((table) => db.runSync(`DELETE FROM ${table}`));
-
-  for (const table of BACKUP_TABLES) {
-    for (const rows of readPages(source, table)) {
-      insertPage(db, table, columnsOf(source, table), JSON.stringify(rows));
-    }
-  }
-
+/** Fills in the searchable form of the notes of the logs that were loaded after the first `loaded`. */
+function foldNotesAfter(db: Database, loaded: number): void {
   const notes = db.getAllSync<{ seq: number; note: string }>(
-    'SELECT seq, note FROM logs WHERE note IS NOT NULL',
+    'SELECT seq, note FROM logs WHERE seq > ? AND note IS NOT NULL',
+    loaded,
   );
   db.runSync(
     'UPDATE logs SET foldedNote = value ->> 1 FROM json_each(?) WHERE seq = value ->> 0',
     JSON.stringify(notes.map(({ seq, note }) => [seq, fold(note)])),
   );
+}
+
+export function countContents(db: Database): BackupCounts {
+  return {
+    items: countRecords(db, 'items'),
+    logs: countRecords(db, 'logs'),
+    photos: countRecords(db, 'photos'),
+  };
 }

@@ -34,6 +34,14 @@ export function selectRunningLog(db: Database, itemId: string): LogRecord | null
   return db.getFirstSync(`SELECT * FROM logs WHERE itemId = ? AND state = 'running'`, itemId);
 }
 
+export function selectLastSeq(db: Database): number {
+  return getNumber(db, 'SELECT max(seq) FROM logs') ?? 0;
+}
+
+export function selectLogsAfter(db: Database, seq: number): LogRecord[] {
+  return db.getAllSync('SELECT * FROM logs WHERE seq > ? ORDER BY seq', seq);
+}
+
 export function countLogs(db: Database, itemIds: string[]): number {
   const sql = `SELECT count(*) FROM logs WHERE itemId IN ${JSON_LIST}`;
   return getNumber(db, sql, JSON.stringify(itemIds)) ?? 0;

@@ -7,13 +7,15 @@ import { getNumber } from './sql';
 /** Append only: a released migration is never edited. */
 export const MIGRATIONS = [initial, secondRelease];
 
+/** 0 for a database that has never been used. */
+export const versionOf = (db: Database) => getNumber(db, 'PRAGMA user_version') ?? 0;
+
 /** Brings the database up to date. A step that fails is rolled back, and nothing is ever wiped. */
 export function migrate(db: Database, migrations = MIGRATIONS): void {
-  db.execSync('PRAGMA journal_mode = WAL');
   // Up to 32 MB, which only a search, merge or restore over years of logs ever fills.
   db.execSync('PRAGMA cache_size = -32000');
 
-  const version = getNumber(db, 'PRAGMA user_version') ?? 0;
+  const version = versionOf(db);
   if (version > migrations.length) {
     throw new Refusal('This data was saved by a newer version of Awhile. Update the app.');
   }

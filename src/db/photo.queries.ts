@@ -12,7 +12,7 @@ export function selectAllPhotos(db: Database): Photo[] {
   return db.getAllSync('SELECT * FROM photos ORDER BY rowid');
 }
 
-export function updatePhoto(db: Database, id: string, file: Omit<Photo, 'id'>): void {
+export function updatePhoto(db: Database, id: string, file: Partial<Photo>): void {
   updateRow(db, 'photos', id, file);
 }
 

@@ -8,3 +8,7 @@ export function isPressClaimed(db: Database, id: string): boolean {
 export function claimPress(db: Database, id: string): void {
   db.runSync('INSERT INTO handledPresses VALUES (?)', id);
 }
+
+export function countPresses(db: Database): number {
+  return getNumber(db, 'SELECT count(*) FROM handledPresses') ?? 0;
+}

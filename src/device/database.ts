@@ -1,4 +1,6 @@
-import type { SqlValue, TemporaryDatabase } from '@/types/database.types';
+import { DATABASE_FILE } from '@/lib/backups/databaseFile';
+import type { Database, Databases, SqlValue } from '@/types/database.types';
+import type { FilePath } from '@/types/files.types';
 
 interface Statement {
   executeSync(params: SqlValue[]): { getAllSync(): unknown[] };
@@ -6,26 +8,48 @@ interface Statement {
 
 /** What is needed of expo-sqlite's connection. */
 export interface Connection extends Pick<
-  TemporaryDatabase,
-  'execSync' | 'isInTransactionSync' | 'closeSync'
+  Database,
+  'execSync' | 'isInTransactionSync' | 'getFirstAsync' | 'closeSync'
 > {
   prepareSync(sql: string): Statement;
 }
 
-/** The device's databases, given a way to make a new connection to a file. */
-export function createDatabases(connect: (name: string) => Connection, fileName: string) {
-  const open = (name: string) => reusingStatements(connect(name));
-  return {
-    openDatabase: () => open(fileName),
-    openScratchDatabase: () => open(':memory:'),
+export interface Sqlite<Open extends Connection> {
+  /** Makes a new connection. */
+  connect(path: FilePath | ':memory:'): Open;
+  /** SQLite's backup API. */
+  copy(from: Open, to: Open): Promise<unknown>;
+}
 
-    /**
-     * In WAL mode, a transaction goes on seeing the data of its first read, and blocks no writer.
-     */
+export function createDatabases<Open extends Connection>({
+  connect,
+  copy,
+}: Sqlite<Open>): Databases {
+  return {
+    openDatabase: () => reusingStatements(connect(DATABASE_FILE)),
+    openScratchDatabase: () => reusingStatements(connect(':memory:')),
+
+    // In WAL mode, a transaction goes on seeing the data of its first read, and blocks no writer.
     openSnapshot() {
-      const db = open(fileName);
-      db.execSync('BEGIN; SELECT count(*) FROM sqlite_schema');
+      const db = reusingStatements(connect(DATABASE_FILE));
+      db.execSync('BEGIN');
       return db;
+    },
+
+    openStaging() {
+      const staging = connect('scratch/staging.db');
+
+      // A connection of its own lets the app go on reading during the copy.
+      async function copyToMain() {
+        const main = connect(DATABASE_FILE);
+        try {
+          main.execSync('PRAGMA busy_timeout = 5000');
+          await copy(staging, main);
+        } finally {
+          main.closeSync();
+        }
+      }
+      return { ...reusingStatements(staging), copyToMain };
     },
   };
 }
@@ -34,7 +58,7 @@ export function createDatabases(connect: (name: string) => Connection, fileName:
  * expo-sqlite's own shortcuts compile their SQL on every call, which would nearly double the cost
  * of a tap.
  */
-function reusingStatements(connection: Connection): TemporaryDatabase {
+function reusingStatements(connection: Connection): Database {
   const statements = new Map<string, Statement>();
 
   // Every statement is read to its end. One left halfway would hold its lock.
@@ -52,6 +76,7 @@ function reusingStatements(connection: Connection): TemporaryDatabase {
     execSync: (sql) => connection.execSync(sql),
     withTransactionSync: (task) => runTransaction(connection, task),
     isInTransactionSync: () => connection.isInTransactionSync(),
+    getFirstAsync: (sql) => connection.getFirstAsync(sql),
     closeSync: () => connection.closeSync(),
   };
 }

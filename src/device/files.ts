@@ -4,7 +4,7 @@ import { Platform, Share } from 'react-native';
 import type { FilePath, Files, Folder } from '@/types/files.types';
 
 function directoryOf(folder: Folder): Directory {
-  const isKept = folder === 'photos' || folder === 'safety';
+  const isKept = !['scratch', 'exports', 'cache'].includes(folder);
   const directory = new Directory(isKept ? Paths.document : Paths.cache, folder);
   directory.create({ idempotent: true });
   return directory;
@@ -14,6 +14,9 @@ export function fileAt(path: FilePath): File {
   const [folder, name] = path.split('/') as [Folder, string];
   return new File(directoryOf(folder), name);
 }
+
+export const plainPath = ({ uri }: File | Directory) =>
+  decodeURIComponent(uri.replace('file://', ''));
 
 function withHandle<T>(handle: FileHandle, work: (handle: FileHandle) => T): T {
   try {
@@ -32,6 +35,7 @@ export const phoneFiles: Files = {
     const file = fileAt(path);
     return file.exists ? file.size : null;
   },
+  md5: (path) => fileAt(path).md5,
   read(path, offset = 0, length = Infinity) {
     const file = fileAt(path);
     return withHandle(file.open(FileMode.ReadOnly), (handle) => {

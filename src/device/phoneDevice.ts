@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
-import { openDatabaseSync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Device } from '@/types/device.types';
@@ -18,15 +17,16 @@ import { network } from './network';
 import { createPictures } from './pictures';
 import { createNotificationScheduler } from './scheduler';
 import { sleepSource } from './sleep';
+import { phoneSqlite } from './sqlite';
 import { PhoneWebPage } from './WebPage';
 import { widgets } from './widgets';
 
 export function createPhoneDevice(): Device {
+  const preferences = createPreferences();
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
-    // Android closes a shared connection when the first of its users is garbage collected.
-    ...createDatabases((name) => openDatabaseSync(name, { useNewConnection: true }), 'awhile.db'),
-    preferences: createPreferences(),
+    ...createDatabases(phoneSqlite),
+    preferences,
     now: () => Date.now(),
     // Not a timer: Android stops those when the app leaves the screen, and a backup would stall.
     giveWay: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
@@ -36,7 +36,7 @@ export function createPhoneDevice(): Device {
     scheduler: createNotificationScheduler(),
     billing: storeBilling,
     files: phoneFiles,
-    backupFolder: createBackupFolder(),
+    backupFolder: createBackupFolder(preferences),
     pictures: createPictures({ deleteFile, deleteLeftovers: deleteCachedPictures }),
     openAppSettings: openSettings,
     openLink: async (url) => void (await openURL(url)),

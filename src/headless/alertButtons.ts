@@ -1,3 +1,4 @@
+import { whenWritable } from '@/services/backups/transfer.service';
 import { respondToAlert } from '@/services/reminders/alertResponse.service';
 import { notifyNotSaved } from '@/services/reminders/notice.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -5,7 +6,7 @@ import type { AppRuntime } from '@/types/app.types';
 export function handleAlertButtons(app: AppRuntime): void {
   app.device.scheduler.onResponse(async (response) => {
     try {
-      const screenRequest = respondToAlert(app, response);
+      const screenRequest = await whenWritable(app, () => respondToAlert(app, response));
       if (screenRequest) app.status.setState({ screenRequest });
     } catch (error) {
       // The alert stays in the tray, to be pressed again.

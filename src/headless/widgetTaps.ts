@@ -1,3 +1,4 @@
+import { whenWritable } from '@/services/backups/transfer.service';
 import { notifyNotSaved } from '@/services/reminders/notice.service';
 import { logWidgetPress } from '@/services/widgets/widget.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -5,7 +6,7 @@ import type { AppRuntime } from '@/types/app.types';
 export function handleWidgetTaps(app: AppRuntime): void {
   app.device.widgets.onWake(async (press) => {
     try {
-      if (press) logWidgetPress(app, press);
+      if (press) await whenWritable(app, () => logWidgetPress(app, press));
     } catch (error) {
       await notifyNotSaved(app, error);
     }

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
+import { RestoreCover } from '@/screens/app/backups/components/RestoreCover';
 import { useLifecycle } from '@/screens/startup/useLifecycle';
 import { AppSheets } from './AppSheets';
 import { RootStack } from './RootStack';
@@ -16,7 +17,9 @@ export function Navigation() {
       {/* iOS 27 ignores an app-wide style, so there the stack's screens set it. */}
       {Platform.OS === 'android' && <StatusBar style={statusBarStyle} />}
       <AppSheets>
-        <RootStack statusBarStyle={statusBarStyle} />
+        <RestoreCover>
+          <RootStack statusBarStyle={statusBarStyle} />
+        </RestoreCover>
       </AppSheets>
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { RecoveryScreen } from '@/screens/app/backups/Recovery.screen';
 import { BookDetailScreen } from '@/screens/app/books/BookDetail.screen';
 import { BooksScreen } from '@/screens/app/books/Books.screen';
 import { NewBookScreen } from '@/screens/app/books/NewBook.screen';
@@ -25,7 +26,7 @@ import { LogsScreen } from '@/screens/app/timeline/Logs.screen';
 import { AllowRemindersScreen } from '@/screens/onboarding/AllowReminders.screen';
 import { PickLookScreen } from '@/screens/onboarding/PickLook.screen';
 import { ScreenBoundary } from '@/screens/shared/components/ScreenBoundary';
-import { useSetting } from '@/stores/useApp';
+import { useSetting, useStatus } from '@/stores/useApp';
 import type { StackParams } from '@/types/navigation.types';
 import { Tabs } from './Tabs';
 
@@ -39,6 +40,7 @@ const bySubject = ({ params }: { params: object }) => JSON.stringify(params);
 
 export function RootStack({ statusBarStyle }: { statusBarStyle: 'light' | 'dark' }) {
   const isOnboarded = useSetting('onboarded');
+  const needsRecovery = useNeedsRecovery();
   const animation = useReducedMotion() ? 'none' : 'default';
 
   return (
@@ -46,7 +48,8 @@ export function RootStack({ statusBarStyle }: { statusBarStyle: 'light' | 'dark'
       screenOptions={{ headerShown: false, animation, statusBarStyle }}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
-      {isOnboarded ? (
+      {needsRecovery && <Stack.Screen name="Recovery" component={RecoveryScreen} />}
+      {!needsRecovery && isOnboarded && (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen
@@ -76,7 +79,8 @@ export function RootStack({ statusBarStyle }: { statusBarStyle: 'light' | 'dark'
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </>
-      ) : (
+      )}
+      {!needsRecovery && !isOnboarded && (
         <>
           <Stack.Screen name="PickLook" component={PickLookScreen} />
           <Stack.Screen name="AllowReminders" component={AllowRemindersScreen} />
@@ -84,4 +88,11 @@ export function RootStack({ statusBarStyle }: { statusBarStyle: 'light' | 'dark'
       )}
     </Stack.Navigator>
   );
+}
+
+function useNeedsRecovery(): boolean {
+  const openFailure = useStatus('openFailure');
+  const isOffered = useStatus('isRecoveryOffered');
+  const isMissing = useSetting('isDataMissing');
+  return openFailure !== null || isOffered || isMissing;
 }

@@ -9,6 +9,11 @@ const DEFAULT_SETTINGS: Settings = {
   isPro: false,
   lastBackupAt: null,
   backupFailure: null,
+  ownBackups: {},
+  photosLeftOut: 0,
+  photosLeftOutSeen: 0,
+  hasAskedForFolder: false,
+  isDataMissing: false,
   lastExportAt: null,
 };
 
@@ -18,6 +23,10 @@ export function createSettingsStore(storage: StateStorage): StoreApi<Settings> {
       name: 'settings',
       version: 1,
       storage: createJSONStorage(() => storage),
+      merge(stored, defaults) {
+        const settings = { ...defaults, ...(stored as Partial<Settings>) };
+        return { ...settings, ...preferencesOf(settings) };
+      },
     }),
   );
 }

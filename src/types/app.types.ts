@@ -19,6 +19,10 @@ export interface Status extends CalendarStyle {
   lastSleep: SleepSession | null;
   sleepObstacle: SleepObstacle | null;
   failedFollowUps: FollowUp[];
+  /** Why the database could not be opened. An empty one in memory then stands in for it. */
+  openFailure: string | null;
+  /** Set while the user is offered a way back from a database that opens, but is damaged. */
+  isRecoveryOffered: boolean;
   transfer: Transfer | null;
   /** Waits here until the screens are up. */
   screenRequest: ScreenRequest | null;

@@ -1,7 +1,7 @@
 import type { FilePath } from './files.types';
 
-/** Where the daily backups go: Download/Awhile on Android, and inside the app on iOS. */
-export interface BackupFolder {
+/** A folder of backup files. */
+export interface BackupStore {
   list(): Promise<string[]>;
   /** The file appears under `name` only once it is whole. */
   add(from: FilePath, name: string): Promise<void>;
@@ -9,8 +9,23 @@ export interface BackupFolder {
   remove(name: string): Promise<void>;
 }
 
+/** The folder that outlives the app: Download/Awhile on Android, and the user's choice on iOS. */
+export interface BackupFolder extends BackupStore {
+  /** Null while none has been chosen. */
+  name(): string | null;
+  /** Only where there is a choice. False when the user chose none. */
+  choose?(): Promise<boolean>;
+}
+
+export interface BackupCounts {
+  items: number;
+  logs: number;
+  photos: number;
+}
+
 /** A backup, restore or export under way. */
 export interface Transfer {
+  kind: 'backup' | 'restore' | 'export';
   label: string;
   fraction: number;
 }

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { BackupFolder } from './backup.types';
 import type { Billing } from './billing.types';
-import type { Database, TemporaryDatabase } from './database.types';
+import type { Databases } from './database.types';
 import type { Files } from './files.types';
 import type { Pictures } from './photo.types';
 import type { AddressSearch, Locator, Network, WebPageProps } from './place.types';
@@ -22,13 +22,8 @@ export interface DatePickerProps {
 }
 
 /** Everything that cannot run off a phone. Each entry point builds one and hands it in. */
-export interface Device {
+export interface Device extends Databases {
   platform: 'ios' | 'android';
-  openDatabase(): Database;
-  /** The database as it is now, untouched by later writes. */
-  openSnapshot(): TemporaryDatabase;
-  /** An empty database in memory. */
-  openScratchDatabase(): TemporaryDatabase;
   preferences: {
     getItem(key: string): string | null;
     setItem(key: string, value: string): void;

@@ -1,8 +1,9 @@
 /**
- * The app's private folders. The system may empty `scratch` and `cache` while the app is shut, and
+ * The app's private folders. The system may empty the last three while the app is shut, and
  * leaves them out of the phone's own backups.
  */
-export type Folder = 'photos' | 'safety' | 'scratch' | 'cache';
+export type Folder =
+  'SQLite' | 'photos' | 'backups' | 'safety' | 'damaged' | 'scratch' | 'exports' | 'cache';
 
 export type FilePath = `${Folder}/${string}`;
 
@@ -10,6 +11,8 @@ export interface Files {
   list(folder: Folder): string[];
   /** Null when there is no such file. */
   size(path: FilePath): number | null;
+  /** Worked out natively, and so far faster than any checksum in JavaScript. */
+  md5(path: FilePath): string | null;
   /** Fewer bytes come back when the file ends first. */
   read(path: FilePath, offset?: number, length?: number): Uint8Array;
   /** Creates the file if need be. */

@@ -11,6 +11,7 @@ export type TabParams = {
 };
 
 export type StackParams = {
+  Recovery: undefined;
   PickLook: undefined;
   AllowReminders: undefined;
   Tabs: NavigatorScreenParams<TabParams>;

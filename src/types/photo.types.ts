@@ -8,6 +8,8 @@ export interface Photo {
   fileName: string;
   checksum: number;
   size: number;
+  /** Of the file when it last matched its checksum. Null if that has not been checked. */
+  fingerprint: string | null;
 }
 
 /** A photo as a form holds it. One that is not saved yet has no id, and is a `data:` URI. */

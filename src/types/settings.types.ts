@@ -1,3 +1,5 @@
+import type { BackupCounts } from './backup.types';
+
 export type ThemeName = 'light' | 'dark' | 'paper' | 'forest' | 'dusk';
 
 /** What the user chose. These travel in backups. */
@@ -13,7 +15,15 @@ export interface Settings extends Preferences {
   isPro: boolean;
   lastBackupAt: number | null;
   /** Set until a backup succeeds. */
-  backupFailure: { at: number; why: string } | null;
+  backupFailure: { at: number; why: string; isDamage: boolean } | null;
+  /** The backups that this install has written, by file name. */
+  ownBackups: Record<string, BackupCounts>;
+  /** How many damaged photos the last backup left out, and how many of them the user knows of. */
+  photosLeftOut: number;
+  photosLeftOutSeen: number;
+  hasAskedForFolder: boolean;
+  /** Set from when a database is found empty until the user restores or starts afresh. */
+  isDataMissing: boolean;
   /** When a backup last left the phone. */
   lastExportAt: number | null;
 }

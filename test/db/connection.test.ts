@@ -1,9 +1,8 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { migrate } from '@/db/migrate';
-import { createDatabases } from '@/device/database';
-import { connectNatively } from '../fakes/nativeSqlite';
+import { createRuntime } from '@/runtime';
+import { createDiskDevice } from '../fakes/diskDevice';
 
 const INSERT = 'INSERT INTO things VALUES (?)';
 const namesIn = (db) => db.getAllSync('SELECT name FROM things').map(({ name }) => name);
@@ -12,9 +11,9 @@ let folder, databases, db;
 
 beforeEach(() => {
   folder = mkdtempSync(join(tmpdir(), 'awhile-'));
-  databases = createDatabases(connectNatively, join(folder, 'test.db'));
-  db = databases.openDatabase();
-  migrate(db, ['CREATE TABLE things (name TEXT UNIQUE)']);
+  databases = createDiskDevice(folder, 0);
+  db = createRuntime(databases).db;
+  db.execSync('CREATE TABLE things (name TEXT UNIQUE)');
   db.runSync(INSERT, 'first');
 });
 
@@ -27,8 +26,9 @@ test('the database is in WAL mode', () => {
   expect(db.getFirstSync('PRAGMA journal_mode')).toEqual({ journal_mode: 'wal' });
 });
 
-test('a snapshot neither sees nor blocks a later write', () => {
+test('once read, a snapshot neither sees nor blocks a later write', () => {
   const snapshot = databases.openSnapshot();
+  namesIn(snapshot);
 
   db.runSync(INSERT, 'second');
 

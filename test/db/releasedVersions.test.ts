@@ -41,7 +41,7 @@ test.each(BACKUP_TABLES)(
   'a backup of version 1 gives the same %s as its database',
   async (table) => {
     const app = createTestApp();
-    const records = ({ db }) => rowsOf(db, table).map(({ fileName, ...row }) => row);
+    const records = ({ db }) => rowsOf(db, table).map(({ fileName, fingerprint, ...row }) => row);
 
     await restore(app, readFixture('backup-v1.zip'));
 

@@ -1,10 +1,21 @@
 import type { Database as SqlJsDatabase, SqlJsStatic, SqlValue as SqlJsValue } from 'sql.js';
-import type { SqlValue, TemporaryDatabase } from '@/types/database.types';
+import type { SqlValue, Database } from '@/types/database.types';
 
-/** A device's three ways to open a database, and the main one's bytes. */
+/** A device's databases, and the main one's bytes. Closing the main one leaves an empty one. */
 export function createSqlJsDatabases(sqlJs: SqlJsStatic, saved?: Uint8Array) {
-  const main = new sqlJs.Database(saved);
-  const db = wrapSqlJs(main);
+  let main = new sqlJs.Database(saved);
+  const db = { ...wrapSqlJs(() => main), closeSync: () => void (main = new sqlJs.Database()) };
+
+  function open(bytes?: Uint8Array) {
+    const sqlite = new sqlJs.Database(bytes);
+    return {
+      ...wrapSqlJs(() => sqlite),
+      async copyToMain() {
+        main = new sqlJs.Database(sqlite.export());
+        main.exec('PRAGMA foreign_keys = ON');
+      },
+    };
+  }
 
   function exportBytes(): Uint8Array {
     const bytes = main.export();
@@ -15,20 +26,21 @@ export function createSqlJsDatabases(sqlJs: SqlJsStatic, saved?: Uint8Array) {
 
   return {
     exportBytes,
-    openDatabase: () => db,
-    openSnapshot: () => wrapSqlJs(new sqlJs.Database(exportBytes())),
-    openScratchDatabase: () => wrapSqlJs(new sqlJs.Database()),
+    openDatabase: (): Database => db,
+    openSnapshot: () => open(exportBytes()),
+    openScratchDatabase: () => open(),
+    openStaging: () => open(),
   };
 }
 
 /** Real SQLite, compiled to WebAssembly, behind the methods of expo-sqlite that the app uses. */
-function wrapSqlJs(sqlite: SqlJsDatabase): TemporaryDatabase {
+function wrapSqlJs(sqlite: () => SqlJsDatabase): Database {
   let isInTransaction = false;
   const bindable = (params: SqlValue[]): SqlJsValue[] =>
     params.map((value) => (typeof value === 'boolean' ? Number(value) : value));
 
   function getAllSync<T>(sql: string, ...params: SqlValue[]): T[] {
-    const statement = sqlite.prepare(sql, bindable(params));
+    const statement = sqlite().prepare(sql, bindable(params));
     try {
       const columns = statement.getColumnNames();
       const rows: T[] = [];
@@ -48,18 +60,19 @@ function wrapSqlJs(sqlite: SqlJsDatabase): TemporaryDatabase {
     getAllSync,
     getFirstSync: <T>(sql: string, ...params: SqlValue[]) =>
       getAllSync<T>(sql, ...params)[0] ?? null,
-    execSync: (sql) => void sqlite.exec(sql),
-    runSync: (sql, ...params) => void sqlite.run(sql, bindable(params)),
-    closeSync: () => sqlite.close(),
+    getFirstAsync: async <T>(sql: string) => getAllSync<T>(sql)[0] ?? null,
+    execSync: (sql) => void sqlite().exec(sql),
+    runSync: (sql, ...params) => void sqlite().run(sql, bindable(params)),
+    closeSync: () => sqlite().close(),
     isInTransactionSync: () => isInTransaction,
     withTransactionSync(task) {
-      sqlite.exec('BEGIN');
+      sqlite().exec('BEGIN');
       isInTransaction = true;
       try {
         task();
-        sqlite.exec('COMMIT');
+        sqlite().exec('COMMIT');
       } catch (error) {
-        sqlite.exec('ROLLBACK');
+        sqlite().exec('ROLLBACK');
         throw error;
       } finally {
         isInTransaction = false;

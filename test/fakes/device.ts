@@ -1,4 +1,5 @@
 import { createElement } from 'react';
+import type { Databases } from '@/types/database.types';
 import type { DatePickerProps, Device } from '@/types/device.types';
 import type { WebPageProps } from '@/types/place.types';
 import type { CalendarStyle } from '@/types/time.types';
@@ -14,11 +15,7 @@ import { createFakeSleep } from './sleep';
 import { createFakeWidgets } from './widgets';
 
 /** A whole phone in memory. Its views draw nothing, and keep their props for tests to use. */
-export function createFakeDevice(
-  databases: Pick<Device, 'openDatabase' | 'openSnapshot' | 'openScratchDatabase'>,
-  now: number,
-  platform: Device['platform'],
-) {
+export function createFakeDevice(databases: Databases, now: number, platform: Device['platform']) {
   const clock = createFakeClock(now);
   const files = createFakeFiles();
   const stored = new Map<string, string>();
@@ -39,7 +36,7 @@ export function createFakeDevice(
     scheduler: createFakeScheduler(clock),
     billing: createFakeBilling('free'),
     files,
-    backupFolder: createFakeBackupFolder(files),
+    backupFolder: createFakeBackupFolder(files, platform),
     pictures: {
       pickFromGallery: async () => ['file:///gallery/rash.jpg'],
       takeAsJpeg: async (uri) => btoa(`shrunk ${uri}`),

@@ -1,3 +1,4 @@
+import { crc32 } from '@/lib/backups/checksum';
 import type { FilePath, Files } from '@/types/files.types';
 
 export interface FakeFiles extends Files {
@@ -32,6 +33,7 @@ export function createFakeFiles(stored = new Map<FilePath, Uint8Array[]>()): Fak
     list: (folder) =>
       [...stored.keys()].filter((path) => path.startsWith(`${folder}/`)).map(nameOf),
     size: (path) => (stored.has(path) ? lengthOf(stored.get(path) ?? []) : null),
+    md5: (path) => String(crc32(contents(path))),
     read: (path, offset = 0, length = Infinity) => contents(path).slice(offset, offset + length),
     append: (path, bytes) => void stored.set(path, [...(stored.get(path) ?? []), bytes]),
     copy: async (from, to) => void stored.set(to, [contents(from)]),
@@ -44,7 +46,7 @@ export function createFakeFiles(stored = new Map<FilePath, Uint8Array[]>()): Fak
     freeSpace: () => Infinity,
     async pick() {
       const { picked } = files;
-      return picked && { size: picked.length, copyTo: async (to) => void stored.set(to, [picked]) };
+      return picked && { size: picked.length, copyTo: async (to) => files.append(to, picked) };
     },
     async share(path) {
       files.shared.push({ name: nameOf(path), bytes: contents(path) });

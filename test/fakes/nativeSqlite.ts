@@ -1,12 +1,19 @@
-import { DatabaseSync } from '@photostructure/sqlite';
-import type { Connection } from '@/device/database';
+import { backup, DatabaseSync, type DatabaseSyncInstance } from '@photostructure/sqlite';
+import { join } from 'node:path';
+import { type Connection, createDatabases } from '@/device/database';
+import type { Databases } from '@/types/database.types';
 
 /**
  * expo-sqlite's connection over native SQLite, for what sql.js cannot show: files, WAL and speed.
  */
-export function connectNatively(name: string): Connection {
-  const sqlite = new DatabaseSync(name);
+function connectNatively(
+  path: string,
+): Connection & { path: string; sqlite: DatabaseSyncInstance } {
+  const sqlite = new DatabaseSync(path, { enableForeignKeyConstraints: false });
   return {
+    path,
+    sqlite,
+    getFirstAsync: async (sql) => sqlite.prepare(sql).all()[0] ?? null,
     execSync: (sql) => sqlite.exec(sql),
     closeSync: () => sqlite.close(),
     isInTransactionSync: () => sqlite.isTransaction,
@@ -34,4 +41,11 @@ export function connectNatively(name: string): Connection {
       };
     },
   };
+}
+
+export function createNativeDatabases(folder: string): Databases {
+  return createDatabases({
+    connect: (path) => connectNatively(path === ':memory:' ? path : join(folder, path)),
+    copy: (from, to) => backup(from.sqlite, to.path, { rate: -1 }),
+  });
 }

@@ -1,12 +1,23 @@
+import { act } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task/build/BackgroundTask.types';
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
-import { button, heading, hold, openFromMenu, openTab, press, text } from '../support/screens';
+import {
+  button,
+  heading,
+  hold,
+  openFromMenu,
+  openTab,
+  press,
+  settle,
+  text,
+} from '../support/screens';
 import { at, localTime } from '../support/time';
 import { filesIn, onDisk, writeFile } from './native/disk';
 import { FileSystem } from './native/files';
 import { notifications } from './native/notifications';
 import { gallery } from './native/pictures';
+import { ExpoSQLite } from './native/sqlite';
 import { registeredTasks } from './native/tasks';
 import {
   killApp,
@@ -102,6 +113,8 @@ test('the daily backup reaches its folder, and restores after a reinstall', asyn
   await openApp();
   await press('Restore a backup');
   await press('Restore backup');
+  await act(() => ExpoSQLite.backupDatabaseAsync.mock.results.at(-1).value);
+  await settle();
   await press('Not now');
   await openTab('Timeline');
 

@@ -1,8 +1,6 @@
 import { Uniwind } from 'uniwind';
 import { addItem } from '@/services/items/item.service';
-import { appWithLogs } from '../support/backups';
 import {
-  button,
   fill,
   heading,
   openApp,
@@ -119,33 +117,4 @@ describe('the paywall', () => {
 
     expect(text(/waiting for approval/)).toBeOnTheScreen();
   });
-});
-
-test('a restore shows the backup’s date and counts before it asks', async () => {
-  await openSettings(appWithLogs(3, { now: '2027-02-14T09:30' }));
-
-  await press(/^Earlier backups/);
-  await press(/^Daily backup/);
-
-  expect(text(/^From Feb 14, 2027, 09:30, with 1 item, 3 logs and 1 photo/)).toBeOnTheScreen();
-});
-
-test('Restore says when a file cannot be read', async () => {
-  const app = await openSettings();
-  app.device.files.picked = new Uint8Array(100);
-
-  await press(/^Restore/);
-
-  expect(text("This backup can't be read")).toBeOnTheScreen();
-});
-
-test('a failed daily backup shows on Today until a retry works', async () => {
-  const app = appWithLogs(1);
-  jest.spyOn(app.device.backupFolder, 'add').mockRejectedValueOnce(new Error('ENOSPC'));
-  await openApp(app);
-  expect(text('The backup failed')).toBeOnTheScreen();
-
-  await press('Retry');
-
-  expect(button('Retry')).toBeNull();
 });

@@ -1,15 +1,20 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { BACKUP_TABLES } from '@/db/backup.queries';
+import { insertPhoto } from '@/db/photo.queries';
 import { pageEntry } from '@/lib/backups/backupFormat';
-import { backUp } from '@/services/backups/backup.service';
+import { writeBackup } from '@/services/backups/backupWriter.service';
 import { restoreBackup } from '@/services/backups/restore.service';
 import { addItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
-import { attachPhoto } from '@/services/photos/photo.service';
+import { storePhotoFile } from '@/services/photos/photoFiles.service';
 import { createTestApp } from './testApp';
 
 /** Has the four bytes that end an entry for a streaming zip reader. */
 export const PHOTO = strToU8('a photo with PK\x07\x08 inside');
+
+export function attachPhoto(app, owner, jpeg) {
+  insertPhoto(app.db, owner, { id: app.device.newId(), ...storePhotoFile(app, jpeg) });
+}
 
 /** An app with one item and this many logs, the first with a photo. */
 export function appWithLogs(count, options = {}) {
@@ -21,8 +26,10 @@ export function appWithLogs(count, options = {}) {
 }
 
 export async function zipOf(app) {
-  await backUp(app);
-  return [...app.device.backupFolder.zips.values()].at(-1);
+  await writeBackup(app, 'cache/test.zip', async () => {});
+  const zip = app.device.files.read('cache/test.zip');
+  app.device.files.remove('cache/test.zip');
+  return zip;
 }
 
 export function restore(app, zip, isSure = true) {
@@ -76,5 +83,24 @@ export function everythingIn(app) {
   return {
     photoFiles: files.list('photos').length,
     ...Object.fromEntries(BACKUP_TABLES.map((table) => [table, rowsOf(table)])),
+  };
+}
+
+export const lastZip = (app) => [...app.device.backupFolder.zips.values()].at(-1);
+
+export function flipBitInPhoto({ device: { files } }, at = 0) {
+  const path = `photos/${files.list('photos')[0]}`;
+  const bytes = files.read(path);
+  bytes[at % bytes.length] ^= 1;
+  files.remove(path);
+  files.append(path, bytes);
+}
+
+/** From now on a file in this folder gets its first bytes, and then the disk is full. */
+export function runOutOfSpaceIn({ device: { files } }, folder) {
+  const { append } = files;
+  files.append = (path, bytes) => {
+    append(path, bytes);
+    if (path.startsWith(folder)) throw new Error('ENOSPC');
   };
 }

@@ -4,4 +4,6 @@ ALTER TABLE scheduledAlerts RENAME TO oldAlerts;
 CREATE TABLE scheduledAlerts (id TEXT PRIMARY KEY, alert TEXT) STRICT;
 INSERT INTO scheduledAlerts SELECT id, NULL FROM oldAlerts;
 DROP TABLE oldAlerts;
+
+ALTER TABLE photos ADD COLUMN fingerprint TEXT;
 `;

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { Refusal } from '@/lib/errors/refusal';
 
 // docs/backup-format.md describes all of this for readers outside the app.
@@ -25,22 +24,14 @@ export function checkLimits(measures: Partial<Record<Measure, number>>): void {
   }
 }
 
-const BACKUPS_KEPT = 7;
-const DAILY_NAME = /^awhile-(\d{4}-\d\d-\d\d)-(\d\d)(\d\d)(\d\d)\.zip$/;
+/** A file that cannot be restored, through its own fault. */
+export class UnreadableBackup extends Refusal {
+  readonly reason: string;
 
-/** The time is in the name, so that it cannot collide with a file that an earlier install left. */
-export const dailyName = (at: number) => `awhile-${format(at, 'yyyy-MM-dd-HHmmss')}.zip`;
-
-/** Our own daily backups among a folder's files, newest first. */
-export function dailiesAmong(names: string[]): { name: string; at: number }[] {
-  return names
-    .filter((name) => DAILY_NAME.test(name))
-    .map((name) => ({ name, at: new Date(name.replace(DAILY_NAME, '$1T$2:$3:$4')).getTime() }))
-    .sort((a, b) => b.at - a.at);
+  constructor(reason = 'It is damaged.') {
+    super("This backup can't be read");
+    this.reason = reason;
+  }
 }
 
-/** The one just written always stays, even when a wrong clock has made the others look newer. */
-export function dailiesToPrune(names: string[], justWritten: string): string[] {
-  const others = dailiesAmong(names.filter((name) => name !== justWritten));
-  return others.slice(BACKUPS_KEPT - 1).map(({ name }) => name);
-}
+export const NOT_OURS = 'It isn’t an Awhile backup.';

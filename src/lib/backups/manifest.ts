@@ -1,13 +1,15 @@
 import * as v from 'valibot';
 import { Refusal } from '@/lib/errors/refusal';
 import { preferencesSchema } from '@/lib/settings/preferences';
+import { ALL_TIME } from '@/lib/time/day';
+import { NOT_OURS, UnreadableBackup } from './backupFormat';
 
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 const header = { app: v.literal('awhile'), version: count };
 const shared = {
   ...header,
-  createdAt: count,
+  createdAt: v.pipe(count, v.maxValue(ALL_TIME.to)),
   settings: preferencesSchema,
 };
 
@@ -34,6 +36,7 @@ export type Manifest = PagedManifest | v.InferOutput<typeof inlineSchema>;
 
 export function parseManifest(text: string, newestVersion: number): Manifest {
   const json: unknown = JSON.parse(text);
+  if (!v.is(v.object({ app: header.app }), json)) throw new UnreadableBackup(NOT_OURS);
   if (v.parse(v.object(header), json).version > newestVersion) {
     throw new Refusal('This backup is from a newer Awhile. Update the app to restore it.');
   }

@@ -1,8 +1,6 @@
 import { Refusal } from '@/lib/errors/refusal';
 import { toWholeNumber } from '@/lib/text/numbers';
 
-export const MAX_TOTAL_PAGES = 20_000;
-
 export interface PageRange {
   min: number;
   max: number;

@@ -1,11 +1,9 @@
 import { Refusal } from '@/lib/errors/refusal';
+import { MAX_REMINDER_TEXT_LENGTH, MAX_REPEAT_MINUTES } from '@/lib/limits';
 import { parseWholeNumber } from '@/lib/text/numbers';
 import { parseOptionalText } from '@/lib/text/text';
 import { type IntervalDraft, parseInterval, toIntervalDraft } from '@/lib/time/interval';
 import type { ReminderSettings, ReminderType } from '@/types/reminder.types';
-
-const MAX_REPEAT_MINUTES = 720;
-const MAX_TEXT_LENGTH = 200;
 
 /** A reminder as its sheet holds it. A choice that is switched off keeps its values. */
 export interface ReminderDraft {
@@ -60,6 +58,6 @@ export function parseReminderDraft(draft: ReminderDraft): ReminderSettings {
     quietFrom: isQuiet ? draft.quietFrom : null,
     quietTo: isQuiet ? draft.quietTo : null,
     restAtGoal: draft.restAtGoal && draft.type === 'afterLast',
-    text: parseOptionalText(draft.text, MAX_TEXT_LENGTH, 'text'),
+    text: parseOptionalText(draft.text, MAX_REMINDER_TEXT_LENGTH, 'text'),
   };
 }

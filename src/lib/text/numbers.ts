@@ -1,6 +1,5 @@
 import { Refusal } from '@/lib/errors/refusal';
-
-const MAX_AMOUNT = 1_000_000_000;
+import { MAX_AMOUNT } from '@/lib/limits';
 
 /** "1,250" is over a thousand in some countries and a little over one in others. So is "1.250". */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;

@@ -1,7 +1,5 @@
 import { Refusal } from '@/lib/errors/refusal';
-
-const MAX_NAME_LENGTH = 80;
-const MAX_NOTE_LENGTH = 10_000;
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/lib/limits';
 
 export function tidy(text: string): string {
   return text.trim().replace(/\s+/g, ' ');

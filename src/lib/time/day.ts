@@ -37,3 +37,6 @@ export function daysUpTo(last: Day, count: number): Day[] {
 export function weekStart(day: Day, firstWeekday: Weekday): Day {
   return day - ((dateOf(day).getDay() - firstWeekday + 7) % 7);
 }
+
+/** Every time that the app can hold: the years 0 to 9999. */
+export const ALL_TIME: TimeRange = { from: Date.parse('0000-01-01'), to: Date.parse('9999-12-31') };

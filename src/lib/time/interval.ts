@@ -1,4 +1,5 @@
 import { Refusal } from '@/lib/errors/refusal';
+import { MAX_MINUTES } from '@/lib/limits';
 import { parseDecimal } from '@/lib/text/numbers';
 import { countOf } from '@/lib/text/text';
 
@@ -11,8 +12,6 @@ export interface IntervalDraft {
   amount: string;
   unit: IntervalUnit;
 }
-
-const MAX_MINUTES = 60 * MINUTES_IN.month;
 
 /** In whole minutes. Null when nothing was typed. */
 export function parseOptionalInterval(

@@ -1,59 +1,83 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { selectItems } from '@/db/item.queries';
-import { dailiesToPrune, dailyName } from '@/lib/backups/backupFormat';
-import { explainFailure } from '@/lib/errors/failure';
+import { nameBackup, parseBackupName } from '@/lib/backups/backupNames';
+import { explainFailure, isDamage } from '@/lib/errors/failure';
 import { recordError } from '@/services/errors/errorLog.service';
-import { sweepPhotoFiles } from '@/services/photos/photo.service';
+import { sweepPhotoFiles } from '@/services/photos/photoFiles.service';
 import { currentDay, dayAt } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
-import { hasRecords, requireRecords, writeBackup } from './backupWriter.service';
+import type { BackupCounts } from '@/types/backup.types';
+import { hasRecords, requireRecords } from './backupWriter.service';
+import { hasOwnData } from './recovery.service';
+import { pruneAfter, storeBackup } from './storedBackups.service';
 import { runTransfer, transferEnd } from './transfer.service';
 
-const DRAFT = 'scratch/backup.zip';
 const EXPORT_NUDGE_AFTER = 30 * millisecondsInDay;
 
-/**
- * A failure is not thrown but kept in the settings, where Today shows it until a backup succeeds.
- */
-export async function backUp(app: AppRuntime): Promise<void> {
-  requireRecords(app);
-  const { backupFolder, files } = app.device;
-
-  await runTransfer(app, async (stage) => {
-    const at = app.now();
-    const name = dailyName(at);
+/** A failure is also kept in the settings, where Today shows it until a backup succeeds. */
+function backUp(app: AppRuntime, kind: 'daily' | 'manual'): Promise<BackupCounts> {
+  return runTransfer(app, 'backup', async (stage) => {
+    const backup = nameBackup(kind, app.now());
     try {
-      await writeBackup(app, DRAFT, stage('Backing up'));
-      await backupFolder.add(DRAFT, name);
-      app.settings.setState({ lastBackupAt: at, backupFailure: null });
-
-      // Android lets no app delete the files of its earlier install, so a refusal is expected.
-      await Promise.allSettled(
-        dailiesToPrune(await backupFolder.list(), name).map(backupFolder.remove),
-      );
+      const counts = await storeBackup(app, backup, stage('Backing up'));
+      app.settings.setState({ lastBackupAt: backup.at, backupFailure: null });
+      await pruneAfter(app, backup);
       sweepPhotoFiles(app);
+      return counts;
     } catch (error) {
-      recordError(app, 'The backup failed', error);
-      app.settings.setState({ backupFailure: { at, why: explainFailure(error) } });
-    } finally {
-      files.remove(DRAFT);
+      const backupFailure = {
+        at: backup.at,
+        why: explainFailure(error),
+        isDamage: isDamage(error),
+      };
+      app.settings.setState({ backupFailure });
+      throw error;
     }
   });
 }
 
-export async function backUpIfDue(app: AppRuntime): Promise<void> {
-  const { lastBackupAt, backupFailure } = app.settings.getState();
-  // A refused permission prompt ends in a resume, so trying again at once would ask forever.
-  if (backupFailure && Math.abs(app.now() - backupFailure.at) < millisecondsInHour) return;
-  const isDone = lastBackupAt !== null && dayAt(app, lastBackupAt) === currentDay(app);
-  if (isDone || !hasRecords(app)) return;
-  // Waiting keeps a background run alive for the backup that the last visit left unfinished.
-  await (app.status.getState().transfer ? transferEnd(app) : backUp(app));
+export async function backUpNow(app: AppRuntime): Promise<BackupCounts> {
+  requireRecords(app);
+  return backUp(app, 'manual');
 }
 
-/** On iOS the daily backups go when the app does, so a copy should leave the phone now and then. */
+export async function backUpIfDue(app: AppRuntime): Promise<void> {
+  if (!isDailyDue(app) || !hasOwnData(app) || !hasRecords(app)) return;
+  // Waiting keeps a background run alive for the backup that the last visit left unfinished.
+  if (app.status.getState().transfer) return transferEnd(app);
+  await backUp(app, 'daily').catch((error: unknown) =>
+    recordError(app, 'The daily backup failed', error),
+  );
+}
+
+function isDailyDue(app: AppRuntime): boolean {
+  const { ownBackups, backupFailure } = app.settings.getState();
+  // A refused permission prompt ends in a resume, so trying again at once would ask forever.
+  if (backupFailure && Math.abs(app.now() - backupFailure.at) < millisecondsInHour) return false;
+  return !Object.keys(ownBackups)
+    .map(parseBackupName)
+    .some((backup) => backup?.kind === 'daily' && dayAt(app, backup.at) === currentDay(app));
+}
+
+/** Once there is something to lose, the user is asked for a folder that outlives the app. */
+export function shouldAskForFolder(app: AppRuntime): boolean {
+  const { backupFolder } = app.device;
+  const { hasAskedForFolder, lastBackupAt } = app.settings.getState();
+  const canChoose = backupFolder.choose !== undefined && backupFolder.name() === null;
+  return canChoose && lastBackupAt !== null && !hasAskedForFolder;
+}
+
+export function stopAskingForFolder(app: AppRuntime): void {
+  app.settings.setState({ hasAskedForFolder: true });
+}
+
+/** Without a folder the backups go when the app does, so a copy should leave it now and then. */
 export function isExportOverdue(app: AppRuntime): boolean {
-  if (app.device.platform !== 'ios') return false;
+  if (app.device.backupFolder.name() !== null) return false;
   const since = app.settings.getState().lastExportAt ?? selectItems(app.db)[0]?.createdAt;
   return since !== undefined && app.now() - since > EXPORT_NUDGE_AFTER;
+}
+
+export function acknowledgePhotosLeftOut(app: AppRuntime): void {
+  app.settings.setState(({ photosLeftOut }) => ({ photosLeftOutSeen: photosLeftOut }));
 }

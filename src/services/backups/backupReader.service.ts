@@ -1,20 +1,36 @@
-import { strFromU8 } from 'fflate';
+import { countContents, countRecords } from '@/db/backup.queries';
 import { MIGRATIONS } from '@/db/migrate';
-import { selectAllPhotos, updatePhoto } from '@/db/photo.queries';
-import { checkLimits, MANIFEST_ENTRY, photoEntry } from '@/lib/backups/backupFormat';
+import { deletePhoto, selectAllPhotos, updatePhoto } from '@/db/photo.queries';
+import {
+  checkLimits,
+  MANIFEST_ENTRY,
+  NOT_OURS,
+  photoEntry,
+  UnreadableBackup,
+} from '@/lib/backups/backupFormat';
 import { type Manifest, parseManifest } from '@/lib/backups/manifest';
 import { readDirectory, readEntry, type ZipEntry, type ZipSource } from '@/lib/backups/zipReader';
 import { sum } from '@/lib/collections';
+import { DamagedData, isStorageFailure } from '@/lib/errors/failure';
 import { Refusal } from '@/lib/errors/refusal';
-import { storePhotoFile } from '@/services/photos/photo.service';
+import { storePhotoFile } from '@/services/photos/photoFiles.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Progress } from '@/types/backup.types';
+import type { BackupCounts, Progress } from '@/types/backup.types';
 import type { Database } from '@/types/database.types';
 import type { FilePath } from '@/types/files.types';
 import { loadRecords } from './backupRecords.service';
 import type { Stage } from './transfer.service';
 
-type EntryFinder = (name: string) => ZipEntry;
+export interface BackupSummary extends BackupCounts, Pick<Manifest, 'createdAt' | 'settings'> {
+  /** How many photos are missing or damaged, and so not among `photos`. */
+  unreadablePhotos: number;
+}
+
+interface OpenBackup {
+  zip: ZipSource;
+  /** By name, as seen from the manifest's folder. */
+  entries: Map<string, ZipEntry>;
+}
 
 /**
  * Checks a backup from end to end by unpacking it: its records into the empty database `staging`,
@@ -25,66 +41,107 @@ export async function unpackBackup(
   path: FilePath,
   staging: Database,
   stage: Stage,
-): Promise<Pick<Manifest, 'createdAt' | 'settings'>> {
+): Promise<BackupSummary> {
   const { files } = app.device;
   const zip: ZipSource = {
     size: files.size(path) ?? 0,
     read: (offset, length) => files.read(path, offset, length),
   };
-
   if (files.freeSpace() < zip.size) throw new Refusal('Your phone is too full for this backup.');
 
-  try {
-    const findEntry = indexEntries(readDirectory(zip));
-    checkLimits({ dataBytes: findEntry(MANIFEST_ENTRY).size });
-    const text = strFromU8(
-      await readEntry(zip, findEntry(MANIFEST_ENTRY), stage('Reading the backup')),
-    );
-    const data = parseManifest(text, MIGRATIONS.length);
+  const { backup, createdAt, settings } = await unpackRecords(zip, staging, stage).catch(blameFile);
+  const unreadablePhotos = await unpackPhotos(app, backup, staging, stage('Checking the photos'));
+  return { createdAt, settings, unreadablePhotos, ...countContents(staging) };
+}
 
-    const readText = async (name: string) =>
-      strFromU8(await readEntry(zip, findEntry(name), async () => {}));
-    await loadRecords(staging, data, readText, stage('Checking the logs'));
-    await unpackPhotos(app, zip, findEntry, staging, stage('Checking the photos'));
-    return { createdAt: data.createdAt, settings: data.settings };
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal("This backup can't be read");
+function blameFile(error: unknown): never {
+  if (error instanceof Refusal || isStorageFailure(error)) throw error;
+  throw new UnreadableBackup(
+    error instanceof DamagedData ? 'It holds a value that Awhile doesn’t allow.' : undefined,
+  );
+}
+
+async function unpackRecords(zip: ZipSource, staging: Database, stage: Stage) {
+  const backup = { zip, entries: indexEntries(readDirectory(zip)) };
+  const records = [...backup.entries.values()].filter(({ name }) => name.endsWith('.json'));
+  checkLimits({ dataBytes: sum(records.map(({ size }) => size)) });
+
+  const text = await readText(backup, MANIFEST_ENTRY, stage('Reading the backup'));
+  const manifest = parseManifest(text, MIGRATIONS.length);
+  await loadRecords(
+    staging,
+    manifest,
+    (name) => readText(backup, name),
+    stage('Checking the logs'),
+  );
+  return { backup, createdAt: manifest.createdAt, settings: manifest.settings };
+}
+
+/** Looks beside the manifest, since zipping a backup again often puts it in a folder. */
+function indexEntries(entries: ZipEntry[]): OpenBackup['entries'] {
+  const [manifest, another] = entries.filter(
+    ({ name }) => name.split('/').at(-1) === MANIFEST_ENTRY && !name.includes('__MACOSX/'),
+  );
+  if (!manifest) throw new UnreadableBackup(NOT_OURS);
+  if (another) throw new UnreadableBackup('This zip holds several backups. Zip only one.');
+
+  const folder = manifest.name.slice(0, -MANIFEST_ENTRY.length);
+  const inFolder = entries.filter(({ name }) => name.startsWith(folder));
+  return new Map(inFolder.map((entry) => [entry.name.slice(folder.length), entry]));
+}
+
+async function readText(
+  { zip, entries }: OpenBackup,
+  name: string,
+  progress?: Progress,
+): Promise<string> {
+  const entry = entries.get(name);
+  if (!entry) throw new UnreadableBackup('Some of its records are missing.');
+  const bytes = await readEntry(zip, entry, progress);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new UnreadableBackup('Its text isn’t saved as UTF-8.');
   }
 }
 
-/** Looks beside the data file, since zipping a backup again often puts it in a folder. */
-function indexEntries(entries: ZipEntry[]): EntryFinder {
-  const dataFiles = entries.filter(
-    ({ name }) => name.split('/').at(-1) === MANIFEST_ENTRY && !name.includes('__MACOSX/'),
-  );
-  if (dataFiles.length > 1) throw new Refusal('This zip holds several backups. Zip only one.');
-
-  const folder = dataFiles[0]?.name.slice(0, -MANIFEST_ENTRY.length) ?? '';
-  const byName = new Map(entries.map((entry) => [entry.name, entry]));
-  return (name) => {
-    const entry = byName.get(folder + name);
-    if (!entry) throw new Error(`${name} is missing.`);
-    return entry;
-  };
-}
-
-/** Each file gets a new name of our own, so no name from the zip ever becomes a path. */
+/**
+ * Each file gets a new name of our own, so no name from the zip ever becomes a path. Returns how
+ * many photos could not be read.
+ */
 async function unpackPhotos(
   app: AppRuntime,
-  zip: ZipSource,
-  findEntry: EntryFinder,
+  { zip, entries }: OpenBackup,
   staging: Database,
   progress: Progress,
-): Promise<void> {
+): Promise<number> {
   const photos = selectAllPhotos(staging).map(({ id, fileName }) => ({
     id,
-    entry: findEntry(photoEntry(fileName)),
+    entry: entries.get(photoEntry(fileName)),
   }));
-  checkLimits({ photos: photos.length, totalBytes: sum(photos.map(({ entry }) => entry.size)) });
+  checkLimits({
+    photos: photos.length,
+    totalBytes: sum(photos.map(({ entry }) => entry?.size ?? 0)),
+  });
 
   for (const [index, { id, entry }] of photos.entries()) {
-    checkLimits({ photoBytes: entry.size });
-    const jpeg = await readEntry(zip, entry, () => progress(index / photos.length));
-    updatePhoto(staging, id, storePhotoFile(app, jpeg, entry.crc));
+    const jpeg = entry && (await readPhoto(zip, entry, () => progress(index / photos.length)));
+    if (jpeg) updatePhoto(staging, id, storePhotoFile(app, jpeg, entry.crc));
+    else deletePhoto(staging, id);
+  }
+  return photos.length - countRecords(staging, 'photos');
+}
+
+async function readPhoto(
+  zip: ZipSource,
+  entry: ZipEntry,
+  progress: Progress,
+): Promise<Uint8Array | null> {
+  checkLimits({ photoBytes: entry.size });
+  try {
+    return await readEntry(zip, entry, progress);
+  } catch (error) {
+    if (isStorageFailure(error)) throw error;
+    return null;
   }
 }

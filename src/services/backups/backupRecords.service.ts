@@ -1,12 +1,12 @@
 import {
   backupTablesIn,
   countRecords,
-  hasMismatchedRecords,
   insertPage,
   PAGE_ROWS,
   type Table,
 } from '@/db/backup.queries';
 import { migrate, MIGRATIONS } from '@/db/migrate';
+import { checkValues } from '@/db/soundness.queries';
 import { pageEntry } from '@/lib/backups/backupFormat';
 import type { Manifest } from '@/lib/backups/manifest';
 import { chunk, sum } from '@/lib/collections';
@@ -31,11 +31,14 @@ export async function loadRecords(
   readText: TextReader,
   progress: Progress,
 ): Promise<void> {
+  // Nothing here has to outlive a crash.
+  staging.execSync('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
   migrate(staging, MIGRATIONS.slice(0, manifest.version));
   const tables = backupTablesIn(staging).map((name) => findTable(manifest, name, readText));
   const totalRows = sum(tables.map((table) => table.rows));
   let rowsDone = 0;
 
+  staging.execSync('BEGIN');
   for (const { name, columns, rows, pages, readPage } of tables) {
     for (let page = 1; page <= pages; page++) {
       insertPage(staging, name, columns, await readPage(page));
@@ -44,9 +47,12 @@ export async function loadRecords(
     if (countRecords(staging, name) !== rows) throw new Error(`Rows of ${name} are missing.`);
     rowsDone += rows;
   }
+  staging.execSync('COMMIT');
 
+  await progress(1);
   migrate(staging);
-  if (hasMismatchedRecords(staging)) throw new Error('The records contradict each other.');
+  await progress(1);
+  await checkValues(staging);
 }
 
 function findTable(manifest: Manifest, name: Table, readText: TextReader): StoredTable {

@@ -1,39 +1,55 @@
 import { strToU8 } from 'fflate';
-import { BACKUP_TABLES, columnsOf, countRecords, PAGE_ROWS, readPages } from '@/db/backup.queries';
+import {
+  BACKUP_TABLES,
+  columnsOf,
+  countContents,
+  countRecords,
+  readPages,
+} from '@/db/backup.queries';
 import { MIGRATIONS } from '@/db/migrate';
 import { selectAllPhotos } from '@/db/photo.queries';
 import { checkLimits, MANIFEST_ENTRY, pageEntry, photoEntry } from '@/lib/backups/backupFormat';
-import { crc32 } from '@/lib/backups/checksum';
 import type { PagedManifest } from '@/lib/backups/manifest';
 import { createZipWriter, type ZipWriter } from '@/lib/backups/zipWriter';
-import { chunk, sum } from '@/lib/collections';
+import { sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors/refusal';
 import { preferencesOf } from '@/lib/settings/preferences';
+import { readSoundPhoto } from '@/services/photos/photoFiles.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Progress } from '@/types/backup.types';
-import type { Database } from '@/types/database.types';
+import type { BackupCounts, Progress } from '@/types/backup.types';
+import type { Database, SqlValue } from '@/types/database.types';
 import type { FilePath } from '@/types/files.types';
 import type { Photo } from '@/types/photo.types';
+import { checkData } from './recovery.service';
 
+/** A database that is too damaged to tell counts as having some. */
 export function hasRecords(app: AppRuntime): boolean {
-  return countRecords(app.db, 'items', 'places', 'journeys') > 0;
+  try {
+    return countRecords(app.db, 'items', 'places', 'journeys') > 0;
+  } catch {
+    return true;
+  }
 }
 
 export function requireRecords(app: AppRuntime): void {
   if (!hasRecords(app)) throw new Refusal('There is nothing to back up yet.');
 }
 
-/** Works from a snapshot, so logging can go on meanwhile and the backup is still of one moment. */
+/**
+ * Works from a snapshot, so logging can go on meanwhile and the backup is still of one moment.
+ * Throws `DamagedData` rather than write a backup that would not restore.
+ */
 export async function writeBackup(
   app: AppRuntime,
   path: FilePath,
   progress: Progress,
-): Promise<void> {
+): Promise<BackupCounts> {
   const { files } = app.device;
   const snapshot = app.device.openSnapshot();
   try {
+    await checkData(app, snapshot);
     const zip = createZipWriter((bytes) => files.append(path, bytes));
-    const photos = await writePhotos(app, zip, selectAllPhotos(snapshot), (done) =>
+    const leftOut = await writePhotos(app, zip, selectAllPhotos(snapshot), (done) =>
       progress(done / 2),
     );
     const manifest: PagedManifest = {
@@ -42,57 +58,61 @@ export async function writeBackup(
       layout: 'paged',
       createdAt: app.now(),
       settings: preferencesOf(app.settings.getState()),
-      tables: await writeTables(zip, snapshot, photos, (done) => progress((1 + done) / 2)),
+      tables: await writeTables(zip, snapshot, leftOut, (done) => progress((1 + done) / 2)),
     };
     zip.addFile(MANIFEST_ENTRY, strToU8(JSON.stringify(manifest)));
     zip.end();
     checkLimits({ totalBytes: files.size(path) ?? 0 });
+
+    app.settings.setState(({ photosLeftOutSeen }) => ({
+      photosLeftOut: leftOut.size,
+      photosLeftOutSeen: Math.min(photosLeftOutSeen, leftOut.size),
+    }));
+    const counts = countContents(snapshot);
+    return { ...counts, photos: counts.photos - leftOut.size };
   } finally {
     snapshot.closeSync();
   }
 }
 
-/** Returns the photos that were written. One whose file is lost is left out, and spoils nothing. */
+/** Returns the ids of the photos that were left out, because their files are lost or damaged. */
 async function writePhotos(
   app: AppRuntime,
   zip: ZipWriter,
   photos: Photo[],
   progress: Progress,
-): Promise<Photo[]> {
+): Promise<Set<string>> {
   const { files } = app.device;
   const totalBytes = sum(photos.map(({ size }) => size));
   checkLimits({ totalBytes, photos: photos.length });
   // It is written here and then copied out. Filling the disk would stop logging too.
   if (files.freeSpace() < 2 * totalBytes) throw new Refusal('Your phone is too full for a backup.');
 
-  const written: Photo[] = [];
+  const leftOut = new Set<string>();
   for (const [index, photo] of photos.entries()) {
-    const path = `photos/${photo.fileName}` as const;
-    if (files.size(path) === null) continue;
-    const bytes = files.read(path);
-    const checksum = bytes.length === photo.size ? photo.checksum : crc32(bytes);
-    zip.addFile(photoEntry(photo.fileName), bytes, checksum);
-    written.push({ ...photo, checksum, size: bytes.length });
+    const jpeg = readSoundPhoto(app, photo);
+    if (jpeg) zip.addFile(photoEntry(photo.fileName), jpeg, photo.checksum);
+    else leftOut.add(photo.id);
     await progress(index / photos.length);
   }
-  return written;
+  return leftOut;
 }
 
 async function writeTables(
   zip: ZipWriter,
   snapshot: Database,
-  photos: Photo[],
+  photosLeftOut: Set<SqlValue>,
   progress: Progress,
 ): Promise<PagedManifest['tables']> {
   const tables: PagedManifest['tables'] = {};
-  const photoPages = chunk(photos.map(Object.values), PAGE_ROWS);
   const totalRows = countRecords(snapshot, ...BACKUP_TABLES);
   let dataBytes = 0;
   let rowsDone = 0;
 
   for (const table of BACKUP_TABLES) {
     const written = { columns: columnsOf(snapshot, table), rows: 0, pages: 0 };
-    for (const rows of table === 'photos' ? photoPages : readPages(snapshot, table)) {
+    for (const page of readPages(snapshot, table)) {
+      const rows = table === 'photos' ? page.filter(([id = null]) => !photosLeftOut.has(id)) : page;
       const bytes = strToU8(JSON.stringify(rows));
       dataBytes += bytes.length;
       checkLimits({ dataBytes });

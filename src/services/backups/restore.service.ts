@@ -1,38 +1,31 @@
-import { countRecords, replaceRecords } from '@/db/backup.queries';
-import { checkLimits, dailiesAmong, dailyName } from '@/lib/backups/backupFormat';
-import { commit } from '@/services/commit';
-import { sweepPhotoFiles } from '@/services/photos/photo.service';
+import { selectLastSeq, selectLogsAfter } from '@/db/log.queries';
+import { selectAllPhotos } from '@/db/photo.queries';
+import { countPresses } from '@/db/press.queries';
+import { finishAll } from '@/lib/async/finishAll';
+import { checkLimits } from '@/lib/backups/backupFormat';
+import { nameBackup, type NamedBackup } from '@/lib/backups/backupNames';
+import { isDamage } from '@/lib/errors/failure';
+import { recordError } from '@/services/errors/errorLog.service';
+import { logItem } from '@/services/logs/logging.service';
+import { keepOnlyPhotoFiles } from '@/services/photos/photoFiles.service';
+import { replaceAlerts } from '@/services/reminders/reminderAccess.service';
 import { refreshSleep } from '@/services/sleep/sleep.service';
 import type { AppRuntime } from '@/types/app.types';
-import { unpackBackup } from './backupReader.service';
-import { hasRecords, writeBackup } from './backupWriter.service';
-import { runTransfer, type Stage } from './transfer.service';
+import type { LogRecord } from '@/types/log.types';
+import { type BackupSummary, unpackBackup } from './backupReader.service';
+import { hasRecords } from './backupWriter.service';
+import { checkData, endRecovery, setDataAside } from './recovery.service';
+import {
+  fetchStoredBackup,
+  pruneAfter,
+  storeBackup,
+  type StoredBackup,
+} from './storedBackups.service';
+import { REPLACING, runTransfer, type Stage } from './transfer.service';
 
 const INCOMING = 'scratch/restore.zip';
-const SAFETY_DRAFT = 'scratch/safety.zip';
 
-export interface BackupSummary {
-  createdAt: number;
-  items: number;
-  logs: number;
-  photos: number;
-}
-
-export interface StoredBackup {
-  kind: 'daily' | 'safety';
-  name: string;
-  at: number;
-}
-
-/** The copy from before the last restore, then the daily backups that this install can reach. */
-export async function listStoredBackups(app: AppRuntime): Promise<StoredBackup[]> {
-  const { files, backupFolder } = app.device;
-  const ofKind = (kind: StoredBackup['kind'], names: string[]) =>
-    dailiesAmong(names).map((backup) => ({ kind, ...backup }));
-  // A folder that may not be listed can still be reached through the file picker.
-  const dailies = await backupFolder.list().catch(() => []);
-  return [...ofKind('safety', files.list('safety')), ...ofKind('daily', dailies)];
-}
+export type BackupSource = StoredBackup | 'pickFile';
 
 /**
  * Checks the backup, asks, and replaces all data. False when the user called it off. One
@@ -41,67 +34,94 @@ export async function listStoredBackups(app: AppRuntime): Promise<StoredBackup[]
  */
 export function restoreBackup(
   app: AppRuntime,
-  source: StoredBackup | 'pickFile',
+  source: BackupSource,
   confirm: (summary: BackupSummary) => Promise<boolean>,
 ): Promise<boolean> {
-  const { files } = app.device;
-
-  return runTransfer(app, async (stage) => {
+  return runTransfer(app, 'restore', async (stage) => {
     if (!(await fetchBackup(app, source))) return false;
-    const staging = app.device.openScratchDatabase();
+    const staging = app.device.openStaging();
+    let photosInUse = app.device.files.list('photos');
     try {
-      const { createdAt, settings } = await unpackBackup(app, INCOMING, staging, stage);
-      const isSure = await confirm({
-        createdAt,
-        items: countRecords(staging, 'items'),
-        logs: countRecords(staging, 'logs'),
-        photos: countRecords(staging, 'photos'),
-      });
-      if (!isSure) return false;
+      const summary = await unpackBackup(app, INCOMING, staging, stage);
+      if (!(await confirm(summary))) return false;
 
-      await withSafetyCopy(app, stage, () => {
-        commit(app, () => replaceRecords(app.db, staging));
-        app.settings.setState(settings);
-      });
-      if (source === 'pickFile') app.settings.setState({ lastExportAt: createdAt });
-      await refreshSleep(app);
+      const safetyCopy = nameBackup('safety', app.now());
+      const loggedMeanwhile = await keepWayBack(app, safetyCopy, stage);
+      await staging.copyToMain();
+      photosInUse = selectAllPhotos(staging).map(({ fileName }) => fileName);
+
+      app.settings.setState({ ...summary.settings, backupFailure: null, photosLeftOut: 0 });
+      if (source === 'pickFile') app.settings.setState({ lastExportAt: summary.createdAt });
+      endRecovery(app);
+      loggedMeanwhile.forEach((log) => logAgain(app, log));
+      await finishAll([replaceAlerts(app), refreshSleep(app), pruneAfter(app, safetyCopy)]).catch(
+        (error: unknown) => recordError(app, 'Catching up after a restore failed', error),
+      );
       return true;
     } finally {
       staging.closeSync();
-      files.remove(INCOMING);
-      sweepPhotoFiles(app);
+      keepOnlyPhotoFiles(app, photosInUse);
     }
   });
 }
 
-async function fetchBackup(app: AppRuntime, source: StoredBackup | 'pickFile'): Promise<boolean> {
-  const { files, backupFolder } = app.device;
-  if (source === 'pickFile') {
-    const picked = await files.pick();
-    if (!picked) return false;
-    checkLimits({ totalBytes: picked.size });
-    await picked.copyTo(INCOMING);
-  } else if (source.kind === 'safety') {
-    await files.copy(`safety/${source.name}`, INCOMING);
-  } else {
-    await backupFolder.copyOut(source.name, INCOMING);
+async function fetchBackup(app: AppRuntime, source: BackupSource): Promise<boolean> {
+  if (source !== 'pickFile') {
+    await fetchStoredBackup(app, source, INCOMING);
+    return true;
   }
+  const picked = await app.device.files.pick();
+  if (!picked) return false;
+  checkLimits({ totalBytes: picked.size });
+  await picked.copyTo(INCOMING);
   return true;
 }
 
 /**
- * Saves the present data, then replaces it. The copy before that goes only once both have worked.
+ * Keeps the present data: as a safety copy or, if it is damaged, as it is. Returns the logs that a
+ * widget or an alert made meanwhile. Later presses wait for the restored data.
  */
-async function withSafetyCopy(app: AppRuntime, stage: Stage, replace: () => void): Promise<void> {
-  const { files } = app.device;
-  const name = dailyName(app.now());
-  const outdated = hasRecords(app) ? files.list('safety').filter((old) => old !== name) : [];
-
-  if (hasRecords(app)) {
-    await writeBackup(app, SAFETY_DRAFT, stage('Keeping a safety copy'));
-    await files.move(SAFETY_DRAFT, `safety/${name}`);
+async function keepWayBack(
+  app: AppRuntime,
+  safetyCopy: NamedBackup,
+  stage: Stage,
+): Promise<LogRecord[]> {
+  if (app.status.getState().openFailure === null) {
+    try {
+      return await keepSafetyCopy(app, safetyCopy, stage);
+    } catch (error) {
+      if (!isDamage(error)) throw error;
+    }
   }
-  await stage('Restoring')(1);
-  replace();
-  outdated.forEach((old) => files.remove(`safety/${old}`));
+  await stage(REPLACING)(1);
+  await setDataAside(app);
+  return [];
+}
+
+async function keepSafetyCopy(
+  app: AppRuntime,
+  safetyCopy: NamedBackup,
+  stage: Stage,
+): Promise<LogRecord[]> {
+  await checkData(app, app.db);
+  const lastSeq = selectLastSeq(app.db);
+
+  // A press during the copy is not in it, so the copy is made again.
+  let presses: number;
+  do {
+    presses = countPresses(app.db);
+    if (hasRecords(app)) await storeBackup(app, safetyCopy, stage('Keeping a safety copy'));
+  } while (presses !== countPresses(app.db));
+
+  await stage(REPLACING)(1);
+  return selectLogsAfter(app.db, lastSeq);
+}
+
+/** A log that the restored data has no place for stays in the safety copy. */
+function logAgain(app: AppRuntime, { itemId, memberId, at }: LogRecord): void {
+  try {
+    logItem(app, itemId, { memberId, at });
+  } catch (error) {
+    recordError(app, 'A press during a restore is only in the safety copy', error);
+  }
 }

@@ -1,8 +1,9 @@
 import { insertBook, updateReadNumber, updateTotalPages } from '@/db/book.queries';
 import { currentPage } from '@/lib/books/pace';
-import { MAX_TOTAL_PAGES, parsePage } from '@/lib/books/pages';
+import { parsePage } from '@/lib/books/pages';
 import { Refusal } from '@/lib/errors/refusal';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
+import { MAX_TOTAL_PAGES } from '@/lib/limits';
 import { parseWholeNumber } from '@/lib/text/numbers';
 import { commit } from '@/services/commit';
 import { ensureGroup } from '@/services/groups/group.service';

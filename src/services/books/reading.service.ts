@@ -1,9 +1,10 @@
 import { selectLogTimes } from '@/db/activity.queries';
 import { selectNeighbourPages, selectReading, selectReadNumberAfter } from '@/db/book.queries';
 import { finishedAt, paceOf } from '@/lib/books/pace';
-import { MAX_TOTAL_PAGES, pageRange, type PageRange } from '@/lib/books/pages';
+import { pageRange, type PageRange } from '@/lib/books/pages';
 import { byLatestLog, sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors/refusal';
+import { MAX_TOTAL_PAGES } from '@/lib/limits';
 import { daysUpTo } from '@/lib/time/day';
 import { getItem } from '@/services/items/item.service';
 import { listItemStates } from '@/services/items/itemState.service';

@@ -5,6 +5,7 @@ import { selectItems } from '@/db/item.queries';
 import { selectJourneyEntries } from '@/db/journey.queries';
 import { toMarkdownHead, toMarkdownJourney, toMarkdownLines } from '@/lib/exports/aiExport';
 import { CSV_HEADER, toCsvRows } from '@/lib/exports/csvExport';
+import { ALL_TIME } from '@/lib/time/day';
 import { requireRecords, writeBackup } from '@/services/backups/backupWriter.service';
 import { runTransfer } from '@/services/backups/transfer.service';
 import { listJourneys } from '@/services/journeys/journey.service';
@@ -18,7 +19,6 @@ import type { LogEntry } from '@/types/log.types';
 import type { TimeRange } from '@/types/time.types';
 
 const PAGE_ROWS = 100;
-const ALL_TIME: TimeRange = { from: Number.MIN_SAFE_INTEGER, to: Number.MAX_SAFE_INTEGER };
 const MIME_TYPES = { zip: 'application/zip', csv: 'text/csv', md: 'text/markdown' };
 
 /** On iOS this is the only way for a backup to outlive the app, so there it is free. */
@@ -92,9 +92,16 @@ async function exportLogs(
 async function writeAndShare(
   app: AppRuntime,
   extension: keyof typeof MIME_TYPES,
-  write: (path: FilePath, progress: Progress) => Promise<void>,
+  write: (path: FilePath, progress: Progress) => Promise<unknown>,
 ): Promise<boolean> {
-  const path = `scratch/awhile-export-${format(app.now(), 'yyyy-MM-dd')}.${extension}` as const;
-  await runTransfer(app, (stage) => write(path, stage('Exporting')));
-  return app.device.files.share(path, MIME_TYPES[extension]);
+  const { files } = app.device;
+  const name = `awhile-export-${format(app.now(), 'yyyy-MM-dd')}.${extension}`;
+
+  // The app that it is shared with may read it much later, so it stays until the next export.
+  await runTransfer(app, 'export', async (stage) => {
+    files.list('exports').forEach((old) => files.remove(`exports/${old}`));
+    await write(`scratch/${name}`, stage('Exporting'));
+    await files.move(`scratch/${name}`, `exports/${name}`);
+  });
+  return files.share(`exports/${name}`, MIME_TYPES[extension]);
 }

@@ -1,4 +1,5 @@
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
+import { MAX_GOAL, MAX_UNIT_LENGTH } from '@/lib/limits';
 import { parseWholeNumber } from '@/lib/text/numbers';
 import { parseOptionalText, tidy } from '@/lib/text/text';
 import { type IntervalDraft, parseOptionalInterval, toIntervalDraft } from '@/lib/time/interval';
@@ -9,9 +10,6 @@ import { listMembers, type MemberDraft, setMembers } from '@/services/lists/list
 import type { AppRuntime } from '@/types/app.types';
 import type { Item, ItemKind } from '@/types/item.types';
 import { addItem, changeItem, getItem } from './item.service';
-
-const MAX_GOAL = 99;
-const MAX_UNIT_LENGTH = 20;
 
 /** An item as its form holds it. A new one has no id. */
 export interface ItemDraft extends Pick<Item, 'kind' | 'name' | 'icon' | 'groupId'> {

@@ -8,17 +8,16 @@ import {
   updateJourney,
   updateJourneyEntry,
 } from '@/db/journey.queries';
+import { MAX_CHECK_IN_HOURS } from '@/lib/limits';
 import { checkNotInFuture } from '@/lib/logs/logTimes';
 import { parseWholeNumber } from '@/lib/text/numbers';
 import { parseName, parseNote } from '@/lib/text/text';
 import { commit } from '@/services/commit';
-import { listPhotos, setPhotos } from '@/services/photos/photo.service';
+import { commitWithPhotos, listPhotos } from '@/services/photos/photo.service';
 import { requirePro } from '@/services/pro/plan.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { JourneyActivity, JourneyEntry } from '@/types/journey.types';
 import type { PhotoDraft } from '@/types/photo.types';
-
-const MAX_CHECK_IN_HOURS = 90 * 24;
 
 /** A new journey has no id. */
 export interface JourneyDraft {
@@ -93,10 +92,10 @@ export function saveJourneyEntry(app: AppRuntime, { entryId, photos, ...draft }:
   checkNotInFuture({ at: draft.at }, app.now());
   const entry = { ...draft, id: entryId ?? app.device.newId(), note: parseNote(draft.note) };
 
-  commit(app, () => {
+  commitWithPhotos(app, photos, () => {
     if (entryId) updateJourneyEntry(app.db, entry);
     else insertJourneyEntry(app.db, entry);
-    setPhotos(app, { kind: 'journeyEntry', id: entry.id }, photos);
+    return { kind: 'journeyEntry', id: entry.id };
   });
 }
 

@@ -1,5 +1,6 @@
+import { hasOwnData } from '@/services/backups/recovery.service';
 import { recordError } from '@/services/errors/errorLog.service';
-import { deleteDiscardedPhotos } from '@/services/photos/photo.service';
+import { deleteDiscardedPhotos } from '@/services/photos/photoFiles.service';
 import { syncAlerts } from '@/services/reminders/alertSync.service';
 import { syncWidgets } from '@/services/widgets/widget.service';
 import type { AppRuntime, FollowUp } from '@/types/app.types';
@@ -15,6 +16,7 @@ const FOLLOW_UPS: [FollowUp, (app: AppRuntime) => Promise<void> | void][] = [
  * failure loses nothing: Today reports it, and the next change tries again.
  */
 export async function runFollowUps(app: AppRuntime): Promise<void> {
+  if (!hasOwnData(app)) return;
   const failedFollowUps: FollowUp[] = [];
   await Promise.all(
     FOLLOW_UPS.map(async ([name, run]) => {

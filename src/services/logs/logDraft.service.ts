@@ -7,10 +7,9 @@ import {
   getReading,
   getReadingAt,
 } from '@/services/books/reading.service';
-import { commit } from '@/services/commit';
 import { findItem, getItem } from '@/services/items/item.service';
 import { type MixDraft, parseMix } from '@/services/lists/list.service';
-import { listPhotos, setPhotos } from '@/services/photos/photo.service';
+import { commitWithPhotos, listPhotos } from '@/services/photos/photo.service';
 import { atPlace } from '@/services/places/place.service';
 import { findEntry } from '@/services/timeline/timeline.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -96,9 +95,9 @@ export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
     ...(draft.placeId !== saved?.placeId && atPlace(app, draft.placeId)),
   };
 
-  commit(app, () => {
+  commitWithPhotos(app, draft.photos, () => {
     const log = logId ? changeLog(app, logId, changes) : logItem(app, itemId, changes);
-    setPhotos(app, { kind: 'log', id: log.id }, draft.photos);
+    return { kind: 'log', id: log.id };
   });
 }
 

@@ -1,16 +1,9 @@
 import { strToU8 } from 'fflate';
-import {
-  deletePhoto,
-  forgetDiscardedFile,
-  insertPhoto,
-  selectAllPhotos,
-  selectDiscardedFileNames,
-  selectPhotos,
-} from '@/db/photo.queries';
-import { crc32 } from '@/lib/backups/checksum';
+import { deletePhoto, insertPhoto, selectPhotos } from '@/db/photo.queries';
 import { commit } from '@/services/commit';
 import type { AppRuntime } from '@/types/app.types';
 import type { PhotoDraft, PhotoOwner } from '@/types/photo.types';
+import { removePhotoFile, storePhotoFile } from './photoFiles.service';
 
 const JPEG_URI = 'data:image/jpeg;base64,';
 
@@ -26,45 +19,29 @@ export async function draftPhoto(app: AppRuntime, originalUri: string): Promise<
   return { photoId: null, uri: JPEG_URI + (await app.device.pictures.takeAsJpeg(originalUri)) };
 }
 
-/** Makes `drafts` the owner's photos. */
-export function setPhotos(app: AppRuntime, owner: PhotoOwner, drafts: PhotoDraft[]): void {
-  commit(app, () => {
-    for (const { id } of selectPhotos(app.db, owner)) {
-      if (!drafts.some(({ photoId }) => photoId === id)) deletePhoto(app.db, id);
-    }
-    for (const { photoId, uri } of drafts) {
-      if (photoId === null) attachPhoto(app, owner, bytesOfJpegUri(uri));
-    }
-  });
+/** Commits `write`, and with it makes `drafts` the photos of the record that it returns. */
+export function commitWithPhotos(
+  app: AppRuntime,
+  drafts: PhotoDraft[],
+  write: () => PhotoOwner,
+): void {
+  const newFiles: string[] = [];
+  try {
+    commit(app, () => {
+      const owner = write();
+      for (const { id } of selectPhotos(app.db, owner)) {
+        if (!drafts.some(({ photoId }) => photoId === id)) deletePhoto(app.db, id);
+      }
+      for (const { uri } of drafts.filter(({ photoId }) => photoId === null)) {
+        const file = storePhotoFile(app, bytesOfJpegUri(uri));
+        newFiles.push(file.fileName);
+        insertPhoto(app.db, owner, { id: app.device.newId(), ...file });
+      }
+    });
+  } catch (error) {
+    newFiles.forEach((fileName) => removePhotoFile(app, fileName));
+    throw error;
+  }
 }
 
 const bytesOfJpegUri = (uri: string) => strToU8(atob(uri.slice(JPEG_URI.length)), true);
-
-export function attachPhoto(app: AppRuntime, owner: PhotoOwner, jpeg: Uint8Array): void {
-  const file = storePhotoFile(app, jpeg, crc32(jpeg));
-  commit(app, () => insertPhoto(app.db, owner, { id: app.device.newId(), ...file }));
-}
-
-/** Writes the file under a new name of our own. */
-export function storePhotoFile(app: AppRuntime, jpeg: Uint8Array, checksum: number) {
-  const fileName = `${app.device.newId()}.jpg`;
-  app.device.files.append(`photos/${fileName}`, jpeg);
-  return { fileName, checksum, size: jpeg.length };
-}
-
-/** Deletes the files that no photo names, such as those of a restore that was called off. */
-export function sweepPhotoFiles(app: AppRuntime): void {
-  const named = new Set(selectAllPhotos(app.db).map(({ fileName }) => fileName));
-  for (const fileName of app.device.files.list('photos')) {
-    if (!named.has(fileName)) app.device.files.remove(`photos/${fileName}`);
-  }
-}
-
-export function deleteDiscardedPhotos(app: AppRuntime): void {
-  // A backup under way may still need them.
-  if (app.status.getState().transfer) return;
-  for (const fileName of selectDiscardedFileNames(app.db)) {
-    app.device.files.remove(`photos/${fileName}`);
-    forgetDiscardedFile(app.db, fileName);
-  }
-}

@@ -6,6 +6,7 @@ import {
   selectSpots,
   updatePlace,
 } from '@/db/place.queries';
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '@/lib/limits';
 import type { MapPin } from '@/lib/places/mapPage';
 import { DEFAULT_RADIUS_M } from '@/lib/places/places';
 import { parseWholeNumber } from '@/lib/text/numbers';
@@ -15,9 +16,6 @@ import { changeLog } from '@/services/logs/logging.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { LogChanges, LogFilter } from '@/types/log.types';
 import type { Coordinates, Place } from '@/types/place.types';
-
-const MIN_RADIUS_M = 10;
-const MAX_RADIUS_M = 50_000;
 
 /** A place as its sheet holds it. A new one has no id. */
 export interface PlaceDraft extends Omit<Place, 'id' | 'radiusM'> {

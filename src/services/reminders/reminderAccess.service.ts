@@ -16,6 +16,11 @@ export function rebuildAlerts(app: AppRuntime): void {
   app.requestFollowUps();
 }
 
+/** For a database that knows nothing of the alerts that the system holds. */
+export async function replaceAlerts(app: AppRuntime): Promise<void> {
+  await inTime(app.device.scheduler.cancelAll()).finally(() => rebuildAlerts(app));
+}
+
 /** Asks if the system still lets us, and otherwise opens the page where the block is lifted. */
 export async function fixReminderBlock(app: AppRuntime, block: ReminderBlock): Promise<void> {
   const { scheduler } = app.device;

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { onDisk, uriOf } from './disk';
@@ -32,6 +33,9 @@ class FileSystemFile extends Entry {
   get size() {
     return fs.statSync(this.path).size;
   }
+  get md5() {
+    return createHash('md5').update(fs.readFileSync(this.path)).digest('hex');
+  }
   create() {
     fs.writeFileSync(this.path, '', { flag: 'wx' });
   }
@@ -63,6 +67,7 @@ export const FileSystem = {
   cacheDirectory: uriOf('app/cache'),
   availableDiskSpace: 1e10,
   pickFileAsync: jest.fn(),
+  pickDirectoryAsync: jest.fn(),
 };
 
 export const ReactNativeBlobUtil = {
@@ -78,4 +83,9 @@ export const ReactNativeBlobUtil = {
   fetchBlobForm() {},
   addListener() {},
   removeListeners() {},
+};
+
+export const FolderBookmarks = {
+  create: (uri) => fileURLToPath(uri),
+  open: (bookmark) => (fs.existsSync(bookmark) ? { path: bookmark, bookmark } : null),
 };

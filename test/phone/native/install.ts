@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { NativeModules, Platform } from 'react-native';
 import { version as nitroVersion } from 'react-native-nitro-modules/package.json';
-import { FileSystem, ReactNativeBlobUtil } from './files';
+import { FileSystem, FolderBookmarks, ReactNativeBlobUtil } from './files';
 import { notificationModules } from './notifications';
 import { pictureModules } from './pictures';
 import { ExpoSQLite } from './sqlite';
@@ -16,6 +16,7 @@ const expoModules = {
   ...taskModules,
   ExpoSQLite,
   FileSystem,
+  FolderBookmarks,
   StoreBilling,
   ExpoCrypto: { randomUUID },
   ExpoLocalization: { getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }] },

@@ -1,4 +1,4 @@
-import { DatabaseSync } from '@photostructure/sqlite';
+import { backup, DatabaseSync } from '@photostructure/sqlite';
 import { mkdirSync } from 'node:fs';
 import { onDisk } from './disk';
 
@@ -17,6 +17,7 @@ class NativeDatabase {
   closeSync = () => this.sqlite.close();
   execSync = (sql) => this.sqlite.exec(sql);
   isInTransactionSync = () => this.sqlite.isTransaction;
+  prepareAsync = async (statement, sql) => this.prepareSync(statement, sql);
   prepareSync(statement, sql) {
     statement.prepared = this.sqlite.prepare(sql);
     statement.prepared.setReturnArrays(true);
@@ -29,6 +30,10 @@ class NativeStatement {
     this.otherRows = otherRows;
     return { firstRowValues };
   }
+  runAsync = async (database, params) => this.runSync(database, params);
+  getColumnNamesAsync = async () => this.getColumnNamesSync();
+  stepAsync = async () => null;
+  finalizeAsync = async () => {};
   getAllSync = () => this.otherRows;
   getColumnNamesSync = () => this.prepared.columns().map((column) => column.name);
 }
@@ -39,5 +44,6 @@ export const ExpoSQLite = {
   NativeDatabase,
   NativeStatement,
   defaultDatabaseDirectory,
+  backupDatabaseAsync: jest.fn((to, _name, from) => backup(from.sqlite, to.sqlite.location())),
   ensureDatabasePathExistsSync: () => mkdirSync(defaultDatabaseDirectory, { recursive: true }),
 };

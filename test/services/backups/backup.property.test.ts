@@ -1,9 +1,8 @@
 import * as fc from 'fast-check';
 import { addItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
-import { attachPhoto } from '@/services/photos/photo.service';
 import { atPlace } from '@/services/places/place.service';
-import { everythingIn, restore, zipOf } from '../../support/backups';
+import { attachPhoto, everythingIn, restore, zipOf } from '../../support/backups';
 import { addPlace } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';
 

@@ -1,9 +1,19 @@
-import { backUp, backUpIfDue, isExportOverdue } from '@/services/backups/backup.service';
+import { backUpIfDue, backUpNow, isExportOverdue } from '@/services/backups/backup.service';
+import { restoreBackup } from '@/services/backups/restore.service';
+import { listStoredBackups } from '@/services/backups/storedBackups.service';
 import { addItem, listActivity, removeItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
-import { appWithLogs, dataIn, everythingIn, restore, zipOf } from '../../support/backups';
+import {
+  appWithLogs,
+  dataIn,
+  everythingIn,
+  flipBitInPhoto,
+  lastZip,
+  restore,
+  zipOf,
+} from '../../support/backups';
 import { countRows, createTestApp } from '../../support/testApp';
-import { at, DAY, HOUR } from '../../support/time';
+import { at, DAY, HOUR, MINUTE } from '../../support/time';
 
 const namesIn = (app) => [...app.device.backupFolder.zips.keys()];
 
@@ -102,7 +112,7 @@ test('a single failed write, at any point, fails the backup', async () => {
   const app = appWithLogs(3);
   const { append } = app.device.files;
   const spy = jest.spyOn(app.device.files, 'append');
-  await backUp(app);
+  await backUpNow(app);
 
   for (const failing of [...spy.mock.calls.keys()]) {
     let call = 0;
@@ -111,7 +121,7 @@ test('a single failed write, at any point, fails the backup', async () => {
       append(...args);
     });
     app.advance(HOUR);
-    await backUp(app);
+    await expect(backUpNow(app)).rejects.toThrow('ENOSPC');
   }
 
   expect(namesIn(app)).toHaveLength(1);
@@ -128,7 +138,8 @@ test('changes made during a backup leave it as of its start', async () => {
   });
   const fresh = createTestApp();
 
-  await restore(fresh, await zipOf(app));
+  await backUpNow(app);
+  await restore(fresh, lastZip(app));
 
   expect(countRows(app, 'logs')).toBe(1);
   expect(everythingIn(fresh)).toEqual(before);
@@ -154,4 +165,77 @@ test.each([
   app.advance(days * DAY);
 
   expect(isExportOverdue(app)).toBe(expected);
+});
+
+test('"Back up now" seven times keeps the 7 dailies, and the last 3 manual ones', async () => {
+  const app = appWithLogs(1);
+  await backUpDaily(app, 7);
+
+  for (let tap = 0; tap < 7; tap++) {
+    app.advance(MINUTE);
+    await backUpNow(app);
+  }
+
+  const kinds = (await listStoredBackups(app)).map(({ kind }) => kind);
+  expect(kinds).toEqual([...Array(3).fill('manual'), ...Array(7).fill('daily')]);
+});
+
+test('a manual backup does not stand in for the day’s own', async () => {
+  const app = appWithLogs(1, { now: '2027-03-01T08:00' });
+  await backUpNow(app);
+
+  await backUpIfDue(app);
+
+  expect(namesIn(app)).toContain('awhile-2027-03-01-080000.zip');
+});
+
+test('a new install never prunes the backups of the old one', async () => {
+  const app = appWithLogs(1, { now: '2027-03-01T08:00' });
+  app.device.backupFolder.zips.set('awhile-2027-02-01-080000.zip', new Uint8Array());
+
+  await backUpDaily(app, 10);
+
+  expect(namesIn(app)).toContain('awhile-2027-02-01-080000.zip');
+});
+
+test('on iOS the dailies move to the chosen folder, and 7 are kept in all', async () => {
+  const app = appWithLogs(1, { platform: 'ios' });
+  await backUpDaily(app, 7);
+
+  await app.device.backupFolder.choose();
+  await backUpDaily(app, 2);
+
+  expect([app.device.files.list('backups').length, namesIn(app).length]).toEqual([5, 2]);
+});
+
+describe.each([
+  ['its file', flipBitInPhoto],
+  ['its stored checksum', (app) => app.db.execSync('UPDATE photos SET checksum = checksum + 1')],
+])('a photo with a flipped bit in %s', (_, damage) => {
+  async function backUpDamaged() {
+    const app = appWithLogs(3);
+    damage(app);
+    await backUpIfDue(app);
+    return app;
+  }
+
+  test('is reported', async () => {
+    expect((await backUpDamaged()).settings.getState().photosLeftOut).toBe(1);
+  });
+
+  test('is left out of a backup that can be read in full', async () => {
+    const app = await backUpDamaged();
+    const confirm = jest.fn();
+
+    await restoreBackup(app, (await listStoredBackups(app))[0], confirm);
+
+    expect(confirm.mock.lastCall).toMatchObject([{ logs: 3, photos: 0, unreadablePhotos: 0 }]);
+  });
+});
+
+test('a sound photo from before fingerprints is backed up', async () => {
+  const app = appWithLogs(1);
+  app.db.execSync('UPDATE photos SET fingerprint = NULL');
+
+  expect(await backUpNow(app)).toMatchObject({ photos: 1 });
 });

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import { ErrorLogRow, PrivacyRow } from './components/AboutRows';
-import { BackUpRow, EarlierBackupsRow, RestoreRow } from './components/BackupRows';
+import { BackupFolderRow, BackUpRow, EarlierBackupsRow, RestoreRow } from './components/BackupRows';
 import { ExportBackupRow, ExportCsvRow, ExportForAiRow } from './components/ExportRows';
 import { DayStartRow, NotificationsRow, PlanRow } from './components/GeneralRows';
 import { FollowPhoneRow, ThemeRow } from './components/LookRows';
@@ -28,6 +28,11 @@ export const SETTINGS: Record<string, Setting[]> = {
   ],
   Backups: [
     { title: 'Back up now', keywords: 'backups daily save download', Row: BackUpRow },
+    {
+      title: 'Backup folder',
+      keywords: 'backups daily files download icloud',
+      Row: BackupFolderRow,
+    },
     { title: 'Restore', keywords: 'backups import reinstall', Row: RestoreRow },
     { title: 'Earlier backups', keywords: 'restore undo safety copy', Row: EarlierBackupsRow },
   ],

@@ -1,48 +1,43 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Undo from 'lucide-react-native/icons/undo-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { Hint } from '@/components/Text';
-import type { StoredBackup } from '@/services/backups/restore.service';
-import { useMomentFormat } from '@/stores/useClock';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import { findDamagedFile } from '@/services/backups/recovery.service';
+import type { StoredBackup } from '@/services/backups/storedBackups.service';
+import { useApp } from '@/stores/useApp';
+import { useRead } from '@/stores/useRead';
+import type { FilePath } from '@/types/files.types';
+import { BackupList } from './BackupList';
 
-const KINDS = {
-  safety: { icon: Undo, title: 'Before the last restore' },
-  daily: { icon: Archive, title: 'Daily backup' },
-};
-
-export function EarlierBackupsSheet({
-  backups,
-  onPick,
-}: {
-  backups: StoredBackup[];
-  onPick: (backup: StoredBackup) => void;
-}) {
+export function EarlierBackupsSheet({ onPick }: { onPick: (backup: StoredBackup) => void }) {
+  const { files } = useApp().device;
   const close = useCloseSheet();
-  const formatWhen = useMomentFormat();
+  const attempt = useAttempt();
+  const damagedFile = useRead(findDamagedFile);
 
   function pick(backup: StoredBackup) {
     close();
     onPick(backup);
   }
 
+  const share = (path: FilePath) =>
+    attempt(() => files.share(path, 'application/vnd.sqlite3'), { failure: 'It wasn’t shared' });
+
   return (
     <Sheet title="Earlier backups">
+      <BackupList onPick={pick} />
       <RowGroup>
-        {backups.map((backup) => (
+        {damagedFile && (
           <Row
-            key={backup.kind + backup.name}
-            {...KINDS[backup.kind]}
-            detail={formatWhen(backup.at)}
-            onPress={() => pick(backup)}
+            icon={TriangleAlert}
+            title="The damaged data"
+            detail="Share the file with someone who can repair it"
+            onPress={() => share(damagedFile)}
           />
-        ))}
+        )}
       </RowGroup>
-      {backups.length === 0 && (
-        <Hint>None yet. For a backup from before a reinstall, use Restore.</Hint>
-      )}
     </Sheet>
   );
 }

@@ -1,36 +1,52 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
-import { SheetModal } from '@/components/overlays/SheetModal';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
+import { describePhotosLeftOut } from '@/lib/backups/backupText';
+import { joinParts } from '@/lib/text/text';
 import { EarlierBackupsSheet } from '@/screens/app/backups/components/EarlierBackups.sheet';
+import { useBackups } from '@/screens/app/backups/hooks/useBackups';
 import { useRestore } from '@/screens/app/backups/hooks/useRestore';
-import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
-import { backUp } from '@/services/backups/backup.service';
-import { listStoredBackups, type StoredBackup } from '@/services/backups/restore.service';
 import { useApp, useSetting } from '@/stores/useApp';
 import { useMomentFormat } from '@/stores/useClock';
+import { useRead } from '@/stores/useRead';
 import type { SettingProps } from './settingProps';
 
 export function BackUpRow({ title }: SettingProps) {
-  const app = useApp();
-  const attempt = useAttempt();
+  const { backUp } = useBackups();
   const formatWhen = useMomentFormat();
   const lastAt = useSetting('lastBackupAt');
   const failure = useSetting('backupFailure');
+  const photosLeftOut = useSetting('photosLeftOut');
 
-  const last = lastAt === null ? 'No backup yet' : `Last backup ${formatWhen(lastAt)}`;
-  const where =
-    app.device.platform === 'ios' ? 'Daily, inside the app' : 'Daily, to Download/Awhile';
+  const lines = [
+    lastAt === null ? 'No backup yet' : `Last backup ${formatWhen(lastAt)}`,
+    photosLeftOut > 0 && describePhotosLeftOut(photosLeftOut),
+    failure && `The backup failed. ${failure.why}`,
+  ];
   return (
     <Row
       icon={Archive}
       title={title}
-      detail={`${last}\n${failure === null ? where : `The backup failed. ${failure.why}`}`}
-      detailTone={failure === null ? 'muted' : 'warning'}
-      onPress={() => attempt(() => backUp(app))}
+      detail={joinParts(lines, '\n')}
+      detailTone={failure ? 'warning' : 'muted'}
+      onPress={backUp}
+    />
+  );
+}
+
+export function BackupFolderRow({ title }: SettingProps) {
+  const { backupFolder } = useApp().device;
+  const { chooseFolder } = useBackups();
+  const name = useRead(backupFolder.name);
+  return (
+    <Row
+      icon="folder"
+      title={title}
+      detail={name ?? 'None, so backups stay inside the app'}
+      onPress={backupFolder.choose && chooseFolder}
     />
   );
 }
@@ -48,25 +64,19 @@ export function RestoreRow({ title }: SettingProps) {
 }
 
 export function EarlierBackupsRow({ title }: SettingProps) {
-  const app = useApp();
-  const [backups, setBackups] = useState<StoredBackup[] | null>(null);
-  const attempt = useAttempt();
+  const list = useSheet();
   const restore = useRestore(useGoToToday());
-
-  const open = async () => setBackups(await listStoredBackups(app));
   return (
     <>
       <Row
         icon={Undo}
         title={title}
         detail="Go back a day, or undo a restore"
-        onPress={() => attempt(open)}
+        onPress={list.open}
       />
-      {backups && (
-        <SheetModal close={() => setBackups(null)}>
-          <EarlierBackupsSheet backups={backups} onPick={restore} />
-        </SheetModal>
-      )}
+      <SheetModal {...list}>
+        <EarlierBackupsSheet onPick={restore} />
+      </SheetModal>
     </>
   );
 }

@@ -3,14 +3,10 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import { ChoiceSheet } from '@/components/overlays/Choice.sheet';
 import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
+import { useBackups } from '@/screens/app/backups/hooks/useBackups';
 import { ProRow } from '@/screens/app/pro/components/ProRow';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import {
-  exportBackup,
-  exportCsv,
-  exportForAi,
-  isBackupExportFree,
-} from '@/services/exports/export.service';
+import { exportCsv, exportForAi, isBackupExportFree } from '@/services/exports/export.service';
 import { useApp } from '@/stores/useApp';
 import type { SettingProps } from './settingProps';
 
@@ -23,12 +19,12 @@ const PERIODS = [
 
 export function ExportBackupRow({ title }: SettingProps) {
   const app = useApp();
-  const attempt = useAttempt();
+  const { exportFile } = useBackups();
   const row = {
     icon: Share,
     title,
     detail: 'Everything, in one file',
-    onPress: () => attempt(() => exportBackup(app), EXPORTING),
+    onPress: exportFile,
   };
   return isBackupExportFree(app) ? <Row {...row} /> : <ProRow feature="exports" {...row} />;
 }

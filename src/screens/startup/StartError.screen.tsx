@@ -6,12 +6,12 @@ import { Text } from '@/components/Text';
 import { BarePage } from '@/layouts/Bare.layout';
 import { knownCause, messageOf } from '@/lib/errors/failure';
 
-export function DataErrorScreen({ error }: { error: unknown }) {
+export function StartErrorScreen({ error }: { error: unknown }) {
   return (
     <BarePage footer={<Button label="Try again" onPress={reloadAppAsync} />}>
       <EmptyState
         icon={TriangleAlert}
-        title="Awhile can’t open your data"
+        title="Awhile couldn’t start"
         message="Nothing has been deleted. Don’t uninstall the app: that would remove your logs."
       />
       <Text selectable variant="detail" tone="muted" className="text-center">
