@@ -1,4 +1,4 @@
-import { addItem } from '@/services/items/item.service';
+import { addItem, removeItem } from '@/services/items/item.service';
 import { wake } from '@/services/lifecycle/lifecycle.service';
 import { logItem } from '@/services/logs/logging.service';
 import { atPlace } from '@/services/places/place.service';
@@ -77,6 +77,14 @@ test.each([
   expect((await widgetAt(fourCoffees(plan).app, '2027-03-01T12:00')).buttonsLog).toBe(expected);
 });
 
+test('on Pro with Super Fast Log off, the buttons do not log by themselves', async () => {
+  const { app } = fourCoffees();
+
+  app.settings.setState({ superFastLog: false });
+
+  expect((await widgetAt(app, '2027-03-01T12:00')).buttonsLog).toBe(false);
+});
+
 test('the same press imported twice makes one log, at the time of the press', async () => {
   const app = createTestApp({ now: '2027-03-01T12:00' });
   const press = { itemId: addItem(app, { name: 'Coffee' }).id, at: at('2027-03-01T11:30') };
@@ -97,6 +105,27 @@ test('a second press within half a second is a bounce', async () => {
   await wake(app);
 
   expect(listEntries(app).map((log) => app.now() - log.at)).toEqual([1000, 2000]);
+});
+
+test('a press for a deleted item does not hold up the next one', async () => {
+  const app = createTestApp();
+  const [tea, coffee] = ['Tea', 'Coffee'].map((name) => addItem(app, { name }));
+  removeItem(app, tea.id);
+  app.device.widgets.queue = [tea, coffee].map(({ id }) => ({ itemId: id, at: app.now() }));
+
+  await wake(app);
+
+  expect(listEntries(app)).toMatchObject([{ itemName: 'Coffee' }]);
+});
+
+test('a press at 12:30 is logged at 12:00 if the clock was set back to then', async () => {
+  const app = createTestApp({ now: '2027-03-01T12:00' });
+  const itemId = addItem(app, { name: 'Coffee' }).id;
+  app.device.widgets.queue = [{ itemId, at: at('2027-03-01T12:30') }];
+
+  await wake(app);
+
+  expect(listEntries(app)).toMatchObject([{ at: at('2027-03-01T12:00') }]);
 });
 
 test('a press keeps to the cooldown', async () => {

@@ -1,6 +1,6 @@
 import { describeOutlook } from '@/lib/books/bookText';
 import { describeDetails } from '@/lib/logs/logText';
-import { changeTotalPages, logPage, readAgain } from '@/services/books/book.service';
+import { changeTotalPages, logPage, readAgain, undoReadAgain } from '@/services/books/book.service';
 import {
   getListening,
   getReading,
@@ -51,6 +51,12 @@ describe('pace', () => {
     app.settings.setState({ dayStartHour: 4 });
 
     expect(detail().pace.pagesPerDay).toBe(30);
+  });
+
+  test('rounds 11.25 days left up to 12', () => {
+    const { detail } = read({ '01T20:00': 15, '04T20:00': 75 });
+
+    expect(detail().pace).toMatchObject({ pagesPerDay: 20, daysLeft: 12 });
   });
 
   test('follows an edit at once', async () => {
@@ -153,11 +159,29 @@ test('the total cannot go below the current page', () => {
   expect(() => changeTotalPages(app, book.id, '79')).toThrow('You’re on page 80');
 });
 
+test('lowering the total to the current page finishes the book', () => {
+  const { app, book, outlook } = read({ '01T20:00': 20, '04T20:00': 280 });
+
+  changeTotalPages(app, book.id, '280');
+
+  expect(outlook()).toBe('Finished in 3 days');
+});
+
+test('a book on page 299 of 300 is not finished', () => {
+  expect(getShelf(read({ '01T20:00': 299 }).app).finished).toEqual([]);
+});
+
 describe('the last page', () => {
   const finish = () => read({ '01T20:00': 20, '13T20:00': 300 });
 
   test('finishes the book, with the days it took', () => {
     expect(finish().outlook()).toBe('Finished in 12 days');
+  });
+
+  test('can be logged from page 299', () => {
+    const { app, book } = read({ '01T20:00': 299 });
+
+    expect(logPage(app, book.id, '300').page).toBe(300);
   });
 
   test('takes the book off Today the next day', () => {
@@ -196,6 +220,25 @@ describe('the last page', () => {
       entries: [{ page: 5 }],
       earlierReads: [{ latest: { page: 300 } }],
     });
+  });
+});
+
+describe('undoing "Read again"', () => {
+  test('brings back the finished read', () => {
+    const { app, book, outlook } = read({ '01T20:00': 20, '13T20:00': 300 });
+    readAgain(app, book.id);
+
+    undoReadAgain(app, book.id);
+
+    expect(outlook()).toBe('Finished in 12 days');
+  });
+
+  test('is refused once the fresh read has a page', () => {
+    const { app, book } = read({ '01T20:00': 300 });
+    readAgain(app, book.id);
+    logPage(app, book.id, '5');
+
+    expect(() => undoReadAgain(app, book.id)).toThrow('already has a page logged');
   });
 });
 

@@ -6,8 +6,9 @@ import { logMix } from '@/services/lists/list.service';
 import { logItem } from '@/services/logs/logging.service';
 import { atPlace } from '@/services/places/place.service';
 import { appWithLogs } from '../../support/backups';
-import { addList, addPlace, logAt } from '../../support/fixtures';
+import { addEntry, addJourney, addList, addPlace, logAt } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';
+import { at } from '../../support/time';
 
 const sharedText = (app) => Buffer.from(app.device.files.shared[0].bytes).toString();
 
@@ -52,6 +53,16 @@ describe('the CSV', () => {
     expect(sharedText(app)).toMatch(/^\uFEFFtime,/);
   });
 
+  test('has the start and the end of a duration', async () => {
+    const app = createTestApp({ now: '2027-07-01T15:00', plan: 'pro' });
+    const nap = addItem(app, { name: 'Nap', kind: 'duration' });
+    logAt(app, nap, '2027-07-01T13:00', { endAt: at('2027-07-01T13:40') });
+
+    expect(await csvRowsOf(app)).toMatchObject([
+      { time: '2027-07-01T13:00:00+02:00', end: '2027-07-01T13:40:00+02:00' },
+    ]);
+  });
+
   test('has each part of a mix', async () => {
     const app = createTestApp({ plan: 'pro' });
     const { id, ids } = addList(app, 'Snack', ['Apple', 'Nuts']);
@@ -84,6 +95,18 @@ describe('the AI export', () => {
     expect(await exportWeek()).toMatch(
       /\n## 2027-03-04 Thu\n- 08:00 "Coffee" · Home · "Strong # Heading"$/,
     );
+  });
+
+  test('of 7 days leaves out a journey entry from 9 days ago', async () => {
+    const app = createTestApp({ now: '2027-03-01T12:00', plan: 'pro' });
+    const rash = addJourney(app, 'Rash');
+    addEntry(app, rash, { severity: 8 });
+    app.advanceTo('2027-03-10T12:00');
+    addEntry(app, rash, { severity: 3 });
+
+    await exportForAi(app, 7);
+
+    expect(sharedText(app).match(/severity \d+/g)).toEqual(['severity 3']);
   });
 
   test('has no coordinates', async () => {

@@ -22,6 +22,13 @@ test.each(['routine', 'book'])('a %s needs no slot', (kind) => {
   expect(addItem(appWithFullSlots(), { name: 'Sixth', kind }).kind).toBe(kind);
 });
 
+test.each(['routine', 'book'])('five %ss leave room for an item', (kind) => {
+  const app = createTestApp();
+  [...'abcde'].forEach((name) => addItem(app, { name, kind }));
+
+  expect(addItem(app, { name: 'Coffee' }).name).toBe('Coffee');
+});
+
 test('Pro has no slot limit', () => {
   expect(addItem(appWithFullSlots('pro'), { name: 'Sixth' }).name).toBe('Sixth');
 });

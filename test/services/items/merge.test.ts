@@ -1,7 +1,8 @@
+import { ProRequired } from '@/lib/errors/refusal';
 import { describeDetails } from '@/lib/logs/logText';
 import { addItem, findItem } from '@/services/items/item.service';
 import { mergeItems } from '@/services/items/merge.service';
-import { listMembers, logMix } from '@/services/lists/list.service';
+import { listMembers, logMix, setMembers } from '@/services/lists/list.service';
 import { logItem } from '@/services/logs/logging.service';
 import { getSteps } from '@/services/routines/routine.service';
 import { listEntries } from '@/services/timeline/timeline.service';
@@ -30,6 +31,16 @@ test('routine steps follow to the target, without duplicates', () => {
   expect(getSteps(app, morning).map(({ item }) => item.name)).toEqual(['Rinse', 'Pill']);
 });
 
+test('a duration that is running runs on in the target', () => {
+  const app = createTestApp();
+  const [nap, doze] = ['Nap', 'Doze'].map((name) => addItem(app, { name, kind: 'duration' }));
+  logItem(app, doze.id);
+
+  mergeItems(app, nap.id, [doze.id]);
+
+  expect(listEntries(app)).toMatchObject([{ itemName: 'Nap', state: 'running' }]);
+});
+
 describe('merged lists', () => {
   function mergeFruitIntoSnack() {
     const app = createTestApp();
@@ -51,6 +62,36 @@ describe('merged lists', () => {
     const { app } = mergeFruitIntoSnack();
 
     expect(listEntries(app).map(describeDetails)).toEqual(['Apple × 1, Pear × 2', 'Apple']);
+  });
+
+  test('keep a member that only one of them had removed', () => {
+    const app = createTestApp();
+    const snack = addList(app, 'Snack', ['Apple']);
+    const fruit = addList(app, 'Fruit', ['Apple', 'Pear']);
+    setMembers(app, fruit.id, [{ memberId: fruit.ids.Pear, name: 'Pear' }]);
+
+    mergeItems(app, snack.id, [fruit.id]);
+
+    expect(listMembers(app, snack.id).map(({ name }) => name)).toEqual(['Apple', 'Pear']);
+  });
+
+  test('need Pro to grow to 6 members', () => {
+    const app = createTestApp();
+    const first = addList(app, 'First', [...'abc']);
+    const second = addList(app, 'Second', [...'def']);
+
+    expect(() => mergeItems(app, first.id, [second.id])).toThrow(ProRequired);
+  });
+
+  test('need no Pro when a list of 7 gains no member', () => {
+    const app = createTestApp({ plan: 'pro' });
+    const long = addList(app, 'Long', [...'abcdefg']);
+    const short = addList(app, 'Short', [...'ab']);
+    app.settings.setState({ isPro: false });
+
+    mergeItems(app, long.id, [short.id]);
+
+    expect(findItem(app, short.id)).toBeNull();
   });
 });
 

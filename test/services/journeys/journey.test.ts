@@ -1,8 +1,14 @@
 import { ProRequired } from '@/lib/errors/refusal';
-import { closeJourney, removeJourney, reopenJourney } from '@/services/journeys/journey.service';
+import {
+  closeJourney,
+  newEntryDraft,
+  removeJourney,
+  reopenJourney,
+} from '@/services/journeys/journey.service';
 import { addEntry, addJourney, newPhoto } from '../../support/fixtures';
 import { firedAt, runUntil } from '../../support/reminders';
 import { createTestApp } from '../../support/testApp';
+import { at } from '../../support/time';
 
 async function startJourney() {
   const app = createTestApp({ now: '2027-03-01T08:00', plan: 'pro' });
@@ -13,6 +19,29 @@ async function startJourney() {
 
 test('a journey needs Pro', () => {
   expect(() => addJourney(createTestApp(), 'Rash')).toThrow(ProRequired);
+});
+
+test('a journey takes no new entry once Pro has ended', async () => {
+  const { app, rash } = await startJourney();
+
+  app.settings.setState({ isPro: false });
+
+  expect(() => addEntry(app, rash)).toThrow(ProRequired);
+});
+
+test('at 08:00, an entry for 09:00 is refused', async () => {
+  const { app, rash } = await startJourney();
+
+  expect(() => addEntry(app, rash, { at: at('2027-03-01T09:00') })).toThrow('future');
+});
+
+test('after severities of 8 and then 3, a new entry starts at 3', async () => {
+  const { app, rash } = await startJourney();
+  addEntry(app, rash, { severity: 8 });
+  await runUntil(app, '19:00');
+  addEntry(app, rash, { severity: 3 });
+
+  expect(newEntryDraft(app, rash).severity).toBe(3);
 });
 
 test('the check-in counts from the last entry', async () => {

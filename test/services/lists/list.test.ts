@@ -66,6 +66,25 @@ test('a member that is added again by name is the same member', () => {
   expect(listMembers(app, snack.id).map((member) => member.id)).toEqual([apple]);
 });
 
+test('members keep the order that they are put in', () => {
+  const { app, snack, apple, nuts } = appWithSnack();
+
+  setMembers(app, snack.id, [
+    { memberId: nuts, name: 'Nuts' },
+    { memberId: apple, name: 'Apple' },
+  ]);
+
+  expect(listMembers(app, snack.id).map(({ name }) => name)).toEqual(['Nuts', 'Apple']);
+});
+
+test('a free list holds 5 members', () => {
+  const app = createTestApp();
+
+  const { id } = addList(app, 'Letters', [...'abcde']);
+
+  expect(listMembers(app, id)).toHaveLength(5);
+});
+
 test('a sixth member needs Pro', () => {
   expect(() => addList(createTestApp(), 'Letters', [...'abcdef'])).toThrow(ProRequired);
 });

@@ -8,6 +8,7 @@ import { addPlace } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';
 
 const metresNorth = (metres) => ({ lat: HOME.lat + metres / 111_195 });
+const metresEast = (metres) => ({ lng: HOME.lng + metres / 67_631 });
 const never = () => new Promise(() => {});
 
 beforeEach(() => jest.useFakeTimers());
@@ -23,12 +24,46 @@ describe('"Log here"', () => {
     expect((await findHere(app)).place.name).toBe('Near');
   });
 
+  test('takes a place 60 m to the east before one 70 m to the north', async () => {
+    const app = createTestApp();
+    addPlace(app, 'North', metresNorth(70));
+    addPlace(app, 'East', metresEast(60));
+
+    expect((await findHere(app)).place.name).toBe('East');
+  });
+
+  test('matches a radius of 100 m on a fix that is good to 100 m', async () => {
+    const app = createTestApp();
+    addPlace(app, 'Home', { radiusM: 100 });
+    app.device.locator.fix.accuracyM = 100;
+
+    expect((await findHere(app)).place).toMatchObject({ name: 'Home' });
+  });
+
   test('matches no place on a fix that is coarser than its radius', async () => {
     const app = createTestApp();
     addPlace(app, 'Home', { radiusM: 100 });
     app.device.locator.fix.accuracyM = 101;
 
     expect((await findHere(app)).place).toBeUndefined();
+  });
+
+  test('says so when location is denied', async () => {
+    const app = createTestApp();
+    app.device.locator.isAllowed = false;
+
+    expect(await findHere(app)).toBe('denied');
+  });
+
+  test('waits for a fix that takes 9.9 seconds', async () => {
+    const app = createTestApp();
+    const { locator } = app.device;
+    locator.getFix = () => new Promise((resolve) => setTimeout(resolve, 9900, locator.fix));
+
+    const outcome = findHere(app).catch((error) => error.message);
+    await jest.advanceTimersByTimeAsync(9900);
+
+    expect(await outcome).toEqual({ fix: locator.fix });
   });
 
   test('gives up after 10 seconds', async () => {
@@ -66,6 +101,13 @@ function twoLogsAtHome() {
 
 test('a place’s visits are its logs', () => {
   expect(listPlaceVisits(twoLogsAtHome().app)).toMatchObject([{ visits: 2 }]);
+});
+
+test('the map of logs has no pin for a place without any', () => {
+  const { app } = twoLogsAtHome();
+  addPlace(app, 'Gym', metresNorth(500));
+
+  expect(getLogPins(app).map(({ label }) => label)).toEqual(['Home · 2']);
 });
 
 test('the logs of a deleted place stay, under a pin of their own', () => {

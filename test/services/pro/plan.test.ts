@@ -89,6 +89,16 @@ describe('when Pro ends', () => {
     expect(getItemDraft(app, id).name).toBe('Notes');
   });
 
+  test('a list of 5 takes no new member', async () => {
+    const app = createTestApp({ plan: 'pro' });
+    const draft = getItemDraft(app, addList(app, 'Letters', [...'abcde']).id);
+    await endPro(app);
+
+    const members = [...draft.members, { memberId: null, name: 'f' }];
+
+    expect(() => saveItemDraft(app, { ...draft, members })).toThrow(ProRequired);
+  });
+
   test('only the Pro kinds of reminder are paused', async () => {
     const app = createTestApp({ plan: 'pro' });
     const pill = addItem(app, { name: 'Pill' });

@@ -22,6 +22,13 @@ test('a name that the user has is offered neither from the catalog nor as new', 
   expect(findMatches(app, ' coffee ')).toMatchObject({ catalog: [], custom: null });
 });
 
+test('before any typing, a hidden item is not offered', () => {
+  const app = createTestApp();
+  logItem(app, addItem(app, { name: 'Coffee', hidden: true }).id);
+
+  expect(ownNames(findMatches(app, ''))).toEqual([]);
+});
+
 test('a hidden item is still found by name', () => {
   const app = createTestApp();
   addItem(app, { name: 'Coffee', hidden: true });
@@ -49,6 +56,16 @@ test('undoing a first log removes its item and the group made for it', () => {
   undoAddAndLog(app, first);
 
   expect([countRows(app, 'items'), countRows(app, 'groups')]).toEqual([0, 0]);
+});
+
+test('undoing a first log keeps a group that was there before', () => {
+  const app = createTestApp();
+  addAndLog(app, findMatches(app, 'tea').catalog[0]);
+  const first = addAndLog(app, findMatches(app, 'coffee').catalog[0]);
+
+  undoAddAndLog(app, first);
+
+  expect(countRows(app, 'groups')).toBe(1);
 });
 
 test('undoing a first log keeps an item that has been logged again', () => {

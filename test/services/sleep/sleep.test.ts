@@ -1,6 +1,6 @@
 import { addItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
-import { connectSleep, disconnectSleep } from '@/services/sleep/sleep.service';
+import { connectSleep, disconnectSleep, refreshSleep } from '@/services/sleep/sleep.service';
 import { addReminder, firedTimes, runUntil } from '../../support/reminders';
 import { createTestApp, launch } from '../../support/testApp';
 import { at } from '../../support/time';
@@ -21,6 +21,43 @@ const sleepAfterRestart = (app) => launch(app.device).status.getState().lastSlee
 
 test('the last session is still known after a restart', async () => {
   expect(sleepAfterRestart(await appWithSleep())).toEqual(NIGHT);
+});
+
+test('a nap that ended at 07:45 takes over from the night', async () => {
+  const app = await appWithSleep();
+  const nap = { start: at('2027-03-01T07:35'), end: at('2027-03-01T07:45') };
+  app.device.sleep.sessions.push(nap);
+
+  await refreshSleep(app);
+
+  expect(sleepAfterRestart(app)).toEqual(nap);
+});
+
+test('at 08:00, a session that ends at 09:00 does not count yet', async () => {
+  const app = await appWithSleep();
+  app.device.sleep.sessions.push({ start: at('2027-03-01T07:35'), end: at('2027-03-01T09:00') });
+
+  await refreshSleep(app);
+
+  expect(sleepAfterRestart(app)).toEqual(NIGHT);
+});
+
+test('the last session stays when the health store does not answer', async () => {
+  const app = await appWithSleep();
+  app.device.sleep.readSessions = () => Promise.reject(new Error('The phone is locked'));
+
+  await refreshSleep(app);
+
+  expect(sleepAfterRestart(app)).toEqual(NIGHT);
+});
+
+test('taking back the permission clears the cache', async () => {
+  const app = await appWithSleep();
+  app.device.sleep.isAllowed = false;
+
+  await refreshSleep(app);
+
+  expect(sleepAfterRestart(app)).toBeNull();
 });
 
 test('switching sleep off clears the cache', async () => {

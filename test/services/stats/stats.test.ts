@@ -20,6 +20,15 @@ test.each([
   expect(statsOf(times).streak).toBe(expected);
 });
 
+test('when the day starts at 04:00, a log at 01:00 keeps up the streak of the day before', () => {
+  const app = createTestApp({ now: '2027-03-10T12:00' });
+  app.settings.setState({ dayStartHour: 4 });
+  const pill = addItem(app, { name: 'Pill' });
+  ['08T22:00', '10T01:00', '10T08:00'].forEach((time) => logAt(app, pill, `2027-03-${time}`));
+
+  expect(getSummary(app, pill.id).streak).toBe(3);
+});
+
 test('the average gap of logs at 06:00, 07:00 and 11:00 is 150 minutes', () => {
   expect(statsOf(['10T06:00', '10T07:00', '10T11:00']).averageGapMin).toBe(150);
 });
@@ -32,6 +41,23 @@ test('weeks are counted from the phone’s first weekday', () => {
   const { byWeek } = statsOf(['07T23:00', '08T01:00', '10T08:00']);
 
   expect(byWeek.slice(-2).map((week) => week.count)).toEqual([1, 2]);
+});
+
+test('where weeks start on Sunday, last Sunday’s log is in this week', () => {
+  const app = createTestApp({ now: '2027-03-10T12:00' });
+  app.status.setState({ firstWeekday: 0 });
+  const coffee = addItem(app, { name: 'Coffee' });
+  logAt(app, coffee, '2027-03-07T08:00');
+
+  expect(getCounts(app, coffee.id).byWeek.at(-1).count).toBe(1);
+});
+
+test('a day with 1 coffee and 2 teas counts 1 for Coffee', () => {
+  const app = createTestApp({ now: '2027-03-10T12:00' });
+  const [coffee, tea] = ['Coffee', 'Tea'].map((name) => addItem(app, { name }));
+  [coffee, tea, tea].forEach((item) => logAt(app, item, '2027-03-10T08:00'));
+
+  expect(getCounts(app, coffee.id).byDay.at(-1).count).toBe(1);
 });
 
 test('the histogram counts local hours', () => {

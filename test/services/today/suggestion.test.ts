@@ -24,6 +24,12 @@ test('one log on the same weekday is', () => {
   expect(suggest({ Coffee: ['03-01T08:00'] })).toEqual(['Coffee']);
 });
 
+test('three logs on other weekdays beat one on the same weekday', () => {
+  const logs = { Once: ['03-01T08:00'], Thrice: ['02-23T08:00', '02-24T08:00', '02-25T08:00'] };
+
+  expect(suggest(logs)).toEqual(['Thrice', 'Once']);
+});
+
 test('at 08:30, the hours 7 to 9 count, and no others', () => {
   const logs = {
     In: ['03-01T07:00'],
