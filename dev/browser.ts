@@ -26,7 +26,7 @@ async function startPreview() {
     await clear();
   }
 
-  const platform = options.get('platform') === 'ios' ? 'ios' : 'android';
+  const platform = options.get('phone') === 'ios' ? 'ios' : 'android';
   const files = await openBrowserFiles();
   const { hour12 } = Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   const network = createFakeNetwork();

@@ -10,7 +10,7 @@ const TOPICS = {
     'The text you submit goes to your phone’s own address search, run by Apple or Google. Your position is read only when you tap “Log here”, and Awhile sends it nowhere.',
   Widgets: 'A widget shows item names, times and sleep, never notes or places.',
   Pro: 'The app store handles the purchase, and is asked for your plan when you open Awhile. It learns nothing about your logs.',
-  Exports: 'An export goes only where you send it.',
+  Exports: 'An export, or the error log, goes only where you send it.',
 };
 
 const SLEEP =
@@ -25,7 +25,7 @@ const PLATFORM_TOPICS = {
   ios: {
     Sleep: `${SLEEP} It is not in Awhile’s own backups. When you woke and how long you slept are also saved for the widget, and your iPhone’s backup can include that.`,
     Backups:
-      'Daily backups stay inside Awhile, and are not encrypted. Your iPhone’s own backup, to iCloud or a computer, includes Awhile’s data unless you leave it out there.',
+      'Daily backups stay inside Awhile, or go to the folder that you chose, which may be in a cloud. They are not encrypted. Your iPhone’s own backup, to iCloud or a computer, includes Awhile’s data unless you leave it out there.',
   },
 };
 

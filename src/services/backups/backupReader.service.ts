@@ -11,7 +11,7 @@ import {
 import { type Manifest, parseManifest } from '@/lib/backups/manifest';
 import { readDirectory, readEntry, type ZipEntry, type ZipSource } from '@/lib/backups/zipReader';
 import { sum } from '@/lib/collections';
-import { DamagedData, isStorageFailure } from '@/lib/errors/failure';
+import { DamagedData, isStorageFailure, messageOf } from '@/lib/errors/failure';
 import { Refusal } from '@/lib/errors/refusal';
 import { storePhotoFile } from '@/services/photos/photoFiles.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -56,9 +56,11 @@ export async function unpackBackup(
 
 function blameFile(error: unknown): never {
   if (error instanceof Refusal || isStorageFailure(error)) throw error;
-  throw new UnreadableBackup(
-    error instanceof DamagedData ? 'It holds a value that Awhile doesn’t allow.' : undefined,
-  );
+  if (error instanceof SyntaxError) throw new UnreadableBackup('Its text isn’t valid JSON.');
+  if (error instanceof DamagedData || /constraint failed|cannot store/.test(messageOf(error))) {
+    throw new UnreadableBackup('It holds a value that Awhile doesn’t allow.');
+  }
+  throw new UnreadableBackup();
 }
 
 async function unpackRecords(zip: ZipSource, staging: Database, stage: Stage) {
