@@ -40,6 +40,8 @@ async function startPreview() {
     giveWay: () => new Promise((resolve) => setTimeout(resolve)),
     newId: () => crypto.randomUUID(),
     calendarStyle: () => ({ uses24h: !hour12, firstWeekday: hour12 ? 0 : 1 }),
+    timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    restart: async () => location.reload(),
     haptic: () => {},
     scheduler: createBrowserScheduler(options.get('notifications') === 'denied'),
     billing: createDevBilling(localStorage),

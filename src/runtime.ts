@@ -18,6 +18,7 @@ export function createRuntime(device: Device): AppRuntime {
     device,
     db,
     now: device.now,
+    zoneAtStart: device.timeZone(),
     settings,
     status: createStore<Status>(() => ({
       ...device.calendarStyle(),

@@ -17,6 +17,15 @@ textarea:focus {
   outline: 1.5px solid var(--accent);
 }
 
+/* A phone leaves out views that only lay out, so taps pass through those around HeroUI's toast. */
+.pointer-events-box-none {
+  pointer-events: none;
+}
+
+.pointer-events-box-none :is([role='status'], [role='alert']) {
+  pointer-events: auto;
+}
+
 .date-picker {
   padding: 12px 16px;
   border: 2px solid var(--accent);

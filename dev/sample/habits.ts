@@ -11,7 +11,6 @@ export interface Habit {
   chance: number;
   members?: string[];
   notes?: string[];
-  amount?: number;
   places?: string[];
 }
 
@@ -21,10 +20,9 @@ export const MORNING_STEPS = ['Vitamins', 'Stretch', 'Make the bed'];
 export const HABITS: Habit[] = [
   {
     group: 'Drinks',
-    item: { name: 'Water', goalPerDay: 8, unit: 'ml' },
+    item: { name: 'Water', goalPerDay: 8, unit: 'ml', usualAmount: 250 },
     hours: [7, 9, 11, 13, 14.5, 16, 18, 20, 21.5],
     chance: 0.9,
-    amount: 250,
   },
   {
     group: 'Drinks',
@@ -43,10 +41,9 @@ export const HABITS: Habit[] = [
   },
   {
     group: 'Medicine',
-    item: { name: 'Ibuprofen', cooldownMin: 360, unit: 'mg' },
+    item: { name: 'Ibuprofen', cooldownMin: 360, unit: 'mg', usualAmount: 400, maxAmount: 1200 },
     hours: [15],
     chance: 0.25,
-    amount: 400,
     notes: ['Knee, after the stairs'],
   },
   { group: 'Medicine', item: { name: 'Vitamins' }, hours: [7.5], chance: 0.9 },

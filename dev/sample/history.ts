@@ -1,6 +1,7 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { insertLog } from '@/db/log.queries';
 import { dayStart } from '@/lib/time/day';
+import { offsetAt } from '@/lib/time/lived';
 import { currentDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
@@ -29,7 +30,7 @@ export function writeHistory(app: AppRuntime, habits: CreatedHabit[], size: Hist
   const anyOf = <T>(choices: T[] = []) => choices[Math.floor(random() * choices.length)];
 
   function maybeLog(habit: CreatedHabit, around: number) {
-    const { id: itemId, kind, cooldownMin } = habit.item;
+    const { id: itemId, kind, cooldownMin, countsFrom, maxAmount, usualAmount, unit } = habit.item;
     const at = around + hoursToMilliseconds((random() - 0.5) / 1.5);
     const endAt = kind === 'duration' ? at + hoursToMilliseconds(0.3 + random() / 2) : undefined;
     if (random() > habit.chance || (endAt ?? at) > app.now() || remaining-- <= 0) return;
@@ -42,7 +43,11 @@ export function writeHistory(app: AppRuntime, habits: CreatedHabit[], size: Hist
       state: 'done',
       cooldownMin,
       createdAt: at,
-      amount: habit.amount,
+      offsetMin: offsetAt(at),
+      countsFrom,
+      maxAmount,
+      amount: usualAmount,
+      unit,
       memberId: anyOf(habit.memberIds),
       note: random() < 0.3 ? anyOf(habit.notes) : undefined,
       ...anyOf(habit.whereabouts),

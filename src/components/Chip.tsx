@@ -40,6 +40,7 @@ export function ChipRow({ children }: PropsWithChildren) {
 
 /** Shortcuts that share one line. */
 export function ActionChips({ actions }: { actions: Action[] }) {
+  if (actions.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {actions.map((action) => (

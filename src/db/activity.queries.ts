@@ -1,13 +1,13 @@
 import type { Database } from '@/types/database.types';
-import type { TimeRange } from '@/types/time.types';
-import { getNumber } from './sql';
+import type { Log } from '@/types/log.types';
+import type { LocalRange, LocalTime } from '@/types/time.types';
+import { getNumber, getNumbers } from './sql';
 
-// When things were logged. Local days and hours are worked out in JavaScript and arrive here as
-// ranges, which an index can serve.
+// When things were logged. Days and hours arrive here as ranges of local time, which an index serves.
 
-const IN_RANGE = `logs.at >= range.value ->> 'from' AND logs.at < range.value ->> 'to'`;
+const IN_RANGE = `logs.localAt >= range.value ->> 'from' AND logs.localAt < range.value ->> 'to'`;
 
-export function countLogsPerRange(db: Database, ranges: TimeRange[], itemId?: string): number[] {
+export function countLogsPerRange(db: Database, ranges: LocalRange[], itemId?: string): number[] {
   const ofItem = itemId ? 'AND itemId = ?2' : '';
   const rows = db.getAllSync<{ count: number }>(
     `SELECT (SELECT count(*) FROM logs WHERE ${IN_RANGE} ${ofItem}) AS count
@@ -18,9 +18,9 @@ export function countLogsPerRange(db: Database, ranges: TimeRange[], itemId?: st
   return rows.map((row) => row.count);
 }
 
-export function selectLogsInRanges(db: Database, ranges: TimeRange[]) {
-  return db.getAllSync<{ itemId: string; at: number }>(
-    `SELECT itemId, at FROM json_each(?) AS range CROSS JOIN logs ON ${IN_RANGE}`,
+export function selectLogsInRanges(db: Database, ranges: LocalRange[]) {
+  return db.getAllSync<{ itemId: string; localAt: LocalTime }>(
+    `SELECT itemId, localAt FROM json_each(?) AS range CROSS JOIN logs ON ${IN_RANGE}`,
     JSON.stringify(ranges),
   );
 }
@@ -29,17 +29,32 @@ export function selectLastTimeBefore(db: Database, itemId: string, before: numbe
   return getNumber(db, 'SELECT max(at) FROM logs WHERE itemId = ? AND at < ?', itemId, before);
 }
 
-/** Oldest first. One JSON array crosses into JavaScript much faster than a row for each log. */
+export function selectLastLivedBefore(db: Database, itemId: string, before: LocalTime) {
+  return db.getFirstSync<Pick<Log, 'at' | 'localAt'>>(
+    'SELECT at, localAt FROM logs WHERE itemId = ? AND localAt < ? ORDER BY localAt DESC LIMIT 1',
+    itemId,
+    before,
+  );
+}
+
+/** The instants or the local times of an item's logs up to an instant, oldest first. */
 export function selectLogTimes(
   db: Database,
+  column: 'at' | 'localAt',
   itemId: string,
-  from = Number.MIN_SAFE_INTEGER,
+  upTo: number,
 ): number[] {
-  const row = db.getFirstSync<{ times: string }>(
-    `SELECT json_group_array(at) AS times
-     FROM (SELECT at FROM logs WHERE itemId = ? AND at >= ? ORDER BY at)`,
-    itemId,
-    from,
-  );
-  return JSON.parse(row?.times ?? '[]') as number[];
+  const sql = `SELECT ${column} AS value FROM logs WHERE itemId = ? AND at <= ? ORDER BY ${column}`;
+  return getNumbers(db, sql, itemId, upTo);
+}
+
+/** The instants of an item's logs within a range, oldest first. */
+export function selectTimesIn(db: Database, itemId: string, { from, to }: LocalRange): number[] {
+  const sql =
+    'SELECT at AS value FROM logs WHERE itemId = ? AND localAt >= ? AND localAt < ? ORDER BY localAt';
+  return getNumbers(db, sql, itemId, from, to);
+}
+
+export function countLogsAfter(db: Database, at: number): number {
+  return getNumber(db, 'SELECT count(*) FROM logs WHERE at > ?', at) ?? 0;
 }

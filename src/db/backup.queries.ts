@@ -1,6 +1,6 @@
-import { fold } from '@/lib/text/text';
 import type { BackupCounts } from '@/types/backup.types';
 import type { Database, SqlValue } from '@/types/database.types';
+import { foldNotesAfter } from './log.queries';
 import { getNumber } from './sql';
 
 /** The user's records. Each table comes after those that it refers to. */
@@ -74,18 +74,6 @@ export function insertPage(db: Database, table: Table, columns: string[], json: 
     json,
   );
   if (table === 'logs') foldNotesAfter(db, loaded);
-}
-
-/** Fills in the searchable form of the notes of the logs that were loaded after the first `loaded`. */
-function foldNotesAfter(db: Database, loaded: number): void {
-  const notes = db.getAllSync<{ seq: number; note: string }>(
-    'SELECT seq, note FROM logs WHERE seq > ? AND note IS NOT NULL',
-    loaded,
-  );
-  db.runSync(
-    'UPDATE logs SET foldedNote = value ->> 1 FROM json_each(?) WHERE seq = value ->> 0',
-    JSON.stringify(notes.map(({ seq, note }) => [seq, fold(note)])),
-  );
 }
 
 export function countContents(db: Database): BackupCounts {

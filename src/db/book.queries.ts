@@ -9,7 +9,7 @@ type ReadingRow = Omit<Reading, 'first' | 'latest'> & {
 };
 
 const pageMark = (direction: 'ASC' | 'DESC') => `(
-  SELECT json_object('page', page, 'at', at) FROM logs
+  SELECT json_object('page', page, 'at', at, 'localAt', localAt) FROM logs
   WHERE itemId = reads.itemId AND readNumber = reads.readNumber
   ORDER BY at ${direction}, seq ${direction} LIMIT 1)`;
 

@@ -1,6 +1,6 @@
 import type { Database, Row } from '@/types/database.types';
 import type { Item, ItemActivity, ItemChanges } from '@/types/item.types';
-import type { TimeRange } from '@/types/time.types';
+import type { LocalRange } from '@/types/time.types';
 import { insertRow, updateRow } from './sql';
 
 /**
@@ -18,6 +18,11 @@ function toItem(row: Row<Item>): Item {
     cooldownMin: row.cooldownMin,
     goalPerDay: row.goalPerDay,
     unit: row.unit,
+    usualAmount: row.usualAmount,
+    asks: row.asks,
+    countsFrom: row.countsFrom,
+    maxLogs: row.maxLogs,
+    maxAmount: row.maxAmount,
     createdAt: row.createdAt,
   };
 }
@@ -33,21 +38,29 @@ export function selectItem(db: Database, id: string): Item | null {
 }
 
 /** A few index lookups for each item, so the cost does not grow with the history. */
-export function selectItemActivity(db: Database, today: TimeRange): ItemActivity[] {
+export function selectItemActivity(db: Database, today: LocalRange, upTo: number): ItemActivity[] {
   const rows = db.getAllSync<Row<Item> & Omit<ItemActivity, 'item'>>(
-    `SELECT *,
-       (SELECT max(at) FROM logs WHERE itemId = items.id) AS lastAt,
-       (SELECT createdAt FROM logs WHERE itemId = items.id
-        ORDER BY at DESC, seq DESC LIMIT 1) AS lastSavedAt,
-       (SELECT count(*) FROM logs WHERE itemId = items.id AND at >= ? AND at < ?) AS todayCount,
+    `SELECT items.*,
+       iif(items.countsFrom = 'end', coalesce(last.endAt, last.at), last.at) AS lastAt,
+       last.offsetMin AS lastOffsetMin,
+       iif(last.createdAt > ?3, last.at, last.createdAt) AS lastSavedAt,
+       (SELECT name FROM listMembers WHERE id = last.memberId) AS lastMemberName,
+       (SELECT count(*) FROM logs INDEXED BY logsByItemAndLocalTime
+        WHERE itemId = items.id AND localAt >= ?1 AND localAt < ?2 AND at <= ?3) AS todayCount,
        (SELECT at FROM logs WHERE itemId = items.id AND state = 'running') AS runningSince
-     FROM items ORDER BY rowid`,
+     FROM items
+     LEFT JOIN logs AS last ON last.seq = (
+       SELECT seq FROM logs WHERE itemId = items.id AND at <= ?3 ORDER BY at DESC, seq DESC LIMIT 1)
+     ORDER BY items.rowid`,
     today.from,
     today.to,
+    upTo,
   );
   return rows.map((row) => ({
     item: toItem(row),
     lastAt: row.lastAt,
+    lastOffsetMin: row.lastOffsetMin,
+    lastMemberName: row.lastMemberName,
     lastSavedAt: row.lastSavedAt,
     todayCount: row.todayCount,
     runningSince: row.runningSince,

@@ -1,17 +1,19 @@
+import { ALL_TIME } from '@/lib/time/day';
 import type { Database, Row } from '@/types/database.types';
 import type { ListMember, MemberActivity } from '@/types/item.types';
 import type { Log, MixPart } from '@/types/log.types';
 import { insertRow, updateRow } from './sql';
 
 /** A member's latest log can be a pick or a mix. */
-export function selectMembers(db: Database, listId: string): MemberActivity[] {
+export function selectMembers(db: Database, listId: string, upTo = ALL_TIME.to): MemberActivity[] {
   const rows = db.getAllSync<Row<MemberActivity>>(
     `SELECT *, (SELECT max(at) FROM (
-       SELECT max(at) AS at FROM logs WHERE memberId = listMembers.id
+       SELECT max(at) AS at FROM logs WHERE memberId = listMembers.id AND at <= ?2
        UNION ALL
-       SELECT max(at) FROM mixParts WHERE memberId = listMembers.id)) AS lastAt
-     FROM listMembers WHERE listId = ? ORDER BY sortOrder`,
+       SELECT max(at) FROM mixParts WHERE memberId = listMembers.id AND at <= ?2)) AS lastAt
+     FROM listMembers WHERE listId = ?1 ORDER BY sortOrder`,
     listId,
+    upTo,
   );
   return rows.map((row) => ({ ...row, removed: row.removed === 1 }));
 }

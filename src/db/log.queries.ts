@@ -1,20 +1,37 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { isEarly } from '@/lib/logs/cooldown';
 import { fold } from '@/lib/text/text';
 import type { Database } from '@/types/database.types';
 import type { Log, LogChanges, LogRecord } from '@/types/log.types';
+import { amountOf } from './amount.queries';
 import { getNumber, insertRow, JSON_LIST, updateRow } from './sql';
 
-export type LogRow = Omit<Log, 'early'>;
+export type LogRow = Omit<Log, 'early' | 'overLimit'> & {
+  previousEndAt: number | null;
+  isOver: number | null;
+};
+
+const ofPrevious = (column: string) => `(
+  SELECT previous.${column} FROM logs AS previous
+  WHERE previous.itemId = logs.itemId AND (previous.at, previous.seq) < (logs.at, logs.seq)
+  ORDER BY previous.at DESC, previous.seq DESC LIMIT 1)`;
+
+const DAY_UP_TO_LOG = `logs AS recent WHERE recent.itemId = logs.itemId
+  AND recent.at > logs.at - ${millisecondsInDay} AND (recent.at, recent.seq) <= (logs.at, logs.seq)`;
 
 /** Selects a `LogRow` from the table `logs`. */
-export const LOG_COLUMNS = `logs.*, (
-  SELECT previous.at FROM logs AS previous
-  WHERE previous.itemId = logs.itemId AND (previous.at, previous.seq) < (logs.at, logs.seq)
-  ORDER BY previous.at DESC, previous.seq DESC LIMIT 1
-) AS previousAt`;
+export const LOG_COLUMNS = `logs.*,
+  ${ofPrevious('at')} AS previousAt,
+  iif(logs.countsFrom = 'end', ${ofPrevious('endAt')}, NULL) AS previousEndAt,
+  CASE
+    WHEN logs.maxLogs NOT NULL THEN logs.maxLogs < (SELECT count(*) FROM ${DAY_UP_TO_LOG})
+    WHEN logs.maxAmount NOT NULL THEN logs.maxAmount < (
+      SELECT round(total(${amountOf('recent')}), 6) FROM ${DAY_UP_TO_LOG} AND recent.unit IS logs.unit)
+  END AS isOver`;
 
 export function toLog<T extends LogRow>(row: T): T & Log {
-  return { ...row, early: isEarly(row.at, row.previousAt, row.cooldownMin) };
+  const early = isEarly(row.at, row.previousEndAt ?? row.previousAt, row.cooldownMin);
+  return Object.assign(row, { early, overLimit: row.isOver === 1 });
 }
 
 function withFoldedNote<T extends LogChanges>(log: T) {
@@ -47,9 +64,12 @@ export function countLogs(db: Database, itemIds: string[]): number {
   return getNumber(db, sql, JSON.stringify(itemIds)) ?? 0;
 }
 
-type RequiredColumn = 'id' | 'itemId' | 'at' | 'state' | 'cooldownMin' | 'createdAt';
+type RequiredColumn = 'id' | 'itemId' | 'at' | 'offsetMin' | 'state' | 'createdAt';
 
-export function insertLog(db: Database, log: LogChanges & Pick<LogRecord, RequiredColumn>): void {
+export function insertLog(
+  db: Database,
+  log: Partial<LogRecord> & Pick<LogRecord, RequiredColumn>,
+): void {
   insertRow(db, 'logs', withFoldedNote(log));
 }
 
@@ -59,4 +79,39 @@ export function updateLog(db: Database, id: string, changes: LogChanges): void {
 
 export function deleteLogs(db: Database, ids: string[]): void {
   db.runSync(`DELETE FROM logs WHERE id IN ${JSON_LIST}`, JSON.stringify(ids));
+}
+
+/** Fills in the searchable form of the notes of the logs saved after `afterSeq`. */
+export function foldNotesAfter(db: Database, afterSeq: number): void {
+  const notes = db.getAllSync<{ seq: number; note: string }>(
+    'SELECT seq, note FROM logs WHERE seq > ? AND note IS NOT NULL',
+    afterSeq,
+  );
+  db.runSync(
+    'UPDATE logs SET foldedNote = value ->> 1 FROM json_each(?) WHERE seq = value ->> 0',
+    JSON.stringify(notes.map(({ seq, note }) => [seq, fold(note)])),
+  );
+}
+
+/** A log with only the columns that it is saved with. */
+export function selectLogRecord(db: Database, id: string): LogRecord | null {
+  const row = db.getFirstSync<LogRecord & Pick<Log, 'seq' | 'localAt'>>(
+    'SELECT * FROM logs WHERE id = ?',
+    id,
+  );
+  if (!row) return null;
+  const { seq, localAt, ...record } = row;
+  return record;
+}
+
+/** Another run of the same duration that shares some of the time from the log's start to `until`. */
+export function selectOverlappingRun(db: Database, { id, itemId, at }: Log, until: number) {
+  return db.getFirstSync<LogRecord>(
+    `SELECT * FROM (SELECT * FROM logs WHERE itemId = ? AND id <> ? AND at < ? ORDER BY at DESC LIMIT 1)
+     WHERE state = 'running' OR endAt > ?`,
+    itemId,
+    id,
+    until,
+    at,
+  );
 }

@@ -4,8 +4,11 @@ import { initial } from './migrations/001-initial';
 import { secondRelease } from './migrations/002-second-release';
 import { getNumber } from './sql';
 
+/** SQL, or a function where SQL alone cannot do it. */
+type Migration = string | ((db: Database) => void);
+
 /** Append only: a released migration is never edited. */
-export const MIGRATIONS = [initial, secondRelease];
+export const MIGRATIONS: Migration[] = [initial, secondRelease];
 
 /** 0 for a database that has never been used. */
 export const versionOf = (db: Database) => getNumber(db, 'PRAGMA user_version') ?? 0;
@@ -23,15 +26,16 @@ export function migrate(db: Database, migrations = MIGRATIONS): void {
   // With foreign keys on, dropping a table to rebuild it would delete all that refers to it.
   db.execSync('PRAGMA foreign_keys = OFF');
   try {
-    migrations.slice(version).forEach((sql, index) => runStep(db, sql, version + index + 1));
+    migrations.slice(version).forEach((step, index) => runStep(db, step, version + index + 1));
   } finally {
     db.execSync('PRAGMA foreign_keys = ON');
   }
 }
 
-function runStep(db: Database, sql: string, version: number): void {
+function runStep(db: Database, step: Migration, version: number): void {
   db.withTransactionSync(() => {
-    db.execSync(sql);
+    if (typeof step === 'string') db.execSync(step);
+    else step(db);
     if (db.getFirstSync('PRAGMA foreign_key_check')) {
       throw new Error(`Migration ${version} would leave a broken reference.`);
     }

@@ -10,6 +10,7 @@ const isShort = (column: string, max: number) => `length(${column}) <= ${max}`;
 const isName = (column: string) =>
   `trim(${column}) <> '' AND ${isShort(column, limits.MAX_NAME_LENGTH)}`;
 const NAME_AND_ICON = [isName('name'), isShort('icon', limits.MAX_NAME_LENGTH)];
+const LIMIT = [`maxLogs <= ${limits.MAX_GOAL}`, `maxAmount <= ${limits.MAX_AMOUNT}`];
 const READ_NUMBER = 'readNumber BETWEEN 1 AND 10000';
 
 /** What the forms demand of each table's rows, beyond the schema's constraints. A null passes. */
@@ -19,6 +20,8 @@ const RULES: Partial<Record<Table, string[]>> = {
     ...NAME_AND_ICON,
     isShort('unit', limits.MAX_UNIT_LENGTH),
     `cooldownMin <= ${limits.MAX_MINUTES}`,
+    `usualAmount <= ${limits.MAX_AMOUNT}`,
+    ...LIMIT,
     `goalPerDay <= ${limits.MAX_GOAL}`,
     isTime('createdAt'),
     `(kind = 'book') = (id IN (SELECT itemId FROM books))`,
@@ -35,6 +38,9 @@ const RULES: Partial<Record<Table, string[]>> = {
     ...['at', 'endAt', 'keptAt', 'createdAt'].map(isTime),
     `amount <= ${limits.MAX_AMOUNT}`,
     isShort('note', limits.MAX_NOTE_LENGTH),
+    isShort('unit', limits.MAX_UNIT_LENGTH),
+    'abs(offsetMin) < 24 * 60',
+    ...LIMIT,
     `page <= ${limits.MAX_TOTAL_PAGES}`,
     READ_NUMBER,
     `cooldownMin <= ${limits.MAX_MINUTES}`,

@@ -37,5 +37,14 @@ export function getNumber(db: Database, sql: string, ...params: SqlValue[]): num
   return Object.values(row ?? {})[0] ?? null;
 }
 
+/** The column `value` of every row. One JSON array crosses into JavaScript much faster than rows. */
+export function getNumbers(db: Database, sql: string, ...params: SqlValue[]): number[] {
+  const row = db.getFirstSync<{ json: string }>(
+    `SELECT json_group_array(value) AS json FROM (${sql})`,
+    ...params,
+  );
+  return JSON.parse(row?.json ?? '[]') as number[];
+}
+
 /** Follows `IN`, and takes a JSON array as its one parameter, however long the list is. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';

@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Database, SqlValue } from '@/types/database.types';
-import type { LogCursor, LogEntry, LogFilter } from '@/types/log.types';
-import { LOG_COLUMNS, toLog } from './log.queries';
+import type { Log, LogCursor, LogEntry, LogFilter } from '@/types/log.types';
+import { LOG_COLUMNS, type LogRow, toLog } from './log.queries';
 import { getNumber, JSON_LIST } from './sql';
 
 /** A search, as what it matches. A log has to match any one part. */
@@ -11,13 +12,13 @@ export interface TextMatch {
 }
 
 type Condition = [sql: string, ...params: SqlValue[]];
-type EntryRow = Omit<LogEntry, 'early' | 'mix'> & { mix: string | null };
+type EntryRow = LogRow & Omit<LogEntry, keyof Log | 'mix'> & { mix: string | null };
 
 const NEWEST_FIRST = 'ORDER BY logs.at DESC, logs.seq DESC';
 
 const SELECT_ENTRIES = `
   SELECT ${LOG_COLUMNS},
-    items.name AS itemName, items.kind, items.unit,
+    items.name AS itemName, items.kind,
     coalesce(listMembers.icon, items.icon) AS icon,
     listMembers.name AS memberName,
     (SELECT name FROM groups WHERE id = items.groupId) AS groupName,
@@ -37,7 +38,7 @@ const SELECT_ENTRIES = `
   LEFT JOIN listMembers ON listMembers.id = logs.memberId`;
 
 function filterConditions(filter: LogFilter): Condition[] {
-  const { ids, itemId, readNumber, groupId, placeId, spot, range } = filter;
+  const { ids, itemId, readNumber, groupId, placeId, spot, range, after, upTo } = filter;
   const all: Condition[] = [];
   if (ids) all.push([`id IN ${JSON_LIST}`, JSON.stringify(ids)]);
   if (itemId) all.push(['itemId = ?', itemId]);
@@ -45,7 +46,14 @@ function filterConditions(filter: LogFilter): Condition[] {
   if (groupId) all.push(['itemId IN (SELECT id FROM items WHERE groupId = ?)', groupId]);
   if (placeId) all.push(['placeId = ?', placeId]);
   if (spot) all.push(['placeId IS NULL AND lat = ? AND lng = ?', spot.lat, spot.lng]);
-  if (range) all.push(['at >= ? AND at < ?', range.from, range.to]);
+  if (range) {
+    // Only the index on `at` gives the order, so it finds them: no zone is a day from UTC. The plus
+    // keeps SQLite from using the index on `localAt`.
+    all.push(['at BETWEEN ? AND ?', range.from - millisecondsInDay, range.to + millisecondsInDay]);
+    all.push(['+localAt >= ? AND +localAt < ?', range.from, range.to]);
+  }
+  if (after !== undefined) all.push(['at > ?', after]);
+  if (upTo !== undefined) all.push(['at <= ?', upTo]);
   return all;
 }
 

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
@@ -32,6 +33,8 @@ export function createPhoneDevice(): Device {
     giveWay: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
     newId: randomUUID,
     calendarStyle,
+    timeZone: () => getCalendars()[0].timeZone,
+    restart: () => reloadAppAsync(),
     haptic: () => void impactAsync(ImpactFeedbackStyle.Medium),
     scheduler: createNotificationScheduler(),
     billing: storeBilling,

@@ -8,7 +8,7 @@ export function BarePage({ footer, children }: PropsWithChildren<{ footer: React
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top, paddingBottom: bottom }}>
       <ScrollView contentContainerClassName="grow justify-center gap-6 p-4">{children}</ScrollView>
-      <View className="gap-2 p-4">{footer}</View>
+      <View className="px-4 pb-4">{footer}</View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastFloor } from '@/components/overlays/ToastFloor';
 import { ScrollIntoViewContext, useScrollIntoView } from '@/components/useScrollIntoView';
 import { Header, type HeaderProps } from './Header';
 
@@ -37,11 +38,8 @@ export function Page({ footer, scrolls = true, children, ...header }: PageProps)
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <View
-            className="gap-2 rounded-t-3xl bg-surface p-4"
-            style={{ paddingBottom: bottom + 16 }}
-          >
-            {footer}
+          <View className="rounded-t-3xl bg-surface" style={{ paddingBottom: bottom }}>
+            <ToastFloor className="gap-2 p-4">{footer}</ToastFloor>
           </View>
         </KeyboardStickyView>
       )}
@@ -49,6 +47,7 @@ export function Page({ footer, scrolls = true, children, ...header }: PageProps)
   );
 }
 
+/** The room at its end lets the last card scroll clear of a toast. */
 function PageScroll({ children }: PropsWithChildren) {
   const { scroller, content, onLayout, scrollIntoView } =
     useScrollIntoView<KeyboardAwareScrollViewRef>();
@@ -61,7 +60,7 @@ function PageScroll({ children }: PropsWithChildren) {
       contentContainerStyle={{ flexGrow: 1 }}
       onLayout={onLayout}
     >
-      <View ref={content} collapsable={false} className="grow gap-4 p-4 pb-8">
+      <View ref={content} collapsable={false} className="grow gap-4 p-4 pb-24">
         <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>
     </KeyboardAwareScrollView>

@@ -4,6 +4,8 @@ import { SheetModal } from '@/components/overlays/SheetModal';
 import { PageSheet } from '@/screens/app/books/components/Page.sheet';
 import { MixSheet } from '@/screens/app/lists/components/Mix.sheet';
 import { PickSheet } from '@/screens/app/lists/components/Pick.sheet';
+import { AskSheet } from '@/screens/app/logs/components/Ask.sheet';
+import { MoveSheet } from '@/screens/app/logs/components/Move.sheet';
 import { WhereSheet } from '@/screens/app/places/components/Where.sheet';
 import { PaywallSheet } from '@/screens/app/pro/components/Paywall.sheet';
 import { RunSheet } from '@/screens/app/routines/components/Run.sheet';
@@ -51,6 +53,8 @@ export function AppSheets({ children }: PropsWithChildren) {
         {sheet('Page', PageSheet)}
         {sheet('Steps', StepsSheet)}
         {sheet('Run', RunSheet)}
+        {sheet('Earlier', MoveSheet)}
+        {sheet('Ask', AskSheet)}
         {sheet('Where', WhereSheet)}
       </SheetHost>
     </OpenSheetContext>

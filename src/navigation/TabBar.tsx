@@ -6,6 +6,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { ToastFloor } from '@/components/overlays/ToastFloor';
 import { Text } from '@/components/Text';
 import type { TabParams } from '@/types/navigation.types';
 
@@ -40,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View className="rounded-t-3xl bg-surface" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="h-20 flex-row items-center px-2">
+      <ToastFloor role="tablist" className="h-20 flex-row items-center px-2">
         {tabs.slice(0, 2)}
         <Pressable
           role="button"
@@ -51,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Icon icon={Plus} size={34} tone="accent-foreground" />
         </Pressable>
         {tabs.slice(2)}
-      </View>
+      </ToastFloor>
     </View>
   );
 }

@@ -27,8 +27,8 @@ export function useCurrentDay(): Day {
 /**
  * Writes a time as "Tue 14:05" or "Mar 9, 14:05", as seen from today and by the phone's setting.
  */
-export function useMomentFormat(): (at: number) => string {
+export function useMomentFormat(): (at: number, offsetMin?: number) => string {
   const uses24h = useStatus('uses24h');
   const midnight = useClock((now) => dayStart(dayOf(now, 0), 0));
-  return (at) => formatMoment(at, midnight, uses24h);
+  return (at, offsetMin) => formatMoment(at, midnight, uses24h, offsetMin);
 }

@@ -33,6 +33,7 @@ export interface AppRuntime {
   device: Device;
   db: Database;
   now(): number;
+  zoneAtStart: string | null;
   settings: StoreApi<Settings>;
   status: StoreApi<Status>;
   /** Goes up whenever something that was read may be out of date. */

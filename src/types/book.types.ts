@@ -1,3 +1,5 @@
+import type { LocalTime } from './time.types';
+
 export interface Book {
   itemId: string;
   /** Null for an audiobook. */
@@ -11,6 +13,7 @@ export interface Book {
 export interface PageMark {
   page: number;
   at: number;
+  localAt: LocalTime;
 }
 
 /** How far one read of a paper book has come. */

@@ -34,6 +34,9 @@ export interface Device extends Databases {
   giveWay(): Promise<void>;
   newId(): string;
   calendarStyle(): CalendarStyle;
+  /** The name of the phone's zone, which `Date` follows only after a restart. */
+  timeZone(): string | null;
+  restart(): Promise<void>;
   /** The short buzz that confirms a log. */
   haptic(): void;
   scheduler: ReminderScheduler;

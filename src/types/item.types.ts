@@ -9,7 +9,13 @@ export interface Group {
   sortOrder: number;
 }
 
-export interface Item {
+/** The most in any 24 hours. At most one of the two is set. */
+export interface Limit {
+  maxLogs: number | null;
+  maxAmount: number | null;
+}
+
+export interface Item extends Limit {
   id: string;
   name: string;
   icon: string;
@@ -20,12 +26,18 @@ export interface Item {
   cooldownMin: number | null;
   goalPerDay: number | null;
   unit: string | null;
+  /** What a log records unless it is given another amount. */
+  usualAmount: number | null;
+  /** What is asked for after each log. */
+  asks: 'amount' | 'scale' | null;
+  /** Which end of a duration its elapsed time, cooldown and reminders count from. */
+  countsFrom: 'start' | 'end' | null;
   createdAt: number;
 }
 
 export type ItemChanges = Partial<Omit<Item, 'id' | 'kind' | 'createdAt'>>;
 
-export type NewItem = ItemChanges & { name: string; kind?: ItemKind };
+export type NewItem = Partial<Item> & { name: string };
 
 export interface ListMember {
   id: string;
@@ -44,21 +56,33 @@ export interface MemberActivity extends ListMember {
 /** An item with what its logs say about today. */
 export interface ItemActivity {
   item: Item;
+  /** The latest log's time, or its end for a duration that counts from there. */
   lastAt: number | null;
+  lastOffsetMin: number | null;
+  lastMemberName: string | null;
   /** When the latest log was saved, which is after `lastAt` for one that was moved back. */
   lastSavedAt: number | null;
   todayCount: number;
   runningSince: number | null;
 }
 
+/** A log, with its amount in the item's present unit. */
+export interface Dose {
+  at: number;
+  amount: number;
+}
+
 export interface ItemState extends ItemActivity {
   /** The read under way, for a paper book. */
   reading: Reading | null;
+  /** For an item with a limit, the logs of the 24 hours up to its latest, oldest first. */
+  recent: Dose[];
 }
 
-export interface CatalogEntry {
+export interface CatalogEntry extends Partial<Pick<Item, 'unit' | 'countsFrom'>> {
   name: string;
   icon: string;
   kind: 'item' | 'duration';
+  words?: string;
   group: Pick<Group, 'name' | 'icon'> | null;
 }

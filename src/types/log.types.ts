@@ -1,16 +1,23 @@
-import type { ItemKind } from './item.types';
-import type { TimeRange } from './time.types';
+import type { Item, ItemKind } from './item.types';
+import type { LocalRange, LocalTime } from './time.types';
 
-export interface LogRecord {
+/** The item's settings when the log was made, so that changing them leaves the past alone. */
+export type RulesAtTheTime = Pick<Item, 'cooldownMin' | 'countsFrom' | 'maxLogs' | 'maxAmount'>;
+
+export interface LogRecord extends RulesAtTheTime {
   id: string;
   itemId: string;
   memberId: string | null;
   at: number;
+  /** How many minutes the clock was ahead of UTC where the log was made. */
+  offsetMin: number;
   endAt: number | null;
   state: 'running' | 'done';
   /** When "Still running?" was last answered with Keep. */
   keptAt: number | null;
   amount: number | null;
+  /** The item's unit when the amount was given. */
+  unit: string | null;
   scale: number | null;
   note: string | null;
   placeId: string | null;
@@ -19,8 +26,6 @@ export interface LogRecord {
   page: number | null;
   /** Which read of its book a page belongs to, from 1. */
   readNumber: number | null;
-  /** The item's cooldown when the log was made, so that a new cooldown leaves the past alone. */
-  cooldownMin: number | null;
   createdAt: number;
 }
 
@@ -29,19 +34,23 @@ export interface Log extends LogRecord {
   seq: number;
   /** The time of the same item's log before this one. */
   previousAt: number | null;
-  /** Worked out on every read, so it stays true when the log before it moves or goes. */
+  localAt: LocalTime;
+  /** Both are worked out on every read, so they stay true when an earlier log moves or goes. */
   early: boolean;
+  overLimit: boolean;
 }
 
-export type LogChanges = Partial<Omit<LogRecord, 'id' | 'itemId' | 'cooldownMin' | 'createdAt'>>;
+export type LogChanges = Partial<
+  Omit<LogRecord, 'id' | 'itemId' | keyof RulesAtTheTime | 'createdAt'>
+>;
 
 export interface MixPart {
   memberId: string;
   amount: number;
 }
 
-/** What a caller may say about a log. Its state and its read follow from that. */
-export type LogDetails = Omit<LogChanges, 'state' | 'readNumber'> & { mix?: MixPart[] };
+/** What a caller may say about a log. Its state, unit and read follow from that. */
+export type LogDetails = Omit<LogChanges, 'state' | 'unit' | 'readNumber'> & { mix?: MixPart[] };
 
 /** A log with all that its row shows. */
 export interface LogEntry extends Log {
@@ -49,12 +58,19 @@ export interface LogEntry extends Log {
   groupName: string | null;
   icon: string;
   kind: ItemKind;
-  unit: string | null;
   memberName: string | null;
   mix: (MixPart & { name: string })[];
   placeName: string | null;
   photoCount: number;
   previousPage: number | null;
+}
+
+/** What an item's logs add up to in a day. */
+export interface Totals {
+  /** One for each unit. */
+  amounts: { amount: number; unit: string | null }[];
+  /** For a duration, the time of its finished runs that falls within the day. */
+  ms: number;
 }
 
 /** Which logs to list. Every part that is given has to hold. */
@@ -66,7 +82,10 @@ export interface LogFilter {
   placeId?: string;
   /** Logs at these coordinates whose place has been deleted. */
   spot?: { lat: number; lng: number };
-  range?: TimeRange;
+  range?: LocalRange;
+  /** Instants: later than `after`, and no later than `upTo`. */
+  after?: number;
+  upTo?: number;
   text?: string;
 }
 

@@ -7,6 +7,12 @@ export interface TimeRange {
   to: number;
 }
 
+/** What the clock read somewhere, as the epoch milliseconds of that reading in UTC. */
+export type LocalTime = number;
+
+/** The same as a TimeRange, in local times. */
+export type LocalRange = TimeRange;
+
 /** 0 is Sunday, as in `Date`. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 

@@ -17,7 +17,7 @@ test('a duration that has run for 4 h asks "Still running?", and Stop sets its e
   await act(() => pressLastAlert(app, 'stop'));
 
   expect(listEntries(app)).toMatchObject([{ endAt: at('2027-03-01T12:00') }]);
-  expect(button('Stop Work')).toBeNull();
+  expect(button(/^Work, just now/)).toBeOnTheScreen();
 });
 
 test('with notifications denied, Today shows the banner, and Fix opens system settings', async () => {

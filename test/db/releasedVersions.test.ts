@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { BACKUP_TABLES } from '@/db/backup.queries';
+import { getItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
 import { itemNamed } from '../../dev/sample/sample';
 import { restore } from '../support/backups';
@@ -26,6 +27,28 @@ describe('a database of version 1', () => {
     expect(ids(rowsOf(upgradedApp().db, 'scheduledAlerts'))).toEqual(
       ids(releasedRows('scheduledAlerts')),
     );
+  });
+
+  test('gives its logs the phone’s zone', () => {
+    const offsets = rowsOf(upgradedApp().db, 'logs').map((log) => log.offsetMin);
+
+    expect(new Set(offsets)).toEqual(new Set([60]));
+  });
+
+  test('gives each amount the unit that its item has', () => {
+    const app = upgradedApp();
+    const measured = rowsOf(app.db, 'logs').filter((log) => log.amount !== null);
+
+    expect(measured).not.toEqual([]);
+    expect(measured.map((log) => log.unit)).toEqual(
+      measured.map((log) => getItem(app, log.itemId).unit),
+    );
+  });
+
+  test('still counts its durations from their start', () => {
+    const durations = rowsOf(upgradedApp().db, 'items').filter((item) => item.kind === 'duration');
+
+    expect(new Set(durations.map((item) => item.countsFrom))).toEqual(new Set(['start']));
   });
 
   test('takes a new log, which counts from the old ones', () => {

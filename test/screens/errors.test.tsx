@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 import { addItem } from '@/services/items/item.service';
-import { openApp, openFromMenu, openTab, press, text } from '../support/screens';
+import { button, openApp, openFromMenu, openTab, press, text } from '../support/screens';
 import { createTestApp } from '../support/testApp';
 
 async function failTestReminder() {
@@ -41,5 +41,5 @@ test('a screen that fails leaves the rest of the app reachable', async () => {
   await openTab('Today');
   await press(/^Coffee/);
 
-  expect(text('Logged Coffee')).toBeOnTheScreen();
+  expect(button('Coffee, just now, 1 today')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { addItem } from '@/services/items/item.service';
 import { getLog } from '@/services/logs/logging.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { logAt } from '../support/fixtures';
 import {
   button,
@@ -82,6 +83,19 @@ test('Delete removes the log only after confirmation', async () => {
   expect(countRows(app, 'logs')).toBe(0);
 });
 
+test('deleting a log can be undone, photo and all', async () => {
+  await openEditor();
+  await press('Gallery');
+  await press('Save');
+  await hold(/^Water/);
+  await press('Delete');
+  await press('Delete log');
+
+  await press('Undo');
+
+  expect(button(/^Water.*1 photo$/)).toBeOnTheScreen();
+});
+
 test('leaving with unsaved changes asks first', async () => {
   await openEditor();
   await fill('Note', 'With lemon');
@@ -123,4 +137,20 @@ test('editing only the end, across the change to winter time, leaves the start u
 
   expect(text('Lasted 3h 50m')).toBeOnTheScreen();
   expect(getLog(app, log.id).at).toBe(at(start));
+});
+
+test('another start date moves the whole of a duration', async () => {
+  const app = createTestApp({ now: '2027-03-04T15:00' });
+  const nap = addItem(app, { name: 'Nap', kind: 'duration' });
+  logAt(app, nap, '2027-03-04T13:00', { endAt: at('2027-03-04T13:30') });
+  await openApp(app);
+  await openTab('Timeline');
+  await hold(/^Nap/);
+
+  await pick(/^Start date/, '2027-03-01T00:00');
+  await press('Save');
+
+  expect(listEntries(app)).toMatchObject([
+    { at: at('2027-03-01T13:00'), endAt: at('2027-03-01T13:30') },
+  ]);
 });

@@ -57,10 +57,11 @@ test('undoing a run leaves a log that was made by hand since', async () => {
   expect(logged(app)).toEqual(['Water 08:00', 'Pill 05:00']);
 });
 
-test('a time chip moves the whole run', async () => {
+test('Earlier moves the whole run', async () => {
   const { app } = await openWithPillTaken();
   await press(/^Morning/);
 
+  await press('Earlier');
   await press('30m ago');
 
   expect(logged(app)).toEqual(['Teeth 07:30', 'Water 07:30', 'Pill 05:00']);
@@ -89,13 +90,12 @@ test('holding the tile lets a step be left out, and a done one be logged again',
   expect(logged(app)).toEqual(['Teeth 08:00', 'Pill 08:00', 'Pill 05:00']);
 });
 
-test('a run with a paper book offers the page sheet', async () => {
+test('a run with a paper book asks for the page', async () => {
   const app = createTestApp();
   addRoutine(app, 'Bedtime', [addItem(app, { name: 'Floss' }), addPaperBook(app, 'Emma', 400)]);
   await openApp(app);
 
   await press(/^Bedtime/);
-  await press('Log page: Emma');
 
   expect(text('The book has 400 pages')).toBeOnTheScreen();
 });

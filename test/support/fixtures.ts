@@ -1,3 +1,4 @@
+import { describeTile } from '@/lib/today/tile';
 import { addBook } from '@/services/books/book.service';
 import { addItem } from '@/services/items/item.service';
 import { newEntryDraft, saveJourney, saveJourneyEntry } from '@/services/journeys/journey.service';
@@ -10,6 +11,7 @@ import {
   ownStep,
   saveRoutineDraft,
 } from '@/services/routines/routineDraft.service';
+import { getToday } from '@/services/today/today.service';
 import { HOME } from '../fakes/locator';
 import { at } from './time';
 
@@ -69,3 +71,13 @@ export const addJourney = (app, title) =>
 
 export const addEntry = (app, journeyId, details = {}) =>
   saveJourneyEntry(app, { ...newEntryDraft(app, journeyId), ...details });
+
+/** All that an item's tile says now. */
+export function tileText(app, name) {
+  const tiles = getToday(app).sections.flatMap((section) => section.tiles);
+  return describeTile(
+    tiles.find(({ item }) => item.name === name),
+    app.now(),
+    true,
+  );
+}

@@ -3,11 +3,9 @@ import { type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
+import { sum } from '@/lib/collections';
 import { ConfirmProvider } from './confirm';
 import { OverlayContext, type OverlayState, useOverlayStore } from './overlayStore';
-
-/** Clears the tab bar with its plus, and a page's footer. */
-const TOAST_CLEARANCE = 82;
 
 const CONFIG: HeroUINativeConfig = {
   devInfo: { stylingPrinciples: false },
@@ -22,7 +20,7 @@ const CONFIG: HeroUINativeConfig = {
 
 /** HeroUI, and what floats over the screens and their sheets: the toast, then a question. */
 export function Overlays({ children }: PropsWithChildren) {
-  const [store] = useState(() => createStore<OverlayState>(() => ({ sheets: [], toastLift: 0 })));
+  const [store] = useState(() => createStore<OverlayState>(() => ({ sheets: [], floors: {} })));
   return (
     <OverlayContext value={store}>
       <HeroUINativeProvider config={CONFIG}>
@@ -33,12 +31,9 @@ export function Overlays({ children }: PropsWithChildren) {
 }
 
 function ToastRoom({ children }: PropsWithChildren) {
-  const lift = useStore(useOverlayStore(), (state) => state.toastLift);
+  const lift = useStore(useOverlayStore(), ({ floors }) => sum(Object.values(floors)));
   return (
-    <View
-      className="pointer-events-box-none flex-1"
-      style={{ marginBottom: TOAST_CLEARANCE + lift }}
-    >
+    <View className="flex-1" style={{ marginBottom: lift }}>
       {children}
     </View>
   );

@@ -1,78 +1,74 @@
 import { Toast, type ToastComponentProps } from 'heroui-native/toast';
 import { cn } from 'heroui-native/utils';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Badge } from '../Badge';
 import type { Action } from '../Button';
-import { ActionChips } from '../Chip';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { useIsCramped } from '../useIsCramped';
 import { useTopSheet } from './overlayStore';
 
 export interface ToastContent {
   title: string;
   detail?: string;
-  /** A warning beside the title, such as "early". */
-  mark?: string;
+  /** A warning before the detail, such as "early". */
+  mark?: string | null;
   isError?: boolean;
-  /** Buttons beside the title. */
-  actions?: Action[];
-  /** Lines of chips under the title. */
-  chipRows?: Action[][];
+  actions?: (Action & { isDisabled?: boolean })[];
 }
 
+/** One row: what happened, and what can be done about it. */
 export function ToastCard({ content, ...props }: ToastComponentProps & { content: ToastContent }) {
-  const { title, detail, mark, isError, actions = [], chipRows = [] } = content;
+  const { title, detail, mark, isError, actions = [] } = content;
   const isSheetOpen = useTopSheet() !== undefined;
   const isKeyboardUp = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isCramped = useIsCramped();
   if (isSheetOpen && !isError) return null;
 
-  const closing = ({ label, onPress }: Action): Action => ({
-    label,
-    onPress: () => {
-      props.hide(props.id);
-      onPress();
-    },
-  });
+  function run(action: Action) {
+    props.hide(props.id);
+    action.onPress();
+  }
 
   return (
     <Toast
       {...props}
       role={isError ? 'alert' : 'status'}
       placement={isSheetOpen || isKeyboardUp ? 'top' : 'bottom'}
-      className="gap-1.5 border border-muted/40 p-2.5"
+      className="min-h-14 flex-row flex-wrap content-center items-center justify-end border border-muted/40 py-1.5 pr-1.5 pl-4"
     >
-      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-end pl-1.5">
-        <Icon icon={isError ? CircleAlert : CircleCheck} tone={isError ? 'danger' : 'accent'} />
-        <View className={cn('flex-1 px-2.5', isCramped && 'min-w-4/5')}>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Toast.Title className="shrink font-semibold">{title}</Toast.Title>
-            {mark !== undefined && <Badge label={mark} tone="warning" />}
-          </View>
-          {detail ? <Toast.Description>{detail}</Toast.Description> : null}
-        </View>
-        <View className="flex-row">
-          {actions.map(closing).map(({ label, onPress }) => (
-            <Pressable
-              key={label}
-              role="button"
-              className="min-h-11 justify-center rounded-full px-3 active:bg-default"
-              onPress={onPress}
-            >
-              <Text tone="accent" className="font-bold">
-                {label}
+      {isError && <Icon icon={CircleAlert} tone="danger" />}
+      <View className={cn('min-w-24 flex-1', isError && 'px-2.5')}>
+        <Toast.Title className="font-semibold text-sm">{title}</Toast.Title>
+        {mark || detail ? (
+          <Toast.Description className="text-xs">
+            {mark ? (
+              <Text variant="caption" tone="warning" className="font-bold">
+                {mark}
               </Text>
-            </Pressable>
-          ))}
-        </View>
+            ) : null}
+            {mark && detail ? ' · ' : ''}
+            {detail}
+          </Toast.Description>
+        ) : null}
       </View>
-      {chipRows.map((chips, row) => (
-        <ActionChips key={row} actions={chips.map(closing)} />
-      ))}
+      <View className="flex-row">
+        {actions.map((action) => (
+          <Pressable
+            key={action.label}
+            role="button"
+            disabled={action.isDisabled}
+            className={cn(
+              'min-h-11 min-w-11 items-center justify-center rounded-full px-2 active:bg-default',
+              action.isDisabled && 'opacity-30',
+            )}
+            onPress={() => run(action)}
+          >
+            <Text variant="strong" tone="accent" className="font-bold">
+              {action.label}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
     </Toast>
   );
 }

@@ -11,8 +11,8 @@ interface OpenSheet {
 export interface OverlayState {
   /** From the bottom one to the top one. */
   sheets: OpenSheet[];
-  /** How many points toasts rise, to clear something docked above the tab bar. */
-  toastLift: number;
+  /** The heights of what is stacked at the bottom of the screen, which toasts stay above. */
+  floors: Record<string, number>;
 }
 
 export const OverlayContext = createContext<StoreApi<OverlayState> | null>(null);

@@ -9,12 +9,13 @@ export function useToasts() {
   const { toast: toaster } = useToast();
 
   /** Replaces the toast on show, for 5 s or as long as the accessibility settings ask. */
-  async function show(toast: ToastContent) {
+  async function show(toast: ToastContent, onHide?: () => void) {
     AccessibilityInfo.announceForAccessibility(
       joinParts([toast.title, toast.mark, toast.detail], ', '),
     );
     toaster.show({
       duration: await AccessibilityInfo.getRecommendedTimeoutMillis(SHOWN_FOR_MS),
+      onHide,
       component: (props) => <ToastCard {...props} content={toast} />,
     });
   }

@@ -1,4 +1,9 @@
-export const secondRelease = `
+import { foldNotesAfter } from '@/db/log.queries';
+import { getNumbers } from '@/db/sql';
+import { offsetAt } from '@/lib/time/lived';
+import type { Database } from '@/types/database.types';
+
+const CHANGES = `
 ALTER TABLE scheduledAlerts RENAME TO oldAlerts;
 -- The alert is null while it is not known whether the system has it.
 CREATE TABLE scheduledAlerts (id TEXT PRIMARY KEY, alert TEXT) STRICT;
@@ -6,4 +11,46 @@ INSERT INTO scheduledAlerts SELECT id, NULL FROM oldAlerts;
 DROP TABLE oldAlerts;
 
 ALTER TABLE photos ADD COLUMN fingerprint TEXT;
+
+ALTER TABLE items ADD COLUMN usualAmount REAL CHECK (usualAmount > 0);
+ALTER TABLE items ADD COLUMN asks TEXT CHECK (asks IN ('amount', 'scale'));
+ALTER TABLE items ADD COLUMN countsFrom TEXT CHECK (countsFrom IN ('start', 'end'));
+ALTER TABLE items ADD COLUMN maxLogs INTEGER CHECK (maxLogs > 0);
+ALTER TABLE items ADD COLUMN maxAmount REAL CHECK (maxAmount > 0);
+UPDATE items SET countsFrom = 'start' WHERE kind = 'duration';
+
+ALTER TABLE logs ADD COLUMN unit TEXT COLLATE NOCASE;
+ALTER TABLE logs ADD COLUMN countsFrom TEXT;
+ALTER TABLE logs ADD COLUMN maxLogs INTEGER;
+ALTER TABLE logs ADD COLUMN maxAmount REAL;
+ALTER TABLE logs ADD COLUMN offsetMin INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE logs ADD COLUMN localAt INTEGER AS (at + offsetMin * 60000);
+UPDATE logs SET unit = (SELECT unit FROM items WHERE id = itemId)
+WHERE amount IS NOT NULL OR id IN (SELECT logId FROM mixParts);
 `;
+
+const INDEXES = `
+CREATE INDEX logsByLocalTime ON logs (localAt);
+CREATE INDEX logsByItemAndLocalTime ON logs (itemId, localAt, at);
+`;
+
+export function secondRelease(db: Database): void {
+  db.execSync(CHANGES);
+  givePhonesZone(db);
+  db.execSync(INDEXES);
+  foldNotesAfter(db, 0);
+}
+
+/** Each log takes the offset that the phone's zone had at its time. */
+function givePhonesZone(db: Database): void {
+  const stretches: { from: number; to: number; offsetMin: number }[] = [];
+  for (const at of getNumbers(db, 'SELECT at AS value FROM logs ORDER BY at')) {
+    const stretch = stretches.at(-1);
+    const offsetMin = offsetAt(at);
+    if (stretch?.offsetMin === offsetMin) stretch.to = at;
+    else stretches.push({ from: at, to: at, offsetMin });
+  }
+  for (const { from, to, offsetMin } of stretches) {
+    db.runSync('UPDATE logs SET offsetMin = ? WHERE at BETWEEN ? AND ?', offsetMin, from, to);
+  }
+}

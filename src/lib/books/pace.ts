@@ -1,6 +1,6 @@
-import { dayOf } from '@/lib/time/day';
+import { livedDay } from '@/lib/time/lived';
 import type { Reading } from '@/types/book.types';
-import type { Day } from '@/types/time.types';
+import type { Day, LocalTime } from '@/types/time.types';
 
 export interface Pace {
   pagesRead: number;
@@ -16,12 +16,13 @@ export interface Pace {
 export const currentPage = (reading: Reading) => reading.latest?.page ?? 0;
 
 /** When the last page was logged, or null while the read is under way. */
-export function finishedAt({ latest, totalPages }: Reading): number | null {
-  return latest && latest.page >= totalPages ? latest.at : null;
+export function finishedAt({ latest, totalPages }: Reading): LocalTime | null {
+  return latest && latest.page >= totalPages ? latest.localAt : null;
 }
 
 export function daysOfReading({ first, latest }: Reading, startHour: number): number {
-  const span = first && latest ? dayOf(latest.at, startHour) - dayOf(first.at, startHour) : 0;
+  const span =
+    first && latest ? livedDay(latest.localAt, startHour) - livedDay(first.localAt, startHour) : 0;
   return Math.max(1, span);
 }
 
@@ -43,6 +44,6 @@ export function paceOf(reading: Reading, today: Day, startHour: number): Pace | 
     pagesPerDay: pagesRead / days,
     daysLeft,
     finishDay: today + daysLeft,
-    isEarlyEstimate: dayOf(first.at, startHour) === dayOf(latest.at, startHour),
+    isEarlyEstimate: livedDay(first.localAt, startHour) === livedDay(latest.localAt, startHour),
   };
 }

@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
-import { describeDetails } from '@/lib/logs/logText';
+import { describeDetails, describeMark } from '@/lib/logs/logText';
 import { joinParts, tidy } from '@/lib/text/text';
-import { dayOf } from '@/lib/time/day';
+import { formatClock } from '@/lib/time/dateText';
+import { dateOf } from '@/lib/time/day';
 import { formatInterval } from '@/lib/time/interval';
-import { timeOfDayAt } from '@/lib/time/timeOfDay';
+import { livedDay } from '@/lib/time/lived';
 import type { Item } from '@/types/item.types';
 import type { JourneyEntry } from '@/types/journey.types';
 import type { LogEntry } from '@/types/log.types';
@@ -18,7 +19,7 @@ export function toMarkdownHead(items: Item[], days: number | null, now: number):
     '# Awhile log',
     '',
     `One person’s own record of everyday events, ${days === null ? 'from the start' : `for the last ${days} days`}.`,
-    `It was exported on ${format(now, 'yyyy-MM-dd HH:mm (xxx)')}. Times are local, and the newest come first.`,
+    `It was exported on ${format(now, 'yyyy-MM-dd HH:mm (xxx)')}. Times are local to where each event happened, and the newest come first.`,
     'A line is one event: time, item, details, then any note. Text in quotes is the person’s own.',
     '“n/10” is a rating, and “early” means sooner than the item’s cooldown. A day with no line may be a day with nothing logged.',
     '',
@@ -46,15 +47,16 @@ export function toMarkdownJourney(title: string, entries: JourneyEntry[]): strin
 export function toMarkdownLines(entries: LogEntry[], above: LogEntry | undefined): string {
   const lines = entries.map((entry, index) => {
     const previous = entries[index - 1] ?? above;
-    const isNewDay = !previous || dayOf(previous.at, 0) !== dayOf(entry.at, 0);
-    const heading = isNewDay ? `\n\n## ${format(entry.at, 'yyyy-MM-dd EEE')}` : '';
+    const day = livedDay(entry.localAt, 0);
+    const isNewDay = !previous || livedDay(previous.localAt, 0) !== day;
+    const heading = isNewDay ? `\n\n## ${format(dateOf(day), 'yyyy-MM-dd EEE')}` : '';
     const parts = [
       quoted(entry.itemName),
       describeDetails(entry),
-      entry.early && 'early',
+      describeMark(entry),
       entry.note && quoted(entry.note),
     ];
-    return `${heading}\n- ${timeOfDayAt(entry.at)} ${joinParts(parts)}`;
+    return `${heading}\n- ${formatClock(entry.at, true, entry.offsetMin)} ${joinParts(parts)}`;
   });
   return lines.join('');
 }

@@ -1,18 +1,23 @@
-import { formatISO } from 'date-fns/formatISO';
 import { unparse } from 'papaparse';
 import { describeMix } from '@/lib/logs/logText';
+import { formatIso } from '@/lib/time/dateText';
+import { awayOffset, offsetAt } from '@/lib/time/lived';
 import type { LogEntry } from '@/types/log.types';
 
 type Cell = string | number | boolean | null;
 
+/** At home, the clocks may have changed since the log's own time. */
+const formatLater = (entry: LogEntry, at: number) =>
+  formatIso(at, awayOffset(entry) ?? offsetAt(at));
+
 const COLUMNS: Record<string, (entry: LogEntry) => Cell> = {
-  time: (entry) => formatISO(entry.at),
+  time: (entry) => formatIso(entry.at, entry.offsetMin),
   item: (entry) => entry.itemName,
   kind: (entry) => entry.kind,
   group: (entry) => entry.groupName,
   member: (entry) => entry.memberName,
-  mix: describeMix,
-  end: (entry) => (entry.endAt === null ? null : formatISO(entry.endAt)),
+  mix: ({ mix }) => describeMix({ mix, unit: null }),
+  end: (entry) => (entry.endAt === null ? null : formatLater(entry, entry.endAt)),
   running: (entry) => entry.state === 'running',
   amount: (entry) => entry.amount,
   unit: (entry) => entry.unit,
@@ -25,8 +30,9 @@ const COLUMNS: Record<string, (entry: LogEntry) => Cell> = {
   latitude: (entry) => entry.lat,
   longitude: (entry) => entry.lng,
   photos: (entry) => entry.photoCount,
-  saved: (entry) => formatISO(entry.createdAt),
+  saved: (entry) => formatLater(entry, entry.createdAt),
   id: (entry) => entry.id,
+  over_limit: (entry) => entry.overLimit,
 };
 
 /** The byte order mark is what makes Excel read the file as UTF-8. */

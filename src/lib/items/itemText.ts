@@ -17,8 +17,8 @@ export function formatLastLog(lastAt: number | null, now: number): string {
   return lastAt === null ? 'no logs yet' : formatAgo(lastAt, now);
 }
 
-/** The toast's title for a log made in one tap. */
-export function describeLogged({ name, kind }: Pick<Item, 'name' | 'kind'>): string {
-  if (kind === 'book') return `Listened to ${name}`;
-  return kind === 'duration' ? `Started ${name}` : `Logged ${name}`;
+/** What the toast calls a log made in one tap. */
+export function describeLogged({ name, kind }: Pick<Item, 'name' | 'kind'>) {
+  if (kind === 'book') return { name, title: `Listened to ${name}` };
+  return { name, title: kind === 'duration' ? `Started ${name}` : `Logged ${name}` };
 }

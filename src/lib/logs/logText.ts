@@ -1,10 +1,21 @@
 import { joinParts } from '@/lib/text/text';
-import { formatGap } from '@/lib/time/elapsed';
+import { formatAgo, formatGap } from '@/lib/time/elapsed';
 import type { Log, LogEntry } from '@/types/log.types';
+import { formatAmount } from './amountText';
 
 /** "+3h 40m since previous", or null for an item's first log. */
 export function describeGap({ at, previousAt }: Log): string | null {
   return previousAt === null ? null : `+${formatGap(previousAt, at)} since previous`;
+}
+
+/** For the toast: "400 mg · +3h 40m since previous". */
+export function describeNewLog(log: Log): string {
+  const { amount, unit, scale } = log;
+  return joinParts([
+    amount !== null && formatAmount(amount, unit),
+    scale !== null && `${scale}/10`,
+    describeGap(log),
+  ]);
 }
 
 /** "Page 80 · +60". The first page of a read has nothing to count from. */
@@ -12,8 +23,25 @@ function describePage(page: number, previousPage: number | null): string {
   return joinParts([`Page ${page}`, previousPage !== null && `+${page - previousPage}`]);
 }
 
-export function describeMix({ mix }: LogEntry): string {
-  return mix.map(({ name, amount }) => `${name} × ${amount}`).join(', ');
+export function describeMix({ mix, unit }: Pick<LogEntry, 'mix' | 'unit'>): string {
+  return mix
+    .map(({ name, amount }) => (unit ? `${name} ${amount} ${unit}` : `${name} × ${amount}`))
+    .join(', ');
+}
+
+/** The warning that a log carries, if any. */
+export function describeMark({
+  early,
+  overLimit,
+}: Pick<Log, 'early' | 'overLimit'>): string | null {
+  if (overLimit) return 'over limit';
+  return early ? 'early' : null;
+}
+
+export function describeAgo({ at, endAt, countsFrom }: Log, now: number): string {
+  return countsFrom === 'end' && endAt !== null
+    ? `ended ${formatAgo(endAt, now)}`
+    : formatAgo(at, now);
 }
 
 /** What a log holds besides its time, note and photos. */

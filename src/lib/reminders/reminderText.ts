@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-import { formatClock, formatMoment } from '@/lib/time/dateText';
+import { formatClock, formatDateTime, formatMoment } from '@/lib/time/dateText';
 import { formatElapsed } from '@/lib/time/elapsed';
 import { formatInterval } from '@/lib/time/interval';
 import { exampleOfTimeOfDay } from '@/lib/time/timeOfDay';
@@ -56,14 +55,14 @@ export function describeState(state: ReminderState, now: number, uses24h: boolea
  * daily alert, which has no `shownAt`, can show for weeks, so it gives the date too.
  */
 export function describeLastLog(
-  { lastAt }: ReminderFacts,
+  { lastAt, lastOffsetMin }: ReminderFacts,
   shownAt: number | null,
   uses24h: boolean,
 ): string {
-  if (lastAt === null) return 'Not logged yet';
+  if (lastAt === null || lastOffsetMin === null) return 'Not logged yet';
   const when =
     shownAt === null
-      ? `${format(lastAt, 'MMM d')}, ${formatClock(lastAt, uses24h)}`
-      : formatMoment(lastAt, shownAt, uses24h);
+      ? formatDateTime(lastAt, lastAt, uses24h, lastOffsetMin)
+      : formatMoment(lastAt, shownAt, uses24h, lastOffsetMin);
   return `Last logged ${when}`;
 }

@@ -15,6 +15,7 @@ export interface ReminderFacts extends Reminder {
   /** False for what needs a choice first: a list, a paper book or a group. */
   logsInOneTap: boolean;
   lastAt: number | null;
+  lastOffsetMin: number | null;
   lastSavedAt: number | null;
   /** Set when the goal was met on the day of the latest log. */
   goalMet: { firstAt: number; nightEndsAt: number } | null;

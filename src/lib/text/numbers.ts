@@ -4,9 +4,19 @@ import { MAX_AMOUNT } from '@/lib/limits';
 /** "1,250" is over a thousand in some countries and a little over one in others. So is "1.250". */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** Trims, and closes up thousands that are set apart by spaces. */
+/** The zero of each script whose keypad has digits of its own. Its other digits follow it. */
+const ZEROS = [...'٠۰०০੦૦୦௦౦೦൦๐໐༠၀០０'].map((zero) => zero.charCodeAt(0));
+
+function toWesternDigit(character: string): string {
+  const code = character.charCodeAt(0);
+  const zero = ZEROS.find((first) => code >= first && code <= first + 9);
+  return zero === undefined ? character : String(code - zero);
+}
+
+/** In Western digits, trimmed, and with thousands that are set apart by spaces closed up. */
 function compact(text: string): string {
-  const trimmed = text.trim();
+  const western = [...text].map(toWesternDigit).join('');
+  const trimmed = western.replace('٫', '.').replaceAll('٬', ' ').trim();
   return /^\d{1,3}(\s\d{3})+([.,]\d+)?$/.test(trimmed) ? trimmed.replace(/\s/g, '') : trimmed;
 }
 

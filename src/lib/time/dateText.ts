@@ -1,9 +1,33 @@
 import { format } from 'date-fns/format';
 import type { Day } from '@/types/time.types';
 import { dateOf, dayOf } from './day';
+import { livedDay, offsetAt, toLocal } from './lived';
 
-export function formatClock(at: number, uses24h: boolean): string {
-  return format(at, uses24h ? 'HH:mm' : 'h:mm a');
+/** The clock time where `offsetMin` holds, with the zone if that is not the phone's. */
+export function formatClock(at: number, uses24h: boolean, offsetMin = offsetAt(at)): string {
+  const local = new Date(toLocal(at, offsetMin));
+  const clock = format(
+    new Date(2000, 0, 1, local.getUTCHours(), local.getUTCMinutes()),
+    uses24h ? 'HH:mm' : 'h:mm a',
+  );
+  return offsetMin === offsetAt(at) ? clock : `${clock} ${formatZone(offsetMin)}`;
+}
+
+/** "+05:30". */
+function formatOffset(offsetMin: number): string {
+  const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+  const minutes = Math.abs(offsetMin);
+  return `${offsetMin < 0 ? '-' : '+'}${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}`;
+}
+
+/** "UTC+1", "UTC+5:30". */
+export function formatZone(offsetMin: number): string {
+  return `UTC${formatOffset(offsetMin).replace(/^(.)0/, '$1').replace(':00', '')}`;
+}
+
+/** "2027-02-09T07:30:00+01:00". */
+export function formatIso(at: number, offsetMin: number): string {
+  return new Date(toLocal(at, offsetMin)).toISOString().replace(/\.\d+Z/, formatOffset(offsetMin));
 }
 
 export function formatHour(hour: number, uses24h: boolean): string {
@@ -28,9 +52,24 @@ export function formatWeekdayDate(day: Day, today: Day): string {
 }
 
 /** "Tue 14:05" within a week of `now`, and "Mar 9, 14:05" beyond. */
-export function formatMoment(at: number, now: number, uses24h: boolean): string {
-  const day = dayOf(at, 0);
-  const today = dayOf(now, 0);
-  const date = Math.abs(day - today) < 7 ? format(at, 'EEE') : `${formatDate(day, today)},`;
-  return `${date} ${formatClock(at, uses24h)}`;
+export function formatMoment(
+  at: number,
+  now: number,
+  uses24h: boolean,
+  offsetMin = offsetAt(at),
+): string {
+  const day = livedDay(toLocal(at, offsetMin), 0);
+  if (Math.abs(day - dayOf(now, 0)) >= 7) return formatDateTime(at, now, uses24h, offsetMin);
+  return `${format(dateOf(day), 'EEE')} ${formatClock(at, uses24h, offsetMin)}`;
+}
+
+/** "Mar 9, 14:05". */
+export function formatDateTime(
+  at: number,
+  now: number,
+  uses24h: boolean,
+  offsetMin = offsetAt(at),
+): string {
+  const day = livedDay(toLocal(at, offsetMin), 0);
+  return `${formatDate(day, dayOf(now, 0))}, ${formatClock(at, uses24h, offsetMin)}`;
 }

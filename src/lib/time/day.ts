@@ -1,24 +1,17 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { Day, TimeRange, Weekday } from '@/types/time.types';
+import { livedDay, toLocal } from './lived';
 
 // What a local day is. `startHour` is the user's "My day starts at".
 
 export const LATEST_DAY_START_HOUR = 6;
 
-/** Before `startHour`, it is still the day before. */
+/** The day of an instant in the phone's present zone. A log's own day is its `livedDay`. */
 export function dayOf(at: number, startHour: number): Day {
-  const local = new Date(at);
-  const day = Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()) / millisecondsInDay;
-  return local.getHours() < startHour ? day - 1 : day;
+  return livedDay(toLocal(at), startHour);
 }
 
 export function dayStart(day: Day, startHour: number): number {
   return new Date(1970, 0, 1 + day, startHour).getTime();
-}
-
-/** Where the clocks change, a day has 23 or 25 hours. */
-export function dayRange(day: Day, startHour: number): TimeRange {
-  return { from: dayStart(day, startHour), to: dayStart(day + 1, startHour) };
 }
 
 /** The day as a `Date`, for formatting and calendar arithmetic. */

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { latestTrueTime } from './lived';
 
 const wholeMinutes = (ms: number) => Math.floor(ms / millisecondsInMinute);
 
@@ -13,6 +14,7 @@ export function formatElapsed(since: number, now: number): string {
 }
 
 export function formatAgo(at: number, now: number): string {
+  if (at > latestTrueTime(now)) return 'in the future';
   return now - at < millisecondsInMinute ? 'just now' : `${formatElapsed(at, now)} ago`;
 }
 

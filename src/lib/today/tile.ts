@@ -2,6 +2,7 @@ import { formatPages } from '@/lib/books/bookText';
 import { finishedAt } from '@/lib/books/pace';
 import { latest } from '@/lib/collections';
 import { formatLastLog } from '@/lib/items/itemText';
+import { describeLimit, describeNextFit, describeTotals } from '@/lib/logs/amountText';
 import { cooldownMinutesLeft } from '@/lib/logs/cooldown';
 import { summarizeReminders } from '@/lib/reminders/reminderText';
 import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
@@ -9,20 +10,28 @@ import type { RoutineStep } from '@/lib/routines/steps';
 import { joinParts } from '@/lib/text/text';
 import { formatMinutes } from '@/lib/time/elapsed';
 import type { ItemState } from '@/types/item.types';
+import type { Totals } from '@/types/log.types';
 
 /** All that a tile on Today shows. */
 export interface Tile extends ItemState {
   /** Set for a routine. */
   steps: { done: number; total: number } | null;
   reminders: ReminderFacts[];
+  totals: Totals | undefined;
 }
 
 /** A routine has no logs of its own, so its time is that of its steps' latest log. */
-export function toTile(state: ItemState, steps: RoutineStep[], reminders: ReminderFacts[]): Tile {
-  if (state.item.kind !== 'routine') return { ...state, reminders, steps: null };
+export function toTile(
+  state: ItemState,
+  steps: RoutineStep[],
+  reminders: ReminderFacts[],
+  totals?: Totals,
+): Tile {
+  if (state.item.kind !== 'routine') return { ...state, reminders, totals, steps: null };
   return {
     ...state,
     reminders,
+    totals,
     steps: { done: steps.filter((step) => step.isDone).length, total: steps.length },
     lastAt: latest(steps.map((step) => step.lastAt)),
   };
@@ -42,7 +51,7 @@ function describeElapsed({ runningSince, steps, lastAt }: Tile, now: number): st
 }
 
 /** All the text on a tile. */
-export function describeTile(tile: Tile, now: number) {
+export function describeTile(tile: Tile, now: number, uses24h: boolean) {
   const { item, steps, reading } = tile;
   const done = steps ? steps.done : tile.todayCount;
   const target = steps ? steps.total : item.goalPerDay;
@@ -52,17 +61,38 @@ export function describeTile(tile: Tile, now: number) {
   const elapsed = describeElapsed(tile, now);
   const count = target === null ? String(done) : `${done}/${target}`;
   const cooldown = describeCooldown(tile, now);
+  const total = tile.totals && describeTotals(tile.totals);
+  const limit = describeLimit(tile, now);
+  const nextFit = describeNextFit(tile, now, uses24h);
+  const lastMember =
+    item.kind === 'list' && tile.lastAt !== null ? `last ${tile.lastMemberName ?? 'a mix'}` : null;
   const { hasReminder, overdue } = summarizeReminders(tile.reminders, now);
 
   const spoken = [
     item.name,
     elapsed,
     reading ? `page ${formatPages(reading)}` : `${count} today`,
+    total,
+    limit,
+    nextFit,
+    lastMember,
     isMet && 'done',
     cooldown && `cooldown ${cooldown}`,
     overdue ?? (hasReminder && 'reminder set'),
   ];
-  return { elapsed, count, isMet, cooldown, hasReminder, overdue, label: joinParts(spoken, ', ') };
+  const tally = limit ?? (total ? `${tile.todayCount} · ${total}` : null);
+  return {
+    elapsed,
+    count,
+    tally,
+    nextFit,
+    lastMember,
+    isMet,
+    cooldown,
+    hasReminder,
+    overdue,
+    label: joinParts(spoken, ', '),
+  };
 }
 
 export type TileText = ReturnType<typeof describeTile>;

@@ -1,6 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ToastFloor } from '@/components/overlays/ToastFloor';
 import { BarePage } from '@/layouts/Bare.layout';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { finishOnboarding } from '@/services/settings/settings.service';
@@ -21,10 +22,10 @@ export function AllowRemindersScreen() {
   return (
     <BarePage
       footer={
-        <>
+        <ToastFloor className="gap-2 pt-4">
           <Button label="Allow reminders" onPress={allow} />
           <Button variant="secondary" label="Not now" onPress={finish} />
-        </>
+        </ToastFloor>
       }
     >
       <EmptyState

@@ -2,6 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { ToastFloor } from '@/components/overlays/ToastFloor';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { BarePage } from '@/layouts/Bare.layout';
@@ -22,10 +23,10 @@ export function PickLookScreen({ navigation }: ScreenProps<'PickLook'>) {
         transfer ? (
           <TransferProgress {...transfer} />
         ) : (
-          <>
+          <ToastFloor className="gap-2 pt-4">
             <Button label="Continue" onPress={next} />
             <Button variant="ghost" label="Restore a backup" onPress={() => restore('pickFile')} />
-          </>
+          </ToastFloor>
         )
       }
     >

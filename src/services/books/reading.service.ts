@@ -1,4 +1,4 @@
-import { selectLogTimes } from '@/db/activity.queries';
+import { selectLastTimeBefore, selectLogTimes } from '@/db/activity.queries';
 import { selectNeighbourPages, selectReading, selectReadNumberAfter } from '@/db/book.queries';
 import { finishedAt, paceOf } from '@/lib/books/pace';
 import { pageRange, type PageRange } from '@/lib/books/pages';
@@ -6,9 +6,10 @@ import { byLatestLog, sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors/refusal';
 import { MAX_TOTAL_PAGES } from '@/lib/limits';
 import { daysUpTo } from '@/lib/time/day';
+import { latestTrueTime, toLocal } from '@/lib/time/lived';
 import { getItem } from '@/services/items/item.service';
 import { listItemStates } from '@/services/items/itemState.service';
-import { currentDay, dayAt, dayStartHour } from '@/services/time/day.service';
+import { currentDay, dayLived, dayStartHour } from '@/services/time/day.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Reading } from '@/types/book.types';
@@ -58,8 +59,8 @@ export function getReadingDetail(app: AppRuntime, itemId: string) {
 
   const today = currentDay(app);
   const entries = listEntries(app, { itemId, readNumber: reading.readNumber }, MAX_TOTAL_PAGES);
-  const gains = entries.map(({ at, page, previousPage }) => ({
-    day: dayAt(app, at),
+  const gains = entries.map(({ localAt, page, previousPage }) => ({
+    day: dayLived(app, localAt),
     pages: page !== null && previousPage !== null ? page - previousPage : 0,
   }));
   const earlierNumbers = Array.from({ length: reading.readNumber - 1 }, (_, index) => index + 1);
@@ -68,7 +69,10 @@ export function getReadingDetail(app: AppRuntime, itemId: string) {
     reading,
     pace: paceOf(reading, today, dayStartHour(app)),
     entries,
-    pagesByDay: daysUpTo(dayAt(app, finishedAt(reading) ?? app.now()), DAYS_CHARTED).map((day) => ({
+    pagesByDay: daysUpTo(
+      dayLived(app, finishedAt(reading) ?? toLocal(app.now())),
+      DAYS_CHARTED,
+    ).map((day) => ({
       day,
       count: sum(gains.filter((gain) => gain.day === day).map((gain) => gain.pages)),
     })),
@@ -79,8 +83,9 @@ export function getReadingDetail(app: AppRuntime, itemId: string) {
 export type ReadingDetail = NonNullable<ReturnType<typeof getReadingDetail>>;
 
 export function getListening(app: AppRuntime, itemId: string) {
-  const times = selectLogTimes(app.db, itemId);
-  return { lastAt: times.at(-1) ?? null, days: new Set(times.map((at) => dayAt(app, at))).size };
+  const upTo = latestTrueTime(app.now());
+  const days = selectLogTimes(app.db, 'localAt', itemId, upTo).map((time) => dayLived(app, time));
+  return { lastAt: selectLastTimeBefore(app.db, itemId, upTo), days: new Set(days).size };
 }
 
 /** Books under way, soonest finish first, and finished ones, latest first. */

@@ -6,6 +6,7 @@ import { selectJourneyEntries } from '@/db/journey.queries';
 import { toMarkdownHead, toMarkdownJourney, toMarkdownLines } from '@/lib/exports/aiExport';
 import { CSV_HEADER, toCsvRows } from '@/lib/exports/csvExport';
 import { ALL_TIME } from '@/lib/time/day';
+import { toLocal } from '@/lib/time/lived';
 import { requireRecords, writeBackup } from '@/services/backups/backupWriter.service';
 import { runTransfer } from '@/services/backups/transfer.service';
 import { listJourneys } from '@/services/journeys/journey.service';
@@ -48,7 +49,7 @@ export function exportForAi(app: AppRuntime, days: number | null): Promise<void>
   const journeys = listJourneys(app).map(({ id, title }) =>
     toMarkdownJourney(
       title,
-      selectJourneyEntries(app.db, id).filter(({ at }) => at >= from),
+      selectJourneyEntries(app.db, id).filter(({ at }) => toLocal(at) >= from),
     ),
   );
   const head = toMarkdownHead(selectItems(app.db), days, app.now()) + journeys.join('');

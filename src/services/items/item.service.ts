@@ -11,6 +11,7 @@ import { Refusal } from '@/lib/errors/refusal';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
 import { search } from '@/lib/text/search';
 import { alphabet, findByName, parseName } from '@/lib/text/text';
+import { latestTrueTime } from '@/lib/time/lived';
 import { commit } from '@/services/commit';
 import { ensureGroup } from '@/services/groups/group.service';
 import { requireRoomFor } from '@/services/pro/plan.service';
@@ -30,7 +31,7 @@ export function getItem(app: AppRuntime, id: string): Item {
 
 /** Every item, hidden ones too. */
 export function listActivity(app: AppRuntime): ItemActivity[] {
-  return selectItemActivity(app.db, rangeOfDay(app, currentDay(app)));
+  return selectItemActivity(app.db, rangeOfDay(app, currentDay(app)), latestTrueTime(app.now()));
 }
 
 /** By name, so that with nothing typed the list is alphabetical. */
@@ -56,6 +57,11 @@ export function addItem(app: AppRuntime, { kind = 'item', name, ...settings }: N
     cooldownMin: null,
     goalPerDay: null,
     unit: null,
+    usualAmount: null,
+    asks: null,
+    countsFrom: kind === 'duration' ? 'end' : null,
+    maxLogs: null,
+    maxAmount: null,
     createdAt: app.now(),
     ...settings,
   };
@@ -64,7 +70,7 @@ export function addItem(app: AppRuntime, { kind = 'item', name, ...settings }: N
   return item;
 }
 
-export function addCatalogItem(app: AppRuntime, { group, ...entry }: CatalogEntry): Item {
+export function addCatalogItem(app: AppRuntime, { group, words, ...entry }: CatalogEntry): Item {
   return commit(app, () =>
     addItem(app, { ...entry, groupId: group && ensureGroup(app, group).id }),
   );

@@ -1,20 +1,29 @@
+import {
+  type AmountDraft,
+  NO_AMOUNTS,
+  parseAmountDraft,
+  toAmountDraft,
+} from '@/lib/items/amountDraft';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
-import { MAX_GOAL, MAX_UNIT_LENGTH } from '@/lib/limits';
+import { MAX_GOAL } from '@/lib/limits';
 import { parseWholeNumber } from '@/lib/text/numbers';
-import { parseOptionalText, tidy } from '@/lib/text/text';
+import { tidy } from '@/lib/text/text';
 import { type IntervalDraft, parseOptionalInterval, toIntervalDraft } from '@/lib/time/interval';
 import { changeTotalPages } from '@/services/books/book.service';
 import { findReading } from '@/services/books/reading.service';
 import { commit } from '@/services/commit';
 import { listMembers, type MemberDraft, setMembers } from '@/services/lists/list.service';
+import { logAsDone } from '@/services/logs/logging.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item, ItemKind } from '@/types/item.types';
 import { addItem, changeItem, getItem } from './item.service';
 
 /** An item as its form holds it. A new one has no id. */
-export interface ItemDraft extends Pick<Item, 'kind' | 'name' | 'icon' | 'groupId'> {
+export interface ItemDraft
+  extends AmountDraft, Pick<Item, 'kind' | 'name' | 'icon' | 'groupId' | 'countsFrom'> {
   itemId: string | null;
-  unit: string;
+  /** For a new item, the time of its first log. */
+  lastDoneAt: number | null;
   goal: string;
   cooldown: IntervalDraft;
   members: MemberDraft[];
@@ -29,7 +38,9 @@ export function newItemDraft(kind: ItemKind, name: string): ItemDraft {
     name: tidy(name),
     icon: ITEM_KINDS[kind].icon,
     groupId: null,
-    unit: '',
+    ...NO_AMOUNTS,
+    countsFrom: kind === 'duration' ? 'end' : null,
+    lastDoneAt: null,
     goal: '',
     cooldown: toIntervalDraft(null),
     totalPages: null,
@@ -41,14 +52,17 @@ export function newItemDraft(kind: ItemKind, name: string): ItemDraft {
 }
 
 export function getItemDraft(app: AppRuntime, itemId: string): ItemDraft {
-  const { kind, name, icon, groupId, unit, goalPerDay, cooldownMin } = getItem(app, itemId);
+  const item = getItem(app, itemId);
+  const { kind, name, icon, groupId, countsFrom, goalPerDay, cooldownMin } = item;
   return {
     itemId,
     kind,
     name,
     icon,
     groupId,
-    unit: unit ?? '',
+    ...toAmountDraft(item),
+    countsFrom,
+    lastDoneAt: null,
     goal: String(goalPerDay ?? ''),
     cooldown: toIntervalDraft(cooldownMin),
     totalPages: findReading(app, itemId)?.totalPages.toString() ?? null,
@@ -57,12 +71,13 @@ export function getItemDraft(app: AppRuntime, itemId: string): ItemDraft {
 }
 
 export function saveItemDraft(app: AppRuntime, draft: ItemDraft): void {
-  const { itemId, kind, name, icon, groupId, goal } = draft;
+  const { itemId, kind, name, icon, groupId, countsFrom, goal, lastDoneAt } = draft;
   const fields = {
     name,
     icon,
     groupId,
-    unit: parseOptionalText(draft.unit, MAX_UNIT_LENGTH, 'unit'),
+    countsFrom,
+    ...parseAmountDraft(draft),
     goalPerDay: goal.trim() === '' ? null : parseWholeNumber(goal, 1, MAX_GOAL, 'goal'),
     cooldownMin: parseOptionalInterval(draft.cooldown, 'cooldown'),
   };
@@ -72,5 +87,6 @@ export function saveItemDraft(app: AppRuntime, draft: ItemDraft): void {
     const id = itemId ?? addItem(app, { kind, ...fields }).id;
     if (kind === 'list') setMembers(app, id, draft.members);
     if (draft.totalPages !== null) changeTotalPages(app, id, draft.totalPages);
+    if (lastDoneAt !== null) logAsDone(app, getItem(app, id), lastDoneAt);
   });
 }

@@ -3,7 +3,7 @@ import { repointItem, repointMember } from '@/db/merge.queries';
 import { Refusal } from '@/lib/errors/refusal';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
 import { FREE_LIST_MEMBERS, usesSlot } from '@/lib/pro/slots';
-import { findByName, fold } from '@/lib/text/text';
+import { findByName } from '@/lib/text/text';
 import { commit } from '@/services/commit';
 import { listMembers } from '@/services/lists/list.service';
 import { findRunningLog } from '@/services/logs/duration.service';
@@ -25,12 +25,6 @@ export function checkMergeable(app: AppRuntime, ids: string[]): void {
   if (otherKind) {
     const describe = (item: Item) => `${item.name} (${ITEM_KINDS[item.kind].label.toLowerCase()})`;
     throw new Refusal(`${describe(first)} and ${describe(otherKind)} are different kinds.`);
-  }
-
-  const otherUnit = items.find((item) => fold(item.unit ?? '') !== fold(first.unit ?? ''));
-  if (otherUnit) {
-    const describe = (item: Item) => `${item.name} (${item.unit ?? 'no unit'})`;
-    throw new Refusal(`${describe(first)} and ${describe(otherUnit)} have different units.`);
   }
 
   const running = items.filter((item) => findRunningLog(app, item.id));

@@ -29,6 +29,10 @@ export function clearUp(app: AppRuntime): void {
 
 /** Runs on launch and on every resume. */
 export async function wake(app: AppRuntime): Promise<void> {
+  // Hermes keeps the zone that it started in.
+  const hasMoved = app.device.timeZone() !== app.zoneAtStart;
+  if (hasMoved && !app.status.getState().transfer) return app.device.restart();
+
   app.status.setState(app.device.calendarStyle());
   refreshScreens(app);
   await finishAll([catchUp(app), refreshPlan(app), refreshSleep(app)]).catch((error: unknown) =>

@@ -4,6 +4,7 @@ import { commit } from '@/services/commit';
 import type { AppRuntime } from '@/types/app.types';
 import type { Log, LogRecord } from '@/types/log.types';
 import { changeLog, getLog } from './logging.service';
+import type { PutBack } from './removal.service';
 
 export function findRunningLog(app: AppRuntime, itemId: string): LogRecord | null {
   return selectRunningLog(app.db, itemId);
@@ -16,9 +17,12 @@ export function stopDuration(app: AppRuntime, running: LogRecord): Log {
   return getLog(app, running.id);
 }
 
-export function resumeDuration(app: AppRuntime, logId: string): Log {
-  if (findRunningLog(app, getLog(app, logId).itemId)) {
+/** Undoes a stop. */
+export function resumeDuration(app: AppRuntime, logId: string): PutBack {
+  const { itemId, endAt } = getLog(app, logId);
+  if (findRunningLog(app, itemId)) {
     throw new Refusal('It has been started again since. Stop that one first.');
   }
-  return changeLog(app, logId, { endAt: null });
+  changeLog(app, logId, { endAt: null });
+  return () => changeLog(app, logId, { endAt });
 }

@@ -1,6 +1,7 @@
 import { parsePage } from '@/lib/books/pages';
 import { decimalToText, parseDecimal } from '@/lib/text/numbers';
 import { parseNote } from '@/lib/text/text';
+import { awayOffset, offsetAt } from '@/lib/time/lived';
 import {
   allowedPages,
   findReading,
@@ -16,13 +17,15 @@ import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
 import type { Log, LogDetails, LogTarget } from '@/types/log.types';
 import type { PhotoDraft } from '@/types/photo.types';
-import { changeLog, getLog, logItem } from './logging.service';
+import { changeLog, getLog, logItem, unitFor } from './logging.service';
 
 /** A log as the editor holds it. One that is being added has no id. */
 export interface LogDraft {
   logId: string | null;
   itemId: string;
   at: number;
+  /** Set while the log is one from another zone, whose clock its times are then picked by. */
+  awayOffsetMin: number | null;
   endAt: number | null;
   memberId: string | null;
   /** Null unless the log is a mix. */
@@ -30,6 +33,7 @@ export interface LogDraft {
   /** Null unless the item is a paper book. */
   page: string | null;
   amount: string;
+  unit: string | null;
   scale: number | null;
   note: string;
   placeId: string | null;
@@ -43,15 +47,18 @@ export function findItemOf(app: AppRuntime, target: LogTarget): Item | null {
 }
 
 export function newLogDraft(app: AppRuntime, itemId: string, at: number): LogDraft {
+  const { kind, usualAmount, unit } = getItem(app, itemId);
   return {
     logId: null,
     itemId,
     at,
-    endAt: getItem(app, itemId).kind === 'duration' ? at : null,
+    awayOffsetMin: null,
+    endAt: kind === 'duration' ? at : null,
     memberId: null,
     mix: null,
     page: findReading(app, itemId) ? '' : null,
-    amount: '',
+    amount: decimalToText(usualAmount),
+    unit,
     scale: null,
     note: '',
     placeId: null,
@@ -67,11 +74,13 @@ export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
     logId,
     itemId: log.itemId,
     at: log.at,
+    awayOffsetMin: awayOffset(log),
     endAt: log.endAt,
     memberId: log.memberId,
     mix: mix.length > 0 ? Object.fromEntries(mix) : null,
     page: log.page === null ? null : String(log.page),
     amount: decimalToText(log.amount),
+    unit: unitFor(getItem(app, log.itemId), log),
     scale: log.scale,
     note: log.note ?? '',
     placeId: log.placeId,
@@ -84,6 +93,7 @@ export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
   const saved = logId ? getLog(app, logId) : undefined;
   const changes: LogDetails = {
     at: draft.at,
+    offsetMin: draft.awayOffsetMin ?? offsetAt(draft.at),
     // With no end given, a duration that was stopped from its notification meanwhile stays stopped.
     ...(endAt !== null && { endAt }),
     memberId: draft.mix ? null : draft.memberId,

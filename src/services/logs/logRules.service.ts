@@ -1,8 +1,9 @@
 import { selectMembers } from '@/db/list.queries';
-import { selectRunningLog } from '@/db/log.queries';
+import { selectOverlappingRun, selectRunningLog } from '@/db/log.queries';
 import { isInRange } from '@/lib/books/pages';
 import { Refusal } from '@/lib/errors/refusal';
 import { countOf } from '@/lib/text/text';
+import { formatMoment } from '@/lib/time/dateText';
 import { allowedPages, findReading, getReading } from '@/services/books/reading.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
@@ -46,4 +47,12 @@ function checkPage(app: AppRuntime, { itemId, readNumber, at, seq }: Log, page: 
   if (!isInRange(page, allowedPages(app, reading, at, seq))) {
     throw new Refusal(`At that time, page ${page} would be out of order.`, 'at');
   }
+}
+
+export function checkNoOverlap(app: AppRuntime, item: Item, log: Log): void {
+  const other =
+    item.kind === 'duration' && selectOverlappingRun(app.db, log, log.endAt ?? app.now());
+  if (!other) return;
+  const when = formatMoment(other.at, app.now(), app.status.getState().uses24h, other.offsetMin);
+  throw new Refusal(`That would overlap the ${item.name} that began ${when}.`, 'at');
 }

@@ -1,60 +1,78 @@
+import { insertGroup } from '@/db/group.queries';
+import { selectItems } from '@/db/item.queries';
 import { byLatestLog } from '@/lib/collections';
-import { CATALOG, POPULAR } from '@/lib/items/catalog';
+import { POPULAR } from '@/lib/items/catalogPicks';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
-import { search } from '@/lib/text/search';
-import { findByName, fold, tidy } from '@/lib/text/text';
+import { searchCatalog, searchOwn } from '@/lib/quickLog/matching';
+import { findByName, nameKey, tidy } from '@/lib/text/text';
 import { commit } from '@/services/commit';
-import { listGroups, removeGroup } from '@/services/groups/group.service';
+import { findGroup, listGroups, removeGroup } from '@/services/groups/group.service';
 import {
   addCatalogItem,
+  addItem,
   countItemLogs,
+  findItem,
+  getItem,
   listActivity,
   removeItem,
 } from '@/services/items/item.service';
-import { logItem, removeLogs } from '@/services/logs/logging.service';
+import { listMembers } from '@/services/lists/list.service';
+import { logAsDone, logItem } from '@/services/logs/logging.service';
+import { type PutBack, removeLogs } from '@/services/logs/removal.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { CatalogEntry, ItemActivity } from '@/types/item.types';
+import type { CatalogEntry, Item, ItemActivity, MemberActivity } from '@/types/item.types';
 import type { Log } from '@/types/log.types';
 
 const MAX_RECENT = 6;
 const MAX_FROM_CATALOG = 12;
 
+export type OwnMatch =
+  | { source: 'item'; name: string; activity: ItemActivity }
+  | { source: 'member'; name: string; member: MemberActivity; list: Item };
+
 export interface Matches {
-  own: ItemActivity[];
+  own: OwnMatch[];
   catalog: CatalogEntry[];
   /** The typed text as a new item, unless something already has that name. */
   custom: CatalogEntry | null;
 }
 
-type Candidate =
-  | { source: 'own'; name: string; activity: ItemActivity }
-  | { source: 'catalog'; name: string; entry: CatalogEntry };
-
 /** Before any typing, the matches are recent items and popular catalog entries. */
 export function findMatches(app: AppRuntime, text: string): Matches {
-  const own = listActivity(app).sort(byLatestLog);
-  const ownNames = new Set(own.map(({ item }) => fold(item.name)));
-  const isNew = (entry: CatalogEntry) => !ownNames.has(fold(entry.name));
+  const activities = listActivity(app).sort(byLatestLog);
+  const members = activities.flatMap(({ item }) =>
+    item.kind === 'list' ? memberMatches(app, item) : [],
+  );
+  const own = [...activities.map(itemMatch), ...members];
+  const ownNames = new Set(own.map((match) => nameKey(match.name)));
+  const isNew = (entry: CatalogEntry) => !ownNames.has(nameKey(entry.name));
 
   const name = tidy(text);
   if (name === '') {
-    const recent = own.filter(({ item }) => !item.hidden).slice(0, MAX_RECENT);
-    return { own: recent, catalog: POPULAR.filter(isNew), custom: null };
+    const recent = activities.filter(({ item }) => !item.hidden).slice(0, MAX_RECENT);
+    return { own: recent.map(itemMatch), catalog: POPULAR.filter(isNew), custom: null };
   }
 
-  // One search over both, so that a typo is forgiven only when neither matches as typed.
-  const candidates: Candidate[] = [
-    ...own.map((activity) => ({ source: 'own' as const, name: activity.item.name, activity })),
-    ...CATALOG.map((entry) => ({ source: 'catalog' as const, name: entry.name, entry })),
-  ];
-  const matches = search(candidates, name, (candidate) => candidate.name);
-  const catalog = matches.filter((match) => match.source === 'catalog').map(({ entry }) => entry);
+  const catalog = searchCatalog(name);
   const custom: CatalogEntry = { name, icon: ITEM_KINDS.item.icon, kind: 'item', group: null };
   return {
-    own: matches.filter((match) => match.source === 'own').map(({ activity }) => activity),
+    own: searchOwn(own, name, catalog),
     catalog: catalog.filter(isNew).slice(0, MAX_FROM_CATALOG),
     custom: isNew(custom) && !findByName(catalog, name) ? custom : null,
   };
+}
+
+export function itemMatch(activity: ItemActivity): OwnMatch {
+  return { source: 'item', name: activity.item.name, activity };
+}
+
+function memberMatches(app: AppRuntime, list: Item): OwnMatch[] {
+  return listMembers(app, list.id).map((member) => ({
+    source: 'member',
+    name: member.name,
+    member,
+    list,
+  }));
 }
 
 export interface FirstLog {
@@ -63,20 +81,32 @@ export interface FirstLog {
   newGroupId: string | null;
 }
 
-export function addAndLog(app: AppRuntime, entry: CatalogEntry): FirstLog {
+export function addAndLog(app: AppRuntime, entry: CatalogEntry, lastDoneAt?: number): FirstLog {
   const needsGroup = entry.group !== null && !findByName(listGroups(app), entry.group.name);
   return commit(app, () => {
     const item = addCatalogItem(app, entry);
-    return { log: logItem(app, item.id), newGroupId: needsGroup ? item.groupId : null };
+    const log = lastDoneAt === undefined ? logItem(app, item.id) : logAsDone(app, item, lastDoneAt);
+    return { log, newGroupId: needsGroup ? item.groupId : null };
   });
 }
 
-/** Takes back all that `addAndLog` made. An item that has been logged again since then stays. */
-export function undoAddAndLog(app: AppRuntime, { log, newGroupId }: FirstLog): void {
-  commit(app, () => {
-    removeLogs(app, [log.id]);
-    if (countItemLogs(app, log.itemId) > 0) return;
-    removeItem(app, log.itemId);
-    if (newGroupId) removeGroup(app, newGroupId);
+/** Takes back all that `addAndLog` made, but not an item or a group that has been used since. */
+export function undoAddAndLog(app: AppRuntime, { log, newGroupId }: FirstLog): PutBack {
+  const item = getItem(app, log.itemId);
+  const group = findGroup(app, newGroupId);
+
+  const putLogBack = commit(app, () => {
+    const putBack = removeLogs(app, [log.id]);
+    if (countItemLogs(app, item.id) === 0) removeItem(app, item.id);
+    const isGroupUsed = selectItems(app.db).some(({ groupId }) => groupId === newGroupId);
+    if (group && !isGroupUsed) removeGroup(app, group.id);
+    return putBack;
   });
+
+  return () =>
+    commit(app, () => {
+      if (group && !findGroup(app, group.id)) insertGroup(app.db, group);
+      if (!findItem(app, item.id)) addItem(app, item);
+      putLogBack();
+    });
 }

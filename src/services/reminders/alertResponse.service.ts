@@ -1,7 +1,7 @@
 import { selectLog } from '@/db/log.queries';
 import { parseAlertId } from '@/lib/reminders/alertId';
 import { commitOnce } from '@/services/commit';
-import { listItemStates, logsInOneTap } from '@/services/items/itemState.service';
+import { findItemState, logsInOneTap } from '@/services/items/itemState.service';
 import { stopDuration } from '@/services/logs/duration.service';
 import { changeLog, logItem } from '@/services/logs/logging.service';
 import { isFastLogOn } from '@/services/pro/plan.service';
@@ -40,7 +40,7 @@ function respondToReminder(app: AppRuntime, id: string, action: Action): ScreenR
 }
 
 function logFromAlert(app: AppRuntime, itemId: string): ScreenRequest | null {
-  const activity = listItemStates(app).find(({ item }) => item.id === itemId);
+  const activity = findItemState(app, itemId);
   if (!activity || activity.runningSince !== null) return { kind: 'openToday' };
   if (!logsInOneTap(activity)) return { kind: 'tapItem', id: itemId };
 

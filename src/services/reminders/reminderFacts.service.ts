@@ -1,15 +1,16 @@
-import { selectLogTimes } from '@/db/activity.queries';
+import { selectTimesIn } from '@/db/activity.queries';
 import { selectReminders } from '@/db/reminder.queries';
 import { finishedAt } from '@/lib/books/pace';
-import { latest } from '@/lib/collections';
+import { byLatestLog, latest } from '@/lib/collections';
 import { PRO_REMINDERS } from '@/lib/pro/features';
 import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
 import { recentSleep } from '@/lib/sleep/sessions';
 import { dayStart, LATEST_DAY_START_HOUR } from '@/lib/time/day';
+import { toLocal } from '@/lib/time/lived';
 import { listGroups } from '@/services/groups/group.service';
 import { listItemStates, logsInOneTap } from '@/services/items/itemState.service';
 import { isPro } from '@/services/pro/plan.service';
-import { dayAt, rangeOfDay } from '@/services/time/day.service';
+import { dayLived, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Group, ItemState } from '@/types/item.types';
 import type { Reminder } from '@/types/reminder.types';
@@ -46,6 +47,7 @@ export function withFacts(
       pausedByItem: own ? pauseOfItem(own) : null,
       logsInOneTap: own ? logsInOneTap(own) : false,
       lastAt: latest(watched.map(({ lastAt }) => lastAt)),
+      lastOffsetMin: [...watched].sort(byLatestLog)[0]?.lastOffsetMin ?? null,
       lastSavedAt: latest(watched.map(({ lastSavedAt }) => lastSavedAt)),
       goalMet: own && reminder.restAtGoal ? findGoalMet(app, own) : null,
       awakeSince: sleep?.end ?? null,
@@ -59,10 +61,13 @@ function pauseOfItem({ item, reading }: ItemState): ReminderFacts['pausedByItem'
 }
 
 /** Judged on the day of the latest log rather than today, so that a rest holds over midnight. */
-function findGoalMet(app: AppRuntime, { item, lastAt }: ItemState): ReminderFacts['goalMet'] {
-  if (lastAt === null || item.goalPerDay === null) return null;
-  const day = dayAt(app, lastAt);
-  const times = selectLogTimes(app.db, item.id, rangeOfDay(app, day).from);
+function findGoalMet(
+  app: AppRuntime,
+  { item, lastAt, lastOffsetMin }: ItemState,
+): ReminderFacts['goalMet'] {
+  if (lastAt === null || lastOffsetMin === null || item.goalPerDay === null) return null;
+  const day = dayLived(app, toLocal(lastAt, lastOffsetMin));
+  const times = selectTimesIn(app.db, item.id, rangeOfDay(app, day));
   return times.length >= item.goalPerDay
     ? { firstAt: Math.min(...times), nightEndsAt: dayStart(day + 1, LATEST_DAY_START_HOUR) }
     : null;

@@ -2,7 +2,8 @@ import { selectRoutineMembers } from '@/db/routine.queries';
 import { needsAnswer, type RoutineRun, type RoutineStep, toStep } from '@/lib/routines/steps';
 import { commit } from '@/services/commit';
 import { isOnToday, listItemStates } from '@/services/items/itemState.service';
-import { logItem, moveLogs, removeLogs } from '@/services/logs/logging.service';
+import { logItem, moveLogs } from '@/services/logs/logging.service';
+import { removeLogs } from '@/services/logs/removal.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { ItemState } from '@/types/item.types';
 

@@ -1,7 +1,8 @@
 import { selectItems } from '@/db/item.queries';
 import { replaceRoutineMembers, selectRoutineMembers } from '@/db/routine.queries';
 import { Refusal } from '@/lib/errors/refusal';
-import { CATALOG, type RoutineStarter } from '@/lib/items/catalog';
+import { CATALOG } from '@/lib/items/catalog';
+import type { RoutineStarter } from '@/lib/items/catalogPicks';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
 import { findByName, tidy } from '@/lib/text/text';
 import { commit } from '@/services/commit';
@@ -41,9 +42,12 @@ export function getRoutineDraft(app: AppRuntime, routineId: string): RoutineDraf
   return { routineId, name, icon, groupId, steps };
 }
 
-/** A list starts on its first member. */
-export function ownStep(app: AppRuntime, item: Item): StepDraft {
-  const [member] = listMembers(app, item.id);
+/** A list starts on its first member, unless another is given. */
+export function ownStep(
+  app: AppRuntime,
+  item: Item,
+  member: ListMember | undefined = listMembers(app, item.id)[0],
+): StepDraft {
   return { source: 'own', item, memberId: member?.id ?? null };
 }
 

@@ -1,9 +1,10 @@
-import { countLogsPerRange, selectLastTimeBefore } from '@/db/activity.queries';
-import { isAtOrAfter, latest } from '@/lib/collections';
+import { countLogsPerRange, selectLastLivedBefore } from '@/db/activity.queries';
+import { latest } from '@/lib/collections';
 import type { RoutineStep } from '@/lib/routines/steps';
 import { daysFrom, weekStart } from '@/lib/time/day';
-import { currentDay, dayAt, rangeOfDay } from '@/services/time/day.service';
+import { currentDay, dayAt, dayLived, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
+import type { Log } from '@/types/log.types';
 import type { Day } from '@/types/time.types';
 import { getSteps } from './routine.service';
 
@@ -42,21 +43,21 @@ function findLastCompletion(app: AppRuntime, steps: RoutineStep[], today: Day): 
   while (day !== null) {
     const { from, to } = rangeOfDay(app, day);
     const lastLogs: LastLog[] = stepsOn(app, steps, day).map(({ item, addedAt }) => ({
-      at: selectLastTimeBefore(app.db, item.id, to),
+      log: selectLastLivedBefore(app.db, item.id, to),
       addedAt,
     }));
-    const missing = lastLogs.find(({ at }) => !isAtOrAfter(at, from));
-    if (!missing) return latest(lastLogs.map(({ at }) => at));
+    const missing = lastLogs.find(({ log }) => log === null || log.localAt < from);
+    if (!missing) return latest(lastLogs.map(({ log }) => log && log.at));
     day = lastDayNotMissing(app, missing);
   }
   return null;
 }
 
-type LastLog = Pick<RoutineStep, 'addedAt'> & { at: number | null };
+type LastLog = Pick<RoutineStep, 'addedAt'> & { log: Pick<Log, 'at' | 'localAt'> | null };
 
 /** The day of the step's last log, or the day before it joined the routine if that is later. */
-function lastDayNotMissing(app: AppRuntime, { at, addedAt }: LastLog): Day | null {
-  const lastLogged = at === null ? null : dayAt(app, at);
+function lastDayNotMissing(app: AppRuntime, { log, addedAt }: LastLog): Day | null {
+  const lastLogged = log && dayLived(app, log.localAt);
   const beforeJoining = addedAt === null ? null : dayAt(app, addedAt) - 1;
   return latest([lastLogged, beforeJoining]);
 }

@@ -1,6 +1,7 @@
 import { countLogsPerRange, selectLogTimes } from '@/db/activity.queries';
 import { averageGapMinutes, countByHour, streakDays } from '@/lib/stats/stats';
 import { daysUpTo, weekStart } from '@/lib/time/day';
+import { latestTrueTime } from '@/lib/time/lived';
 import { currentDay, dayStartHour, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Day } from '@/types/time.types';
@@ -14,13 +15,16 @@ export interface PeriodCount {
   count: number;
 }
 
+function timesOf(app: AppRuntime, column: 'at' | 'localAt', itemId: string): number[] {
+  return selectLogTimes(app.db, column, itemId, latestTrueTime(app.now()));
+}
+
 export function getSummary(app: AppRuntime, itemId: string) {
-  const times = selectLogTimes(app.db, itemId);
+  const times = timesOf(app, 'at', itemId);
   return {
     total: times.length,
-    lastAt: times.at(-1) ?? null,
     averageGapMin: averageGapMinutes(times),
-    streak: streakDays(times, currentDay(app), dayStartHour(app)),
+    streak: streakDays(timesOf(app, 'localAt', itemId), currentDay(app), dayStartHour(app)),
   };
 }
 
@@ -41,6 +45,6 @@ export function getCounts(app: AppRuntime, itemId: string) {
   return {
     byDay: countPeriods(daysUpTo(today, DAYS_SHOWN), 1),
     byWeek: countPeriods(weeks, 7),
-    byHour: countByHour(selectLogTimes(app.db, itemId)),
+    byHour: countByHour(timesOf(app, 'localAt', itemId)),
   };
 }

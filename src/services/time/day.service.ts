@@ -1,6 +1,7 @@
-import { dayOf, dayRange } from '@/lib/time/day';
+import { dayOf } from '@/lib/time/day';
+import { livedDay, livedRange } from '@/lib/time/lived';
 import type { AppRuntime } from '@/types/app.types';
-import type { Day, TimeRange } from '@/types/time.types';
+import type { Day, LocalRange, LocalTime } from '@/types/time.types';
 
 // lib/day, with the user's "My day starts at" filled in.
 
@@ -16,6 +17,10 @@ export function currentDay(app: AppRuntime): Day {
   return dayAt(app, app.now());
 }
 
-export function rangeOfDay(app: AppRuntime, day: Day): TimeRange {
-  return dayRange(day, dayStartHour(app));
+export function rangeOfDay(app: AppRuntime, day: Day): LocalRange {
+  return livedRange(day, dayStartHour(app));
+}
+
+export function dayLived(app: AppRuntime, localAt: LocalTime): Day {
+  return livedDay(localAt, dayStartHour(app));
 }

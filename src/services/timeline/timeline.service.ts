@@ -1,4 +1,4 @@
-import { countLogsPerRange } from '@/db/activity.queries';
+import { countLogsAfter, countLogsPerRange } from '@/db/activity.queries';
 import {
   hasNoteWith,
   selectEntries,
@@ -7,6 +7,7 @@ import {
 } from '@/db/timeline.queries';
 import { search } from '@/lib/text/search';
 import { fold } from '@/lib/text/text';
+import { latestTrueTime } from '@/lib/time/lived';
 import { daysOfMonth } from '@/lib/time/month';
 import { rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -50,4 +51,9 @@ export function getMonthCounts(app: AppRuntime, dayInMonth: Day): Map<Day, numbe
   const ranges = days.map((day) => rangeOfDay(app, day));
   const counts = countLogsPerRange(app.db, ranges);
   return new Map(days.map((day, index) => [day, counts[index] ?? 0]));
+}
+
+/** How many logs a wrong clock has stamped ahead. */
+export function countLogsAhead(app: AppRuntime): number {
+  return countLogsAfter(app.db, latestTrueTime(app.now()));
 }

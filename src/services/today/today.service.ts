@@ -3,6 +3,7 @@ import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
 import { type Tile, toTile } from '@/lib/today/tile';
 import { listGroups } from '@/services/groups/group.service';
 import { isOnToday, listItemStates } from '@/services/items/itemState.service';
+import { getTotals } from '@/services/logs/amount.service';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { getStepsByRoutine } from '@/services/routines/routine.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -34,12 +35,18 @@ export interface Today {
 export function getToday(app: AppRuntime): Today {
   const items = listItemStates(app);
   const stepsByRoutine = getStepsByRoutine(app, items);
+  const totals = getTotals(app);
   const groups = listGroups(app);
   const allReminders = listReminders(app, items, groups);
 
   function tileOf(state: ItemState): Tile {
     const reminders = allReminders.filter(({ itemId }) => itemId === state.item.id);
-    return toTile(state, stepsByRoutine.get(state.item.id) ?? [], reminders);
+    return toTile(
+      state,
+      stepsByRoutine.get(state.item.id) ?? [],
+      reminders,
+      totals.get(state.item.id),
+    );
   }
 
   function toSection(group: Group | null): TodaySection {

@@ -5,13 +5,14 @@ import { isBounce } from '@/lib/logs/bounce';
 import { recentSleep, staleFrom } from '@/lib/sleep/sessions';
 import { alphabet } from '@/lib/text/text';
 import { formatClock, formatMoment } from '@/lib/time/dateText';
-import { dateOf } from '@/lib/time/day';
+import { dateOf, dayStart } from '@/lib/time/day';
 import { formatGap } from '@/lib/time/elapsed';
+import { latestTrueTime } from '@/lib/time/lived';
 import { commitOnce } from '@/services/commit';
 import { findItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
 import { isFastLogOn } from '@/services/pro/plan.service';
-import { currentDay, dayAt, rangeOfDay } from '@/services/time/day.service';
+import { currentDay, dayAt, dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import { getSuggestions } from '@/services/today/suggestion.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -29,7 +30,7 @@ export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEnt
   const now = app.now();
   const today = currentDay(app);
   const [todayCount = 0] = countLogsPerRange(app.db, [rangeOfDay(app, today)]);
-  const latest = listEntries(app, {}, LATEST_SHOWN);
+  const latest = listEntries(app, { upTo: latestTrueTime(now) }, LATEST_SHOWN);
   // In name order, so that a press does not shuffle the buttons.
   const buttons = getSuggestions(app)
     .filter(({ item }) => item.kind === 'item')
@@ -44,9 +45,12 @@ export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEnt
       from,
       count,
       countLabel: `${count === 1 ? 'log' : 'logs'} on ${format(dateOf(day), 'EEE')}`,
-      latest: latest.map(({ itemName, at }) => ({
+      latest: latest.map(({ itemName, at, localAt, offsetMin }) => ({
         name: itemName,
-        when: dayAt(app, at) === day ? formatClock(at, uses24h) : formatMoment(at, from, uses24h),
+        when:
+          dayLived(app, localAt) === day
+            ? formatClock(at, uses24h, offsetMin)
+            : formatMoment(at, from, uses24h, offsetMin),
       })),
       ...(sleep && {
         sleep: {
@@ -60,9 +64,8 @@ export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEnt
     };
   }
 
-  const dayTurns = Array.from(
-    { length: DAYS_AHEAD },
-    (_, ahead) => rangeOfDay(app, today + ahead).to,
+  const dayTurns = Array.from({ length: DAYS_AHEAD }, (_, ahead) =>
+    dayStart(today + ahead + 1, dayStartHour(app)),
   );
   const changes = lastSleep ? [...dayTurns, staleFrom(lastSleep)] : dayTurns;
   return [

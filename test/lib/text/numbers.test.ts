@@ -8,6 +8,9 @@ test.each([
   ['2.', 2],
   ['0,125', 0.125],
   ['1 500', 1500],
+  ['٢٥٠', 250],
+  ['۲٫۵', 2.5],
+  ['２５０', 250],
   ['', null],
 ])('the amount "%s" is %s', (text, expected) => {
   expect(parseDecimal(text, 'amount')).toBe(expected);

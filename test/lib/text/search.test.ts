@@ -1,5 +1,6 @@
 import { CATALOG } from '@/lib/items/catalog';
 import { search } from '@/lib/text/search';
+import { fold } from '@/lib/text/text';
 
 const NAMES = CATALOG.map((entry) => entry.name);
 const find = (query, names = NAMES) => search(names, query, (name) => name);
@@ -30,4 +31,13 @@ test('three typos are too many', () => {
 
 test('a curly apostrophe finds a straight one', () => {
   expect(find('o’b', ["O'Brien"])).toEqual(["O'Brien"]);
+});
+
+test.each([
+  ['sua', 'Sữa'],
+  ['fussball', 'Fußball'],
+  ['ｔｅａ', 'Tea'],
+  ['قهوة', 'قَهْوَة'],
+])('"%s" is another way to write %s', (query, name) => {
+  expect(fold(query)).toBe(fold(name));
 });

@@ -1,4 +1,4 @@
-import { dayOf, dayRange, weekStart } from '@/lib/time/day';
+import { dayOf, dayStart, weekStart } from '@/lib/time/day';
 import { at, HOUR } from '../../support/time';
 
 const day = (date) => dayOf(at(`${date}T12:00`), 0);
@@ -17,15 +17,13 @@ test.each([
   ['2027-03-28', 23],
   ['2026-10-25', 25],
 ])('%s, when the clocks change, has %i hours', (date, hours) => {
-  const { from, to } = dayRange(day(date), 0);
-
-  expect(to - from).toBe(hours * HOUR);
+  expect(dayStart(day(date) + 1, 0) - dayStart(day(date), 0)).toBe(hours * HOUR);
 });
 
 test.each(['2027-03-27', '2027-03-28', '2026-10-24', '2026-10-25'])(
   'with a start in the hour that is skipped or repeated, both ends of %s belong to it',
   (date) => {
-    const { from, to } = dayRange(day(date), 2);
+    const [from, to] = [dayStart(day(date), 2), dayStart(day(date) + 1, 2)];
 
     expect([dayOf(from, 2), dayOf(to - 1, 2)]).toEqual([day(date), day(date)]);
   },

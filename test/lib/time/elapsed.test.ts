@@ -13,8 +13,12 @@ test.each([
   expect(formatAgo(0, elapsed)).toBe(expected);
 });
 
-test('a log ahead of a clock that was set back reads "just now"', () => {
-  expect(formatAgo(HOUR, 0)).toBe('just now');
+test('a log just ahead of a clock that was put right reads "just now"', () => {
+  expect(formatAgo(2 * MINUTE, 0)).toBe('just now');
+});
+
+test('a log well ahead of the clock says so', () => {
+  expect(formatAgo(HOUR, 0)).toBe('in the future');
 });
 
 test('a gap agrees with the clock times shown', () => {

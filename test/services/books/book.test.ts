@@ -8,7 +8,8 @@ import {
   getShelf,
 } from '@/services/books/reading.service';
 import { newLogDraft, saveLogDraft } from '@/services/logs/logDraft.service';
-import { moveLogs, removeLogs } from '@/services/logs/logging.service';
+import { moveLogs } from '@/services/logs/logging.service';
+import { removeLogs } from '@/services/logs/removal.service';
 import { currentDay } from '@/services/time/day.service';
 import { getToday } from '@/services/today/today.service';
 import { addAudiobook, addPaperBook, editLog, logAt } from '../../support/fixtures';

@@ -86,3 +86,14 @@ test('a group can move up', () => {
 
   expect(listGroups(app).map((group) => group.name)).toEqual(['Drinks', 'Pets', 'Home']);
 });
+
+test('names that differ in an accent are different names', () => {
+  const app = createTestApp();
+  addItem(app, { name: 'Sữa' });
+
+  expect(addItem(app, { name: 'Sửa' }).name).toBe('Sửa');
+});
+
+test('a name of invisible characters is refused', () => {
+  expect(() => addItem(createTestApp(), { name: '\u200b\u3164' })).toThrow('Give it a name.');
+});

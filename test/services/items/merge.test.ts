@@ -98,7 +98,6 @@ describe('merged lists', () => {
 test.each([
   [{ kind: 'item' }, { kind: 'duration' }, 'A (item) and B (duration) are different kinds.'],
   [{ kind: 'routine' }, { kind: 'routine' }, 'Books and routines can’t be merged.'],
-  [{ unit: 'ml' }, { unit: 'cups' }, 'A (ml) and B (cups) have different units.'],
   [{ kind: 'duration' }, { kind: 'duration' }, 'A and B are running. Stop all but one first.'],
 ])('merging %j with %j is refused: %s', (first, second, message) => {
   const app = createTestApp();
@@ -106,4 +105,15 @@ test.each([
   [a, b].filter(({ kind }) => kind === 'duration').forEach((item) => logItem(app, item.id));
 
   expect(() => mergeItems(app, a.id, [b.id])).toThrow(message);
+});
+
+test('merged logs keep their own units', () => {
+  const app = createTestApp();
+  const water = addItem(app, { name: 'Water', unit: 'ml', usualAmount: 250 });
+  const tap = addItem(app, { name: 'Tap water', unit: 'cups', usualAmount: 2 });
+  [water, tap].forEach(({ id }) => logItem(app, id));
+
+  mergeItems(app, water.id, [tap.id]);
+
+  expect(listEntries(app).map(describeDetails)).toEqual(['2 cups', '250 ml']);
 });

@@ -102,3 +102,13 @@ test('deleting a list takes its picks and mixes with it', () => {
 
   expect([countRows(app, 'logs'), countRows(app, 'mixParts')]).toEqual([0, 0]);
 });
+
+test('a member cannot be renamed into the twin of one that has left', () => {
+  const app = createTestApp();
+  const snack = addList(app, 'Snack', ['Apple', 'Nuts']);
+  logItem(app, snack.id, { memberId: snack.ids.Nuts });
+
+  expect(() => setMembers(app, snack.id, [{ memberId: snack.ids.Apple, name: 'nuts' }])).toThrow(
+    '“Nuts” has been in this list',
+  );
+});

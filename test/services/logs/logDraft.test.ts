@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { addItem, removeItem } from '@/services/items/item.service';
-import { getLog, logItem, removeLogs } from '@/services/logs/logging.service';
+import { getLog, logItem } from '@/services/logs/logging.service';
+import { removeLogs } from '@/services/logs/removal.service';
 import { draftPhoto } from '@/services/photos/photo.service';
 import { editLog, newPhoto } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';

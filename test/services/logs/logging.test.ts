@@ -1,5 +1,6 @@
 import { addItem, changeItem } from '@/services/items/item.service';
-import { changeLog, getLog, logItem, moveLogs, removeLogs } from '@/services/logs/logging.service';
+import { changeLog, getLog, logItem, moveLogs } from '@/services/logs/logging.service';
+import { removeLogs } from '@/services/logs/removal.service';
 import { createTestApp } from '../../support/testApp';
 import { at, MINUTE } from '../../support/time';
 

@@ -1,5 +1,5 @@
 import { ProRequired } from '@/lib/errors/refusal';
-import { ROUTINE_STARTERS } from '@/lib/items/catalog';
+import { ROUTINE_STARTERS } from '@/lib/items/catalogPicks';
 import { describeRun } from '@/lib/routines/routineText';
 import { addItem, changeItem, getItem, removeItem } from '@/services/items/item.service';
 import { setMembers } from '@/services/lists/list.service';

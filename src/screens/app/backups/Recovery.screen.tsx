@@ -1,8 +1,8 @@
-import { reloadAppAsync } from 'expo';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { type Action, Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { ToastFloor } from '@/components/overlays/ToastFloor';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { BarePage } from '@/layouts/Bare.layout';
@@ -19,10 +19,10 @@ export function RecoveryScreen() {
   return (
     <BarePage
       footer={
-        <>
+        <ToastFloor className="gap-2 pt-4">
           <Button label="Restore from a file" onPress={() => restore('pickFile')} />
           <Button variant="secondary" {...wayOn} />
-        </>
+        </ToastFloor>
       }
     >
       <View className="items-center gap-2 px-2">
@@ -50,7 +50,7 @@ function useProblem(): { title: string; message: string; wayOn: Action } {
     return {
       title: 'Awhile can’t open your data',
       message: `${openFailure}\nNothing has been deleted, and a restore keeps the file. Don’t uninstall the app.`,
-      wayOn: { label: 'Try again', onPress: reloadAppAsync },
+      wayOn: { label: 'Try again', onPress: app.device.restart },
     };
   }
   if (isMissing) {

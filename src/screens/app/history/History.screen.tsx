@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Hint } from '@/components/Text';
 import { Page } from '@/layouts/Page.layout';
-import { dayRange } from '@/lib/time/day';
+import { livedRange } from '@/lib/time/lived';
 import { LogList } from '@/screens/shared/components/LogList';
 import { useSetting } from '@/stores/useApp';
 import { useCurrentDay } from '@/stores/useClock';
@@ -19,7 +19,7 @@ export function HistoryScreen() {
   return (
     <Page title="History" scrolls={false}>
       <LogList
-        filter={{ range: dayRange(day, startHour) }}
+        filter={{ range: livedRange(day, startHour) }}
         hasDayHeadings={false}
         header={
           <View className="gap-4 pt-4 pb-2">

@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/types/navigation.types';
 import { DeleteItemButton } from './components/DeleteItemButton';
 import { ItemFields } from './components/ItemFields';
 import { ItemSwitches } from './components/ItemSwitches';
+import { LogButtons } from './components/LogButtons';
 import { RecentLogs } from './components/RecentLogs';
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
@@ -48,7 +49,9 @@ function ItemPage({ item }: { item: Item }) {
       headerAction={<IconButton icon={ChartColumn} label="Stats" onPress={openStats} />}
       footer={isDirty && <Button label="Save" onPress={save} />}
     >
-      <SummaryCard itemId={item.id} />
+      <SummaryCard itemId={item.id}>
+        <LogButtons item={item} />
+      </SummaryCard>
       <RemindersSection itemId={item.id} groupId={null} />
       <ItemFields control={control} />
       <ItemSwitches item={item} />

@@ -7,6 +7,7 @@ import { TextField } from '@/components/fields/TextField';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
+import { amountLabel } from '@/lib/logs/amountText';
 import { PhotoField } from '@/screens/app/photos/components/PhotoField';
 import { PlaceField } from '@/screens/app/places/components/PlaceField';
 import { Deleted } from '@/screens/shared/components/Deleted';
@@ -45,7 +46,7 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
   const { control } = form;
   const { isDirty } = form.formState;
   const leave = useLeaveGuard(isDirty);
-  const { logId, page } = defaultValues;
+  const { logId, page, unit } = defaultValues;
 
   const save = useSubmit(form, (draft) => {
     saveLogDraft(app, draft);
@@ -69,7 +70,7 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
           <TextField
             control={control}
             name="amount"
-            label={item.unit ? `Amount (${item.unit})` : 'Amount'}
+            label={amountLabel(unit)}
             inputMode="decimal"
           />
         ) : (

@@ -8,6 +8,7 @@ import { findItem } from '@/services/items/item.service';
 import { useRead } from '@/stores/useRead';
 import type { ScreenProps } from '@/types/navigation.types';
 import { FourWeeksCard } from './components/FourWeeksCard';
+import { RunButtons } from './components/RunButtons';
 import { TodaysSteps } from './components/TodaysSteps';
 
 export function RoutineScreen({ route, navigation }: ScreenProps<'Routine'>) {
@@ -18,6 +19,7 @@ export function RoutineScreen({ route, navigation }: ScreenProps<'Routine'>) {
   return (
     <Page
       title={routine.name}
+      footer={<RunButtons routine={routine} />}
       headerAction={
         <IconButton
           icon={Pencil}

@@ -5,15 +5,13 @@ import { BackupBanner } from '@/screens/app/backups/components/BackupBanner';
 import { BlockedBanner } from '@/screens/app/reminders/components/BlockedBanner';
 import { getToday } from '@/services/today/today.service';
 import { useRead } from '@/stores/useRead';
+import { AheadBanner } from './components/AheadBanner';
 import { AwakeCard } from './components/AwakeCard';
 import { FollowUpBanner } from './components/FollowUpBanner';
 import { GroupSection } from './components/GroupSection';
 import { NoTiles } from './components/NoTiles';
 import { NowCard } from './components/NowCard';
 import { RunningDock } from './components/RunningDock';
-
-/** Lets the last tiles scroll clear of a toast. */
-const MIN_END_SPACE = 104;
 
 export function TodayScreen() {
   const { sections, running, hasItems } = useRead(getToday);
@@ -26,6 +24,7 @@ export function TodayScreen() {
         <BlockedBanner />
         <FollowUpBanner />
         <BackupBanner />
+        <AheadBanner />
         <NowCard tiles={tiles} />
         <AwakeCard />
         {sections.map((section) => (
@@ -34,10 +33,10 @@ export function TodayScreen() {
         {tiles.length === 0 ? (
           <NoTiles hasItems={hasItems} />
         ) : (
-          <View style={{ height: Math.max(dockHeight, MIN_END_SPACE) }} />
+          <View style={{ height: dockHeight }} />
         )}
       </Page>
-      <RunningDock running={running} height={dockHeight} onHeight={setDockHeight} />
+      <RunningDock running={running} onHeight={setDockHeight} />
     </>
   );
 }

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { formatDay } from '@/lib/time/dateText';
-import { dayOf } from '@/lib/time/day';
+import { livedDay } from '@/lib/time/lived';
 import { useSetting } from '@/stores/useApp';
 import { useCurrentDay } from '@/stores/useClock';
 import type { LogEntry, LogFilter } from '@/types/log.types';
+import type { LocalTime } from '@/types/time.types';
 import { usePagedEntries } from '../hooks/usePagedEntries';
 import { LogRow } from './LogRow';
 
@@ -37,7 +38,7 @@ export function LogList({ filter, header, empty, hasDayHeadings = true, renderRo
       onEndReachedThreshold={2}
       renderItem={({ item: entry, index }) => (
         <View className="pb-2">
-          {hasDayHeadings && <DayHeading at={entry.at} above={entries[index - 1]?.at} />}
+          {hasDayHeadings && <DayHeading at={entry.localAt} above={entries[index - 1]?.localAt} />}
           {renderRow ? renderRow(entry) : <LogRow entry={entry} />}
         </View>
       )}
@@ -46,11 +47,11 @@ export function LogList({ filter, header, empty, hasDayHeadings = true, renderRo
 }
 
 /** Names the day of `at`, unless the row above is of the same day. */
-function DayHeading({ at, above }: { at: number; above: number | undefined }) {
+function DayHeading({ at, above }: { at: LocalTime; above: LocalTime | undefined }) {
   const startHour = useSetting('dayStartHour');
   const today = useCurrentDay();
-  const day = dayOf(at, startHour);
-  if (above !== undefined && dayOf(above, startHour) === day) return null;
+  const day = livedDay(at, startHour);
+  if (above !== undefined && livedDay(above, startHour) === day) return null;
 
   return (
     <Text role="heading" variant="strong" tone="muted" className="px-2 pt-3 pb-2">

@@ -5,11 +5,11 @@ import { Badge } from '@/components/Badge';
 import { IconChip } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useIsCramped } from '@/components/useIsCramped';
-import { describeDetails, describeGap } from '@/lib/logs/logText';
+import { describeAgo, describeDetails, describeGap, describeMark } from '@/lib/logs/logText';
 import { countOf, joinParts } from '@/lib/text/text';
 import { formatClock } from '@/lib/time/dateText';
 import { useStatus } from '@/stores/useApp';
-import { useAgo } from '@/stores/useClock';
+import { useClock } from '@/stores/useClock';
 import type { LogEntry } from '@/types/log.types';
 import { useLogActions } from '../hooks/useLogActions';
 
@@ -22,13 +22,14 @@ interface LogRowProps {
 
 export function LogRow({ entry, isSelected = false, onPress }: LogRowProps) {
   const { edit } = useLogActions();
-  const clock = formatClock(entry.at, useStatus('uses24h'));
+  const clock = formatClock(entry.at, useStatus('uses24h'), entry.offsetMin);
   const isCramped = useIsCramped();
-  const ago = useAgo(entry.at);
+  const ago = useClock((now) => describeAgo(entry, now));
+  const mark = describeMark(entry);
   const gap = describeGap(entry);
   const photos = entry.photoCount > 0 && countOf(entry.photoCount, 'photo');
   const details = joinParts([describeDetails(entry), photos]);
-  const spoken = [entry.itemName, clock, ago, gap, entry.early && 'early', details, entry.note];
+  const spoken = [entry.itemName, clock, ago, gap, mark, details, entry.note];
 
   return (
     <Pressable
@@ -48,7 +49,7 @@ export function LogRow({ entry, isSelected = false, onPress }: LogRowProps) {
           <Text numberOfLines={2} className="shrink font-semibold">
             {entry.itemName}
           </Text>
-          {entry.early && <Badge label="early" tone="warning" />}
+          {mark !== null && <Badge label={mark} tone="warning" />}
           <Text variant="detail" tone="muted" className="ml-auto shrink-0 tabular-nums">
             {clock}
           </Text>

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useConfirm } from '@/components/overlays/confirm';
-import { removeLogs } from '@/services/logs/logging.service';
+import { useToasts } from '@/components/overlays/useToasts';
+import { getItem } from '@/services/items/item.service';
+import { getLog } from '@/services/logs/logging.service';
+import { removeLogs } from '@/services/logs/removal.service';
 import { useApp } from '@/stores/useApp';
 import { useAttempt } from './useAttempt';
 
@@ -8,18 +11,21 @@ export function useLogActions() {
   const app = useApp();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const toasts = useToasts();
   const attempt = useAttempt();
 
-  async function remove(logId: string, onRemoved?: () => void) {
+  async function remove(logId: string) {
     const isSure = await confirm({
       title: 'Delete this log?',
-      message: 'Its note and photos go with it. This can’t be undone.',
+      message: 'Its note and photos go with it.',
       confirmLabel: 'Delete log',
     });
     if (!isSure) return;
     await attempt(() => {
-      removeLogs(app, [logId]);
-      onRemoved?.();
+      const { name } = getItem(app, getLog(app, logId).itemId);
+      const putBack = removeLogs(app, [logId]);
+      const undo = { label: 'Undo', onPress: () => attempt(putBack) };
+      return toasts.show({ title: `Deleted a log of ${name}`, actions: [undo] });
     });
   }
 

@@ -9,6 +9,8 @@ export interface SheetParams {
   Page: { bookId: string };
   Steps: { routineId: string };
   Run: { routineId: string; logIds: string[] };
+  Earlier: { logIds: string[]; moves: 'at' | 'endAt' };
+  Ask: { logId: string };
   Where: { logIds: string[] };
 }
 

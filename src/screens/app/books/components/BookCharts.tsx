@@ -3,7 +3,8 @@ import { LineCard } from '@/components/charts/LineCard';
 import { describeOutlook } from '@/lib/books/bookText';
 import { countOf } from '@/lib/text/text';
 import { formatDate } from '@/lib/time/dateText';
-import { dayOf, dayStart } from '@/lib/time/day';
+import { dayStart } from '@/lib/time/day';
+import { livedDay } from '@/lib/time/lived';
 import type { ReadingDetail } from '@/services/books/reading.service';
 import { useSetting } from '@/stores/useApp';
 import { useCurrentDay } from '@/stores/useClock';
@@ -15,8 +16,11 @@ export function BookCharts({ reading, pace, entries, pagesByDay }: ReadingDetail
   if (!pace || !first || !latest) return null;
 
   const isUnderWay = pace.daysLeft > 0;
-  const firstDate = formatDate(dayOf(first.at, startHour), today);
-  const lastDate = formatDate(isUnderWay ? pace.finishDay : dayOf(latest.at, startHour), today);
+  const firstDate = formatDate(livedDay(first.localAt, startHour), today);
+  const lastDate = formatDate(
+    isUnderWay ? pace.finishDay : livedDay(latest.localAt, startHour),
+    today,
+  );
   const bestDay = Math.max(...pagesByDay.map(({ count }) => count));
 
   return (

@@ -25,7 +25,7 @@ export function BookEntries({ book, entries, earlierReads }: ReadingDetail & { b
           <Row
             key={entry.id}
             title={describeDetails(entry)}
-            detail={formatWhen(entry.at)}
+            detail={formatWhen(entry.at, entry.offsetMin)}
             onPress={() => edit(entry.id)}
           />
         ))}

@@ -57,7 +57,8 @@ export function PageForm({ form, book, reading, onLeave }: PageFormProps) {
     const log = logPage(app, book.id, page);
     form.reset();
     onLeave?.();
-    announce([log], { title: `${book.name}, page ${log.page}`, describe: describeProgress });
+    const title = `${book.name}, page ${log.page}`;
+    announce([log], { title, name: title, describe: describeProgress });
   });
 
   function fixLastEntry() {

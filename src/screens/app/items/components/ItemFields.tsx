@@ -1,14 +1,18 @@
 import { type Control, useWatch } from 'react-hook-form';
 import { Card } from '@/components/Card';
+import { ChoiceChips } from '@/components/fields/ChoiceChips';
+import { Field } from '@/components/fields/Field';
 import { IntervalField } from '@/components/fields/IntervalField';
 import { NameField } from '@/components/fields/NameField';
 import { TextField } from '@/components/fields/TextField';
 import { GroupField } from '@/screens/app/groups/components/GroupField';
 import type { ItemDraft } from '@/services/items/itemDraft.service';
+import { AmountFields } from './AmountFields';
+import { LastDoneField } from './LastDoneField';
 import { MembersField } from './MembersField';
 
 export function ItemFields({ control }: { control: Control<ItemDraft> }) {
-  const [kind, totalPages] = useWatch({ control, name: ['kind', 'totalPages'] });
+  const [itemId, kind, totalPages] = useWatch({ control, name: ['itemId', 'kind', 'totalPages'] });
   return (
     <>
       <Card>
@@ -19,6 +23,7 @@ export function ItemFields({ control }: { control: Control<ItemDraft> }) {
           <TextField control={control} name="totalPages" label="Total pages" inputMode="numeric" />
         )}
       </Card>
+      {itemId === null && kind !== 'list' && <LastDoneField control={control} />}
       {kind !== 'book' && (
         <Card>
           <TextField
@@ -35,15 +40,18 @@ export function ItemFields({ control }: { control: Control<ItemDraft> }) {
             hint="The pause you want between logs. A log made sooner is still saved, and marked early."
             units={['minute', 'hour', 'day']}
           />
-          <TextField
-            control={control}
-            name="unit"
-            label="Unit"
-            placeholder="ml, mg, km"
-            autoCapitalize="none"
-          />
+          {kind === 'duration' && (
+            <Field label="Count time since" hint="For its elapsed time, cooldown and reminders.">
+              <ChoiceChips
+                control={control}
+                name="countsFrom"
+                choices={{ end: 'Its end', start: 'Its start' }}
+              />
+            </Field>
+          )}
         </Card>
       )}
+      {kind !== 'book' && <AmountFields control={control} />}
     </>
   );
 }

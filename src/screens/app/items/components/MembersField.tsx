@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { type Control, useController } from 'react-hook-form';
+import { type Control, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Field } from '@/components/fields/Field';
@@ -8,17 +8,29 @@ import { Input } from '@/components/fields/Input';
 import { FREE_LIST_MEMBERS } from '@/lib/pro/slots';
 import { useProGate } from '@/screens/app/pro/hooks/useProGate';
 import type { ItemDraft } from '@/services/items/itemDraft.service';
+import { listRenamedMembers } from '@/services/lists/list.service';
+import { useRead } from '@/stores/useRead';
 
 export function MembersField({ control }: { control: Control<ItemDraft> }) {
   const { field, fieldState } = useController({ control, name: 'members' });
   const { value: members, onChange } = field;
+  const itemId = useWatch({ control, name: 'itemId' });
+  const renamed = useRead(listRenamedMembers, itemId, members);
   const withPro = useProGate();
   const add = () => onChange([...members, { memberId: null, name: '' }]);
-  const rename = (renamed: number, name: string) =>
-    onChange(members.map((member, index) => (index === renamed ? { ...member, name } : member)));
+  const rename = (position: number, name: string) =>
+    onChange(members.map((member, index) => (index === position ? { ...member, name } : member)));
 
   return (
-    <Field label="Members" error={fieldState.error}>
+    <Field
+      label="Members"
+      hint={
+        renamed.length > 0
+          ? `The logs of ${renamed.join(' and ')} will take the new name too.`
+          : undefined
+      }
+      error={fieldState.error}
+    >
       {members.map(({ name }, index) => (
         <View key={index} className="flex-row items-center">
           <Input

@@ -8,9 +8,9 @@ import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
 import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { findReading } from '@/services/books/reading.service';
 import { findRunningLog, resumeDuration, stopDuration } from '@/services/logs/duration.service';
-import { changeLog, logItem } from '@/services/logs/logging.service';
+import { logItem } from '@/services/logs/logging.service';
 import { useApp } from '@/stores/useApp';
-import type { Item } from '@/types/item.types';
+import type { Item, ListMember } from '@/types/item.types';
 
 /** What tapping and holding an item do, wherever it is shown. */
 export function useItemActions() {
@@ -22,7 +22,7 @@ export function useItemActions() {
   const routines = useRunRoutine();
 
   function log(item: Item) {
-    announce([logItem(app, item.id)], { title: describeLogged(item) });
+    announce([logItem(app, item.id)], describeLogged(item));
   }
 
   function startOrStop(item: Item) {
@@ -30,9 +30,10 @@ export function useItemActions() {
     if (!running) return log(item);
     announce([stopDuration(app, running)], {
       title: `Stopped ${item.name}`,
+      name: `the stop of ${item.name}`,
       describe: ({ at, endAt }) => `Lasted ${formatGap(at, endAt ?? at)}`,
       undo: () => resumeDuration(app, running.id),
-      moveTo: (endAt) => [changeLog(app, running.id, { endAt })],
+      moves: 'endAt',
     });
   }
 
@@ -64,5 +65,14 @@ export function useItemActions() {
     else openItem(item);
   }
 
-  return { tap: (item: Item) => attempt(() => tap(item)), hold };
+  function logMember(list: Item, member: ListMember) {
+    const name = `${list.name}: ${member.name}`;
+    announce([logItem(app, list.id, { memberId: member.id })], describeLogged({ ...list, name }));
+  }
+
+  return {
+    tap: (item: Item) => attempt(() => tap(item)),
+    logMember: (list: Item, member: ListMember) => attempt(() => logMember(list, member)),
+    hold,
+  };
 }

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
+import { describeLogged } from '@/lib/items/itemText';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
 import { DeletedSheet } from '@/screens/shared/components/Deleted';
 import type { SheetParams } from '@/screens/shared/hooks/useOpenSheet';
@@ -24,12 +25,16 @@ export function MixSheet({ listId }: SheetParams['Mix']) {
   const save = useSubmit(form, ({ mix }) => {
     const log = logMix(app, listId, mix);
     close();
-    announce([log], { title: `Logged ${list?.name} mix` });
+    announce([log], describeLogged({ kind: 'list', name: `${list?.name} mix` }));
   });
 
   if (!list) return <DeletedSheet />;
   return (
-    <Sheet title={`${list.name} mix`} detail="Several members in one log" hasChanges={isDirty}>
+    <Sheet
+      title={`${list.name} mix`}
+      detail={list.unit ? `Amounts in ${list.unit}` : 'Several members in one log'}
+      hasChanges={isDirty}
+    >
       <MixSteppers control={form.control} name="mix" members={members} />
       <Button label="Log mix" onPress={save} />
     </Sheet>

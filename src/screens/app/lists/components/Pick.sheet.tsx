@@ -7,34 +7,28 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
+import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { DeletedSheet } from '@/screens/shared/components/Deleted';
-import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
 import { type SheetParams, useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { findItem } from '@/services/items/item.service';
 import { listMembers } from '@/services/lists/list.service';
-import { logItem } from '@/services/logs/logging.service';
-import { useApp } from '@/stores/useApp';
 import { useAgo } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 import type { MemberActivity } from '@/types/item.types';
 
 export function PickSheet({ listId }: SheetParams['Pick']) {
-  const app = useApp();
   const openSheet = useOpenSheet();
   const close = useCloseSheet();
-  const attempt = useAttempt();
-  const announce = useAnnounceLogs();
+  const { logMember } = useItemActions();
   const openItem = useOpenItem();
   const members = useRead(listMembers, listId);
   const list = useRead(findItem, listId);
   if (!list) return <DeletedSheet />;
 
   const pick = (member: MemberActivity) => {
-    const log = logItem(app, listId, { memberId: member.id });
     close();
-    announce([log], { title: `Logged ${list.name}: ${member.name}` });
+    void logMember(list, member);
   };
 
   function switchToMix() {
@@ -46,7 +40,7 @@ export function PickSheet({ listId }: SheetParams['Pick']) {
     <Sheet title={list.name} detail="Pick one to log it">
       <RowGroup>
         {members.map((member) => (
-          <MemberRow key={member.id} member={member} onPress={() => attempt(() => pick(member))} />
+          <MemberRow key={member.id} member={member} onPress={() => pick(member)} />
         ))}
       </RowGroup>
       <ButtonRow>

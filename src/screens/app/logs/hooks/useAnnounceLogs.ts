@@ -1,78 +1,57 @@
-import type { Action } from '@/components/Button';
-import type { ToastContent } from '@/components/overlays/ToastCard';
-import { useToasts } from '@/components/overlays/useToasts';
-import { BACKDATES } from '@/lib/logs/backdating';
-import { describeGap } from '@/lib/logs/logText';
-import { joinParts } from '@/lib/text/text';
-import { formatClock } from '@/lib/time/dateText';
+import { describeNewLog } from '@/lib/logs/logText';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
 import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { getItem } from '@/services/items/item.service';
-import { moveLogs, removeLogs } from '@/services/logs/logging.service';
+import { removeLogs } from '@/services/logs/removal.service';
+import { findEntry } from '@/services/timeline/timeline.service';
+import type { Tap } from '@/stores/burst.store';
 import { useApp } from '@/stores/useApp';
 import type { Log } from '@/types/log.types';
+import { useBurstToast } from './useBurstToast';
 
-interface Announcement {
-  title: string;
-  /** Each of these four has a default that suits a plain log. */
-  describe?: (log: Log) => string;
-  undo?: () => void;
-  edit?: () => void;
-  moveTo?: (at: number) => Log[];
-  extras?: Action[];
-}
+/** What is left out has a default that suits a plain log. */
+type Announcement = Pick<Tap, 'title' | 'name'> &
+  Partial<Tap> & {
+    /** Asks what else the tap needs, before the toast. */
+    askMore?: () => Promise<void>;
+  };
 
-/** Confirms logs that were just saved: a haptic, and a toast with Undo, Edit and the time chips. */
+/** Confirms logs that were just saved: a haptic, the questions that their items ask, then the toast. */
 export function useAnnounceLogs() {
   const app = useApp();
-  const openSheet = useOpenSheet();
-  const toasts = useToasts();
   const attempt = useAttempt();
-  const logActions = useLogActions();
+  const burst = useBurstToast();
+  const openSheet = useOpenSheet();
+  const { edit } = useLogActions();
 
-  function toToast(logs: Log[], announcement: Announcement, news?: string): ToastContent {
-    const [first] = logs;
-    const ids = logs.map((log) => log.id);
-    const {
-      describe = describeGap,
-      undo = () => removeLogs(app, ids),
-      edit = () => first && logActions.edit(first.id),
-      moveTo = (at: number) => moveLogs(app, ids, at),
-    } = announcement;
-
-    function backdate(at: number) {
-      const moved = `Moved to ${formatClock(at, app.status.getState().uses24h)}`;
-      return attempt(() => toasts.show(toToast(moveTo(at), announcement, moved)), {
-        onRefusal: ({ message }) =>
-          toasts.show({ ...toToast(logs, announcement), isError: true, detail: message }),
-      });
+  // A duration is asked where when it starts, and how much when it stops.
+  async function askQuestions(logs: Log[]) {
+    for (const { id, itemId, state } of logs) {
+      const { asks } = getItem(app, itemId);
+      const isMix = Boolean(findEntry(app, id)?.mix.length);
+      const hasQuestion = asks === 'scale' || (asks === 'amount' && !isMix);
+      if (hasQuestion && state === 'done') await openSheet('Ask', { logId: id });
     }
-    const backdates = BACKDATES.map(({ label, ms }) => ({
-      label,
-      onPress: () => backdate(app.now() - ms),
-    }));
-
-    return {
-      title: announcement.title,
-      detail: joinParts([news, first && describe(first)]),
-      mark: logs.some((log) => log.early) ? 'early' : undefined,
-      actions: [
-        { label: 'Undo', onPress: () => attempt(undo) },
-        { label: 'Edit', onPress: edit },
-      ],
-      chipRows: announcement.extras ? [announcement.extras, backdates] : [backdates],
-    };
+    const unplaced = logs.filter((log) => log.endAt === null && getItem(app, log.itemId).askWhere);
+    if (unplaced.length > 0) await openSheet('Where', { logIds: unplaced.map(({ id }) => id) });
   }
 
-  return async (logs: Log[], announcement: Announcement) => {
-    // A duration is asked about when it starts, not when it stops.
-    const idsToPlace = logs
-      .filter((log) => log.endAt === null && getItem(app, log.itemId).askWhere)
-      .map(({ id }) => id);
-
+  async function announce(logs: Log[], { askMore, ...announcement }: Announcement) {
+    const logIds = logs.map(({ id }) => id);
     app.device.haptic();
-    if (idsToPlace.length > 0) await openSheet('Where', { logIds: idsToPlace });
-    await toasts.show(toToast(logs, announcement));
-  };
+    await askQuestions(logs);
+    await askMore?.();
+    burst.showLatest(burst.current(), {
+      logIds,
+      moves: 'at',
+      undo: () => removeLogs(app, logIds),
+      edit: () => logIds[0] && edit(logIds[0]),
+      describe: describeNewLog,
+      ...announcement,
+    });
+  }
+
+  return (logs: Log[], announcement: Announcement) =>
+    void attempt(() => announce(logs, announcement), { failure: 'Logged, but it can’t be shown' });
 }

@@ -7,27 +7,27 @@ import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
 import { addAndLog, findMatches, undoAddAndLog } from '@/services/quickLog/quickLog.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
-import type { CatalogEntry, Item } from '@/types/item.types';
+import type { CatalogEntry, Item, ListMember } from '@/types/item.types';
 
 export function useQuickLog() {
   const app = useApp();
   const attempt = useAttempt();
   const announce = useAnnounceLogs();
   const goToToday = useGoToToday();
-  const { tap } = useItemActions();
+  const { tap, logMember } = useItemActions();
   const [text, setText] = useState('');
   const matches = useRead(findMatches, text);
 
-  function logOwn(item: Item) {
+  function logOwn(item: Item, member?: ListMember) {
     goToToday();
-    void tap(item);
+    void (member ? logMember(item, member) : tap(item));
   }
 
-  function logNew(entry: CatalogEntry) {
-    const first = addAndLog(app, entry);
+  function logNew(entry: CatalogEntry, lastDoneAt?: number) {
+    const first = addAndLog(app, entry, lastDoneAt);
     goToToday();
     announce([first.log], {
-      title: describeLogged(entry),
+      ...describeLogged(entry),
       undo: () => undoAddAndLog(app, first),
     });
   }
@@ -36,6 +36,7 @@ export function useQuickLog() {
     text,
     setText,
     matches,
+    logNew,
     pickOwn: logOwn,
     pickNew: (entry: CatalogEntry) => attempt(() => logNew(entry)),
   };

@@ -5,7 +5,7 @@ import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { findByName } from '@/lib/text/text';
 import { MatchList } from '@/screens/shared/components/MatchList';
 import { searchItems } from '@/services/items/item.service';
-import { findMatches } from '@/services/quickLog/quickLog.service';
+import { findMatches, itemMatch } from '@/services/quickLog/quickLog.service';
 import { catalogStep, ownStep, type StepDraft } from '@/services/routines/routineDraft.service';
 import { useApp, useSetting } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
@@ -28,7 +28,9 @@ export function AddStepSheet({
   const isOffered = ({ kind, name }: StepDraft['item']) =>
     kind !== 'routine' && !findByName(takenItems, name);
   const matches = {
-    own: (text.trim() === '' ? everyItem : own).filter(({ item }) => isOffered(item)),
+    own: (text.trim() === '' ? everyItem.map(itemMatch) : own).filter((match) =>
+      isOffered(match.source === 'item' ? match.activity.item : match.list),
+    ),
     catalog: catalog.filter(isOffered),
     custom: custom && isOffered(custom) ? custom : null,
   };
@@ -44,7 +46,7 @@ export function AddStepSheet({
       <MatchList
         matches={matches}
         newItemNote={isPro ? undefined : 'Takes a slot'}
-        onPickOwn={(item) => pick(ownStep(app, item))}
+        onPickOwn={(item, member) => pick(ownStep(app, item, member))}
         onPickNew={(entry) => pick(catalogStep(entry))}
       />
     </Sheet>

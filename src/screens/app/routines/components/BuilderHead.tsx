@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
 import { NameField } from '@/components/fields/NameField';
 import { Section } from '@/components/Section';
-import { ROUTINE_STARTERS, type RoutineStarter } from '@/lib/items/catalog';
+import { ROUTINE_STARTERS, type RoutineStarter } from '@/lib/items/catalogPicks';
 import { GroupField } from '@/screens/app/groups/components/GroupField';
 import { type RoutineDraft, starterSteps } from '@/services/routines/routineDraft.service';
 import { useApp } from '@/stores/useApp';

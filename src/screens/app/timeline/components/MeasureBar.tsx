@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { ToastFloor } from '@/components/overlays/ToastFloor';
 import { Text } from '@/components/Text';
 import { formatGap } from '@/lib/time/elapsed';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
@@ -17,11 +18,13 @@ interface MeasureBarProps {
 export function MeasureBar({ selected, onClose }: MeasureBarProps) {
   const { edit } = useLogActions();
   const formatWhen = useMomentFormat();
-  const names = selected.map((log) => `${log.itemName}, ${formatWhen(log.at)}`).reverse();
+  const names = selected
+    .map((log) => `${log.itemName}, ${formatWhen(log.at, log.offsetMin)}`)
+    .reverse();
   const [later, earlier] = selected;
 
   return (
-    <View className="mx-3 my-2 flex-row items-center gap-2 rounded-3xl border-2 border-accent/30 bg-accent/10 py-3 pr-2 pl-4">
+    <ToastFloor className="mx-3 my-2 flex-row items-center gap-2 rounded-3xl border-2 border-accent/30 bg-accent/10 py-3 pr-2 pl-4">
       <View accessible role="status" aria-live="polite" className="flex-1">
         {later && earlier ? (
           <Text variant="figure">{formatGap(earlier.at, later.at)}</Text>
@@ -34,6 +37,6 @@ export function MeasureBar({ selected, onClose }: MeasureBarProps) {
       </View>
       {later && !earlier && <Chip label="Edit" onPress={() => edit(later.id)} />}
       <IconButton isPlain icon={X} label="Stop measuring" onPress={onClose} />
-    </View>
+    </ToastFloor>
   );
 }

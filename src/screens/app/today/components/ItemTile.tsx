@@ -4,6 +4,7 @@ import { Pressable } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { describeTile, type Tile } from '@/lib/today/tile';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
+import { useStatus } from '@/stores/useApp';
 import { useClock } from '@/stores/useClock';
 import { TileFace } from './TileFace';
 
@@ -17,7 +18,8 @@ interface ItemTileProps {
  */
 export const ItemTile = memo(function ItemTile({ tile, isSuggestion = false }: ItemTileProps) {
   const actions = useItemActions();
-  const text = useClock((now) => describeTile(tile, now));
+  const uses24h = useStatus('uses24h');
+  const text = useClock((now) => describeTile(tile, now, uses24h));
   const label = isSuggestion ? `${text.label}, suggested` : text.label;
   const hold = () => actions.hold(tile.item);
   const holding = Gesture.LongPress().runOnJS(true).onStart(hold).withTestId(label);

@@ -7,10 +7,11 @@ import { IconChip } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatTimer } from '@/lib/time/elapsed';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
-import type { RunningDuration } from '@/services/today/today.service';
 import { useApp } from '@/stores/useApp';
+import type { Item } from '@/types/item.types';
 
-export function RunningCard({ item, since }: RunningDuration) {
+/** Without `since`, it has just been stopped. */
+export function RunningCard({ item, since }: { item: Item; since?: number }) {
   const { tap } = useItemActions();
   return (
     <View className="mb-2 rounded-3xl bg-surface">
@@ -20,11 +21,18 @@ export function RunningCard({ item, since }: RunningDuration) {
           <Text variant="strong" numberOfLines={1}>
             {item.name}
           </Text>
-          <Timer since={since} />
+          {since === undefined ? (
+            <Text variant="figure" tone="muted">
+              Stopped
+            </Text>
+          ) : (
+            <Timer since={since} />
+          )}
         </View>
         <Button
           icon={Square}
           label="Stop"
+          isDisabled={since === undefined}
           spokenLabel={`Stop ${item.name}`}
           className="min-h-14 rounded-2xl"
           onPress={() => tap(item)}

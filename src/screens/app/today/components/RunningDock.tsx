@@ -1,37 +1,32 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useOverlayStore } from '@/components/overlays/overlayStore';
+import { ScrollView } from 'react-native';
+import { ToastFloor } from '@/components/overlays/ToastFloor';
 import type { RunningDuration } from '@/services/today/today.service';
+import { useDockedItems } from '../hooks/useDockedItems';
 import { RunningCard } from './RunningCard';
 
 interface RunningDockProps {
   running: RunningDuration[];
-  height: number;
   onHeight: (height: number) => void;
 }
 
-/**
- * Running durations float above the tab bar. At the top, starting one would push the tiles down.
- */
-export function RunningDock({ running, height, onHeight }: RunningDockProps) {
-  const overlays = useOverlayStore();
-  const isFocused = useIsFocused();
-  useEffect(
-    () => overlays.setState({ toastLift: isFocused ? height : 0 }),
-    [overlays, isFocused, height],
-  );
-
+/** Running durations float above the tab bar. At the top, starting one would push the tiles down. */
+export function RunningDock({ running, onHeight }: RunningDockProps) {
+  const items = useDockedItems(running.map(({ item }) => item));
   return (
-    <View
-      className="absolute inset-x-4 bottom-0"
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
-    >
-      <ScrollView className="max-h-56" alwaysBounceVertical={false}>
-        {running.map((duration) => (
-          <RunningCard key={duration.item.id} {...duration} />
+    <ToastFloor className="absolute inset-x-4 bottom-0">
+      <ScrollView
+        className="max-h-56"
+        alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      >
+        {items.map((item) => (
+          <RunningCard
+            key={item.id}
+            item={item}
+            since={running.find((run) => run.item.id === item.id)?.since}
+          />
         ))}
       </ScrollView>
-    </View>
+    </ToastFloor>
   );
 }

@@ -20,7 +20,9 @@ interface TileFaceProps {
 /** Its height depends on the item's settings, never on its logs, so a tap moves nothing. */
 export function TileFace({ tile, text, isPressed }: TileFaceProps) {
   const { item, reading } = tile;
-  const canWarn = item.cooldownMin !== null || tile.reminders.length > 0;
+  const hasLimit = item.maxLogs !== null || item.maxAmount !== null;
+  const canTally = item.kind === 'duration' || item.usualAmount !== null || item.asks === 'amount';
+  const canWarn = hasLimit || item.cooldownMin !== null || tile.reminders.length > 0;
 
   return (
     <View
@@ -49,12 +51,12 @@ export function TileFace({ tile, text, isPressed }: TileFaceProps) {
       >
         {text.elapsed}
       </Text>
+      {(canTally || text.tally !== null) && <SmallLine text={text.tally} />}
+      {item.kind === 'list' && <SmallLine text={text.lastMember} />}
       {reading && (
         <View className="items-center gap-0.5 self-stretch px-3 pt-1">
           <ProgressBar fraction={currentPage(reading) / reading.totalPages} />
-          <Text variant="caption" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
-            {formatPages(reading)}
-          </Text>
+          <SmallLine text={formatPages(reading)} />
         </View>
       )}
       {canWarn && <Warning {...text} />}
@@ -77,13 +79,29 @@ export function TileFace({ tile, text, isPressed }: TileFaceProps) {
   );
 }
 
-/** A cooldown comes first: a tile must not urge a dose that would be early. */
-function Warning({ cooldown, overdue }: TileText) {
-  const label = cooldown ?? overdue;
+/** Keeps its height while it has nothing to say. */
+function SmallLine({ text }: { text: string | null }) {
+  return (
+    <Text
+      variant="caption"
+      tone="muted"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      className="max-w-full px-1"
+    >
+      {text ?? '\u00a0'}
+    </Text>
+  );
+}
+
+/** A limit or a cooldown comes first: a tile must not urge a dose that would be early. */
+function Warning({ nextFit, cooldown, overdue }: TileText) {
+  const wait = nextFit ?? cooldown;
+  const label = wait ?? overdue;
   return (
     <View className="h-6 max-w-full justify-end">
       {label !== null && (
-        <Badge isCompact icon={cooldown ? Hourglass : undefined} tone="warning" label={label} />
+        <Badge isCompact icon={wait ? Hourglass : undefined} tone="warning" label={label} />
       )}
     </View>
   );

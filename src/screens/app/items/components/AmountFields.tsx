@@ -1,0 +1,50 @@
+import { type Control, useWatch } from 'react-hook-form';
+import { Card } from '@/components/Card';
+import { ChoiceChips } from '@/components/fields/ChoiceChips';
+import { Field } from '@/components/fields/Field';
+import { TextField } from '@/components/fields/TextField';
+import type { EachTap } from '@/lib/items/amountDraft';
+import type { ItemDraft } from '@/services/items/itemDraft.service';
+
+const EACH_TAP: Record<EachTap, string> = {
+  justLogs: 'Just logs',
+  usualAmount: 'Logs a usual amount',
+  amount: 'Asks how much',
+  scale: 'Asks for 1 to 10',
+};
+
+export function AmountFields({ control }: { control: Control<ItemDraft> }) {
+  const [eachTap, unit, limit] = useWatch({ control, name: ['eachTap', 'unit', 'limit'] });
+  return (
+    <Card>
+      <Field label="Each tap">
+        <ChoiceChips control={control} name="eachTap" choices={EACH_TAP} />
+      </Field>
+      {eachTap === 'usualAmount' && (
+        <TextField control={control} name="usualAmount" label="Usual amount" inputMode="decimal" />
+      )}
+      <TextField
+        control={control}
+        name="unit"
+        label="Unit"
+        placeholder="ml, mg, km"
+        autoCapitalize="none"
+      />
+      <TextField
+        control={control}
+        name="limit"
+        label="Most in 24 hours"
+        placeholder="No limit"
+        hint="A log beyond it is still saved, and marked."
+        inputMode="decimal"
+      />
+      {limit !== '' && (
+        <ChoiceChips
+          control={control}
+          name="limitIn"
+          choices={{ logs: `${limit} logs`, amount: `${limit} ${unit || 'in amount'}` }}
+        />
+      )}
+    </Card>
+  );
+}
