@@ -37,6 +37,9 @@ export function selectItem(db: Database, id: string): Item | null {
   return row && toItem(row);
 }
 
+const latestBy = (column: string) =>
+  `(SELECT seq FROM logs WHERE ${column} = items.id AND at <= ?3 ORDER BY at DESC, seq DESC LIMIT 1)`;
+
 /** A few index lookups for each item, so the cost does not grow with the history. */
 export function selectItemActivity(db: Database, today: LocalRange, upTo: number): ItemActivity[] {
   const rows = db.getAllSync<Row<Item> & Omit<ItemActivity, 'item'>>(
@@ -49,8 +52,7 @@ export function selectItemActivity(db: Database, today: LocalRange, upTo: number
         WHERE itemId = items.id AND localAt >= ?1 AND localAt < ?2 AND at <= ?3) AS todayCount,
        (SELECT at FROM logs WHERE itemId = items.id AND state = 'running') AS runningSince
      FROM items
-     LEFT JOIN logs AS last ON last.seq = (
-       SELECT seq FROM logs WHERE itemId = items.id AND at <= ?3 ORDER BY at DESC, seq DESC LIMIT 1)
+     LEFT JOIN logs AS last ON last.seq = iif(items.kind = 'routine', ${latestBy('routineId')}, ${latestBy('itemId')})
      ORDER BY items.rowid`,
     today.from,
     today.to,

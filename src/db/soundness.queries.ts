@@ -48,7 +48,7 @@ const RULES: Partial<Record<Table, string[]>> = {
   ],
   mixParts: [`amount <= ${limits.MAX_AMOUNT}`, isTime('at')],
   reminders: [
-    ...['enabledAt', 'snoozedAt'].map(isTime),
+    ...['enabledAt', 'snoozedAt', 'snoozedUntil', 'skippedAt'].map(isTime),
     `minutes <= ${limits.MAX_MINUTES}`,
     `repeatMin <= ${limits.MAX_REPEAT_MINUTES}`,
     isShort('text', limits.MAX_REMINDER_TEXT_LENGTH),

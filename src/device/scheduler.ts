@@ -2,11 +2,11 @@ import { openSettings as openAppSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
-import type { FireAt, ReminderScheduler } from '@/types/scheduler.types';
+import type { FireAt, ReminderScheduler, Urgency } from '@/types/scheduler.types';
 import { listenForResponses, registerButtons, shownAt } from './notificationButtons';
 
 /** Android fixes a channel's sound and vibration when it is made, so a change needs a new id. */
-const CHANNEL_ID = 'reminders.2';
+const CHANNEL_IDS: Record<Urgency, string> = { normal: 'reminders.2', important: 'important.1' };
 const RETIRED_CHANNEL_ID = 'reminders';
 
 export function createNotificationScheduler(): ReminderScheduler {
@@ -24,7 +24,7 @@ export function createNotificationScheduler(): ReminderScheduler {
   let isRegistered = false;
   async function register() {
     if (isRegistered) return;
-    await Promise.all([createChannel(), registerButtons()]);
+    await Promise.all([createChannels(), registerButtons()]);
     isRegistered = true;
   }
 
@@ -35,14 +35,16 @@ export function createNotificationScheduler(): ReminderScheduler {
     if (!granted && !isProvisional) return 'notifications';
     if (Platform.OS === 'ios') return 'granted';
 
-    const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-    if (channel?.importance === Notifications.AndroidImportance.NONE) return 'channel';
+    for (const id of Object.values(CHANNEL_IDS)) {
+      const channel = await Notifications.getNotificationChannelAsync(id);
+      if (channel?.importance === Notifications.AndroidImportance.NONE) return 'channel';
+    }
     return (await canScheduleExactAlarms()) ? 'granted' : 'exactAlarms';
   };
 
   return {
     permissionState,
-    async schedule(id, fireAt, { title, body }, actions) {
+    async schedule(id, fireAt, { title, body }, actions, urgency = 'normal') {
       await register();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
@@ -50,9 +52,10 @@ export function createNotificationScheduler(): ReminderScheduler {
           title,
           body,
           sound: true,
+          interruptionLevel: urgency === 'important' ? 'timeSensitive' : 'active',
           ...(actions !== 'none' && { categoryIdentifier: actions }),
         },
-        trigger: triggerFor(fireAt),
+        trigger: triggerFor(fireAt, CHANNEL_IDS[urgency]),
       }).catch(async (error: unknown) => {
         // iOS may refuse requests while notifications are off. That is a block, not a failure.
         if ((await permissionState()) !== 'notifications') throw error;
@@ -79,19 +82,24 @@ export function createNotificationScheduler(): ReminderScheduler {
   };
 }
 
-async function createChannel(): Promise<void> {
+async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  const noticeable = { importance: Notifications.AndroidImportance.HIGH, enableVibrate: true };
+  await Notifications.setNotificationChannelAsync(CHANNEL_IDS.normal, {
     name: 'Reminders',
-    importance: Notifications.AndroidImportance.HIGH,
-    enableVibrate: true,
+    ...noticeable,
+  });
+  await Notifications.setNotificationChannelAsync(CHANNEL_IDS.important, {
+    name: 'Important reminders',
+    ...noticeable,
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
   });
   await Notifications.deleteNotificationChannelAsync(RETIRED_CHANNEL_ID);
 }
 
-function triggerFor(fireAt: FireAt): Notifications.NotificationTriggerInput {
+function triggerFor(fireAt: FireAt, channelId: string): Notifications.NotificationTriggerInput {
   const { DATE, DAILY } = Notifications.SchedulableTriggerInputTypes;
   return typeof fireAt === 'number'
-    ? { type: DATE, channelId: CHANNEL_ID, date: fireAt }
-    : { type: DAILY, channelId: CHANNEL_ID, ...fireAt };
+    ? { type: DATE, channelId, date: fireAt }
+    : { type: DAILY, channelId, ...fireAt };
 }

@@ -8,6 +8,8 @@ import { AskSheet } from '@/screens/app/logs/components/Ask.sheet';
 import { MoveSheet } from '@/screens/app/logs/components/Move.sheet';
 import { WhereSheet } from '@/screens/app/places/components/Where.sheet';
 import { PaywallSheet } from '@/screens/app/pro/components/Paywall.sheet';
+import { GroupLogSheet } from '@/screens/app/reminders/components/GroupLog.sheet';
+import { LaterSheet } from '@/screens/app/reminders/components/Later.sheet';
 import { RunSheet } from '@/screens/app/routines/components/Run.sheet';
 import { StepsSheet } from '@/screens/app/routines/components/Steps.sheet';
 import {
@@ -56,6 +58,8 @@ export function AppSheets({ children }: PropsWithChildren) {
         {sheet('Earlier', MoveSheet)}
         {sheet('Ask', AskSheet)}
         {sheet('Where', WhereSheet)}
+        {sheet('Later', LaterSheet)}
+        {sheet('GroupLog', GroupLogSheet)}
       </SheetHost>
     </OpenSheetContext>
   );

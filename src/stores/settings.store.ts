@@ -14,6 +14,8 @@ const DEFAULT_SETTINGS: Settings = {
   photosLeftOutSeen: 0,
   hasAskedForFolder: false,
   isDataMissing: false,
+  remindersPausedUntil: null,
+  knownStops: [],
   lastExportAt: null,
 };
 

@@ -56,7 +56,7 @@ export interface MemberActivity extends ListMember {
 /** An item with what its logs say about today. */
 export interface ItemActivity {
   item: Item;
-  /** The latest log's time, or its end for a duration that counts from there. */
+  /** The time of the latest log or run, or its end for a duration that counts from there. */
   lastAt: number | null;
   lastOffsetMin: number | null;
   lastMemberName: string | null;

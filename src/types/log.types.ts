@@ -8,6 +8,8 @@ export interface LogRecord extends RulesAtTheTime {
   id: string;
   itemId: string;
   memberId: string | null;
+  /** The routine whose run made the log. */
+  routineId: string | null;
   at: number;
   /** How many minutes the clock was ahead of UTC where the log was made. */
   offsetMin: number;

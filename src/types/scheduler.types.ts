@@ -4,7 +4,10 @@ export type ReminderBlock = 'notifications' | 'channel' | 'exactAlarms';
 /** The sets of buttons that an alert can have. */
 export type AlertActions = 'none' | 'snooze' | 'log' | 'fastLog' | 'stop';
 
-export type AlertButton = 'log' | 'snooze' | 'stop' | 'keep';
+export type AlertButton = 'log' | 'snooze' | 'skip' | 'stop' | 'keep';
+
+/** An important alert sounds through silent mode on Android, and through a Focus on iOS. */
+export type Urgency = 'normal' | 'important';
 
 /** An instant, or a local time on every day. */
 export type FireAt = number | { hour: number; minute: number };
@@ -28,6 +31,7 @@ export interface ReminderScheduler {
     fireAt: FireAt,
     text: AlertText,
     actions: AlertActions,
+    urgency?: Urgency,
   ): Promise<'scheduled' | 'blocked'>;
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;

@@ -24,6 +24,10 @@ export interface Settings extends Preferences {
   hasAskedForFolder: boolean;
   /** Set from when a database is found empty until the user restores or starts afresh. */
   isDataMissing: boolean;
+  /** The start of the day on which "Pause all" ends. It stays set, as later alerts follow from it. */
+  remindersPausedUntil: number | null;
+  /** The ids of the stopped reminders that the user has been told of. */
+  knownStops: string[];
   /** When a backup last left the phone. */
   lastExportAt: number | null;
 }

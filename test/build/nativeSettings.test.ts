@@ -60,9 +60,10 @@ test('iOS has a text for only the permissions that the app uses', () => {
   ]);
 });
 
-test('iOS is entitled to Health and the widget’s app group, and not to push', () => {
+test('iOS is entitled to Health, time-sensitive alerts and the widget’s app group, and not to push', () => {
   expect(Object.keys(ios.entitlements).sort()).toEqual([
     'com.apple.developer.healthkit',
+    'com.apple.developer.usernotifications.time-sensitive',
     'com.apple.security.application-groups',
   ]);
 });

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { BACKUP_TABLES } from '@/db/backup.queries';
 import { getItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
+import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { itemNamed } from '../../dev/sample/sample';
 import { restore } from '../support/backups';
 import { createTestApp, openTestDatabase } from '../support/testApp';
@@ -49,6 +50,12 @@ describe('a database of version 1', () => {
     const durations = rowsOf(upgradedApp().db, 'items').filter((item) => item.kind === 'duration');
 
     expect(new Set(durations.map((item) => item.countsFrom))).toEqual(new Set(['start']));
+  });
+
+  test('has reminders that keep asking', () => {
+    expect(new Set(listReminders(upgradedApp()).map(({ keepsAsking }) => keepsAsking))).toEqual(
+      new Set([true]),
+    );
   });
 
   test('takes a new log, which counts from the old ones', () => {

@@ -58,9 +58,17 @@ test.each([
 
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'a',
-    content: { ...TEXT, sound: true, categoryIdentifier: 'log' },
+    content: { ...TEXT, sound: true, interruptionLevel: 'active', categoryIdentifier: 'log' },
     trigger: { ...trigger, channelId: 'reminders.2' },
   });
+});
+
+test('an important alert is time-sensitive, and has a channel of its own', async () => {
+  await createNotificationScheduler().schedule('a', SHOWN_AT, TEXT, 'log', 'important');
+
+  expect(library.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+    { content: { interruptionLevel: 'timeSensitive' }, trigger: { channelId: 'important.1' } },
+  ]);
 });
 
 test('with notifications denied, an alert is still requested, and reported as blocked', async () => {

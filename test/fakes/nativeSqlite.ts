@@ -15,7 +15,11 @@ function connectNatively(
     sqlite,
     getFirstAsync: async (sql) => sqlite.prepare(sql).all()[0] ?? null,
     execSync: (sql) => sqlite.exec(sql),
-    closeSync: () => sqlite.close(),
+    // expo-sqlite finalises its statements on closing. Here they live on, and would keep a lock.
+    closeSync() {
+      if (sqlite.isTransaction) sqlite.exec('ROLLBACK');
+      sqlite.close();
+    },
     isInTransactionSync: () => sqlite.isTransaction,
 
     prepareSync(sql) {

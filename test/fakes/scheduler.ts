@@ -6,6 +6,7 @@ import type {
   FireAt,
   ReminderBlock,
   ReminderScheduler,
+  Urgency,
 } from '@/types/scheduler.types';
 import type { FakeClock } from './clock';
 
@@ -13,6 +14,7 @@ export interface FakeAlert extends AlertText {
   id: string;
   fireAt: FireAt;
   actions: AlertActions;
+  urgency?: Urgency;
   /** When it is next due, or when it was shown. */
   at: number;
 }
@@ -54,11 +56,11 @@ export function createFakeScheduler(clock: FakeClock): FakeScheduler {
     fired: [],
     openedSettings: [],
 
-    async schedule(id, fireAt, text, actions) {
+    async schedule(id, fireAt, text, actions, urgency) {
       const at = nextFireTime(fireAt, clock.now());
       // As on Android, a time in the past shows nothing, and removes the alert with that id.
       if (at <= clock.now()) scheduler.pending.delete(id);
-      else scheduler.pending.set(id, { id, fireAt, at, actions, ...text });
+      else scheduler.pending.set(id, { id, fireAt, at, actions, urgency, ...text });
       return scheduler.permission === 'granted' ? 'scheduled' : 'blocked';
     },
     cancel: async (id) => void scheduler.pending.delete(id),

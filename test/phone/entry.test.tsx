@@ -78,7 +78,7 @@ describe('a reminder', () => {
     const { content } = await remindAfterFourHours();
 
     const buttons = notifications.categories.get(content.categoryIdentifier);
-    expect(buttons.map(({ buttonTitle }) => buttonTitle)).toEqual(['Log', 'Snooze']);
+    expect(buttons.map(({ buttonTitle }) => buttonTitle)).toEqual(['Log', 'Snooze', 'Skip']);
   });
 
   test('logs when its button starts the app', async () => {
@@ -97,7 +97,7 @@ describe('a reminder', () => {
       await runInBackground(registeredTasks.notifications, response);
 
       const times = [...notifications.pending.values()].map(({ trigger }) => trigger.timestamp);
-      expect(times.map(localTime)).toEqual(['2027-03-01T12:15']);
+      expect(localTime(Math.min(...times))).toBe('2027-03-01T12:15');
     });
   }
 });

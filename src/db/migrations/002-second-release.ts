@@ -27,11 +27,22 @@ ALTER TABLE logs ADD COLUMN offsetMin INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE logs ADD COLUMN localAt INTEGER AS (at + offsetMin * 60000);
 UPDATE logs SET unit = (SELECT unit FROM items WHERE id = itemId)
 WHERE amount IS NOT NULL OR id IN (SELECT logId FROM mixParts);
+ALTER TABLE logs ADD COLUMN routineId TEXT REFERENCES items (id) ON DELETE SET NULL;
+
+ALTER TABLE reminders ADD COLUMN intervalUnit TEXT
+  CHECK (intervalUnit IN ('minute', 'hour', 'day', 'week', 'month'));
+ALTER TABLE reminders ADD COLUMN keepsAsking INTEGER NOT NULL DEFAULT 1 CHECK (keepsAsking IN (0, 1));
+ALTER TABLE reminders ADD COLUMN isImportant INTEGER NOT NULL DEFAULT 0 CHECK (isImportant IN (0, 1));
+ALTER TABLE reminders ADD COLUMN resetBy TEXT CHECK (json_type(resetBy) = 'array');
+ALTER TABLE reminders ADD COLUMN snoozedUntil INTEGER;
+ALTER TABLE reminders ADD COLUMN skippedAt INTEGER;
+UPDATE reminders SET snoozedUntil = snoozedAt + 600000;
 `;
 
 const INDEXES = `
 CREATE INDEX logsByLocalTime ON logs (localAt);
 CREATE INDEX logsByItemAndLocalTime ON logs (itemId, localAt, at);
+CREATE INDEX logsByRoutine ON logs (routineId, at) WHERE routineId IS NOT NULL;
 `;
 
 export function secondRelease(db: Database): void {

@@ -3,8 +3,7 @@ import { formatClock } from '@/lib/time/dateText';
 import { formatElapsed } from '@/lib/time/elapsed';
 import type { ItemState } from '@/types/item.types';
 import type { Totals } from '@/types/log.types';
-import { cooldownEnd } from './cooldown';
-import { limitUse, nextFitAt } from './limit';
+import { allowedFrom, limitUse, nextFitAt } from './limit';
 
 export const formatAmount = (amount: number, unit: string | null) =>
   joinParts([String(amount), unit], ' ');
@@ -28,12 +27,8 @@ export function describeLimit({ item, recent }: ItemState, now: number): string 
 }
 
 /** "next 14:00" while the limit leaves no room, with any cooldown that ends later taken in. */
-export function describeNextFit(
-  { item, recent, lastAt }: ItemState,
-  now: number,
-  uses24h: boolean,
-): string | null {
-  const fitsAt = nextFitAt(item, recent);
+export function describeNextFit(state: ItemState, now: number, uses24h: boolean): string | null {
+  const fitsAt = nextFitAt(state.item, state.recent);
   if (fitsAt === null || fitsAt <= now) return null;
-  return `next ${formatClock(Math.max(fitsAt, cooldownEnd(lastAt, item.cooldownMin) ?? fitsAt), uses24h)}`;
+  return `next ${formatClock(allowedFrom(state) ?? fitsAt, uses24h)}`;
 }

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { sum } from '@/lib/collections';
-import type { Dose, Item } from '@/types/item.types';
+import { latest, sum } from '@/lib/collections';
+import type { Dose, Item, ItemState } from '@/types/item.types';
+import { cooldownEnd } from './cooldown';
 
 export interface LimitUse {
   used: number;
@@ -43,4 +44,9 @@ export function nextFitAt(item: Item, recent: Dose[]): number | null {
     fitsAt = oldest.at + millisecondsInDay;
   }
   return fitsAt;
+}
+
+/** From when a log is neither early nor over the limit. Null where neither applies. */
+export function allowedFrom({ item, recent, lastAt }: ItemState): number | null {
+  return latest([cooldownEnd(lastAt, item.cooldownMin), nextFitAt(item, recent)]);
 }

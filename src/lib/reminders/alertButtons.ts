@@ -2,15 +2,16 @@ import type { AlertActions, AlertButton } from '@/types/scheduler.types';
 
 export const ALERT_BUTTONS: Record<AlertActions, AlertButton[]> = {
   none: [],
-  snooze: ['snooze'],
-  log: ['log', 'snooze'],
-  fastLog: ['log', 'snooze'],
+  snooze: ['snooze', 'skip'],
+  log: ['log', 'snooze', 'skip'],
+  fastLog: ['log', 'snooze', 'skip'],
   stop: ['stop', 'keep'],
 };
 
 export const BUTTON_LABELS: Record<AlertButton, string> = {
   log: 'Log',
   snooze: 'Snooze',
+  skip: 'Skip',
   stop: 'Stop',
   keep: 'Keep',
 };

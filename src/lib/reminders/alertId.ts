@@ -19,3 +19,9 @@ export function parseAlertId(id: string) {
     firesAt: time.startsWith('daily') ? Infinity : Number(time),
   };
 }
+
+/** When a shown alert was due. Its id knows best, since iOS can show one up to a second early. */
+export function dueTimeOf(id: string, shownAt: number): number {
+  const { firesAt } = parseAlertId(id);
+  return firesAt === Infinity ? shownAt : firesAt;
+}

@@ -1,68 +1,71 @@
-import { formatClock, formatDateTime, formatMoment } from '@/lib/time/dateText';
-import { formatElapsed } from '@/lib/time/elapsed';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { countOf } from '@/lib/text/text';
+import { formatClock, formatMoment } from '@/lib/time/dateText';
+import { formatElapsed, formatGap } from '@/lib/time/elapsed';
 import { formatInterval } from '@/lib/time/interval';
 import { exampleOfTimeOfDay } from '@/lib/time/timeOfDay';
-import {
-  pauseOf,
-  type ReminderFacts,
-  type ReminderPause,
-  type ReminderState,
-  stateOf,
-} from './reminderTimes';
+import type { ReminderFacts, ReminderPause } from '@/types/reminder.types';
+import { pauseOf, type ReminderState, sortByNextTime, stateOf } from './reminderState';
+import { MORNING, type Turn } from './rounds';
 
-const PAUSES: Record<ReminderPause, string> = {
+export const PAUSES: Record<ReminderPause, string> = {
   off: 'Off',
   plan: 'Paused until Pro is back',
   hidden: 'Paused while the item is hidden',
   finished: 'Stopped, as the book is finished',
+  running: 'Waiting while it runs',
+  noItems: 'Stopped, as its items have left the group',
+  sleepOff: 'Paused while Sleep is off in Settings',
   noSleep: 'Waiting for your next sleep',
+  nextLog: 'Waiting for your next log',
 };
 
-/**
- * For a tile or a group's header: whether a reminder is on, and by how long the oldest is overdue.
- */
+/** For a tile or a group's header: the state of the reminder that is due first. */
 export function summarizeReminders(reminders: ReminderFacts[], now: number) {
-  const states = reminders.map((reminder) => stateOf(reminder, now));
-  const dueTimes = states.flatMap((state) => (state.kind === 'overdue' ? state.at : []));
+  const [first] = sortByNextTime(reminders, now);
+  const state = first && stateOf(first, now);
   return {
     hasReminder: reminders.some((reminder) => !pauseOf(reminder)),
-    overdue: dueTimes.length > 0 ? `${formatElapsed(Math.min(...dueTimes), now)} overdue` : null,
+    overdue: state?.kind === 'overdue' ? describeDue(state, now) : null,
   };
 }
 
+/** "due in 4d 0h" or "9d 0h overdue". */
+export function describeDue(state: ReminderState, now: number): string | null {
+  if (state.kind === 'paused') return null;
+  return state.kind === 'overdue'
+    ? `${formatElapsed(state.at, now)} overdue`
+    : `due in ${formatGap(now, state.at)}`;
+}
+
+export const formatTimeOfDay = (timeOfDay: string, uses24h: boolean) =>
+  formatClock(exampleOfTimeOfDay(timeOfDay), uses24h);
+
 /** "4 hours after the last log". */
 export function describeRule(
-  { type, minutes, timeOfDay }: ReminderFacts,
+  { type, minutes, intervalUnit, timeOfDay }: ReminderFacts,
   uses24h: boolean,
 ): string {
-  if (timeOfDay !== null) return `Daily at ${formatClock(exampleOfTimeOfDay(timeOfDay), uses24h)}`;
-  const interval = formatInterval(minutes ?? 0);
+  if (minutes === null) return `Daily at ${formatTimeOfDay(timeOfDay ?? MORNING, uses24h)}`;
+  const interval = formatInterval(minutes, intervalUnit);
   if (type === 'awake') return `After ${interval} awake`;
   return type === 'afterLast' ? `${interval} after the last log` : `After ${interval} of silence`;
 }
 
-export function describeState(state: ReminderState, now: number, uses24h: boolean): string {
-  if (state.kind === 'paused') return PAUSES[state.why];
-  if (state.snoozedUntil !== null && state.snoozedUntil > now) {
-    return `Snoozed until ${formatClock(state.snoozedUntil, uses24h)}`;
-  }
-  if (state.kind === 'overdue') return `Overdue by ${formatElapsed(state.at, now)}`;
-  return `Next: ${formatMoment(state.at, now, uses24h)}`;
+/** "Every 12 hours" or "Each day at 09:00". */
+export function describeTurn(turn: Turn, uses24h: boolean): string {
+  return 'timeOfDay' in turn
+    ? `Each day at ${formatTimeOfDay(turn.timeOfDay, uses24h)}`
+    : `Every ${formatInterval(turn.everyMs / millisecondsInMinute, 'hour')}`;
 }
 
-/**
- * An alert's standard text. It gives a clock time, since "4h ago" would go stale in the tray. A
- * daily alert, which has no `shownAt`, can show for weeks, so it gives the date too.
- */
-export function describeLastLog(
-  { lastAt, lastOffsetMin }: ReminderFacts,
-  shownAt: number | null,
-  uses24h: boolean,
-): string {
-  if (lastAt === null || lastOffsetMin === null) return 'Not logged yet';
-  const when =
-    shownAt === null
-      ? formatDateTime(lastAt, lastAt, uses24h, lastOffsetMin)
-      : formatMoment(lastAt, shownAt, uses24h, lastOffsetMin);
-  return `Last logged ${when}`;
+export function describeState(state: ReminderState, now: number, uses24h: boolean): string {
+  if (state.kind === 'paused') return PAUSES[state.why];
+  if (state.kind === 'overdue') return `Overdue by ${formatElapsed(state.at, now)}`;
+  return `${state.kind === 'later' ? 'Put off until' : 'Next:'} ${formatMoment(state.at, now, uses24h)}`;
+}
+
+/** For whatever is about to stop some: "2 reminders stop". */
+export function describeStopping(count: number): string | null {
+  return count > 0 ? countOf(count, 'reminder stops', 'reminders stop') : null;
 }

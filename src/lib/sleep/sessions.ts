@@ -1,9 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { SleepSession } from '@/types/sleep.types';
 
 /** A shorter waking belongs to the night around it. */
 const LONGEST_BREAK = minutesToMilliseconds(60);
+const SHORTEST_NIGHT = hoursToMilliseconds(3);
 
 /** After a day, a night has gone unrecorded, and the time awake would be wrong. */
 export const staleFrom = (session: SleepSession) => session.end + millisecondsInDay;
@@ -28,4 +30,11 @@ function join(samples: SleepSession[]): SleepSession[] {
     else sessions.push({ ...sample });
   }
   return sessions;
+}
+
+/** The latest sleep that has ended. A nap does not replace a night that is still recent. */
+export function lastNight(sessions: SleepSession[], now: number): SleepSession | null {
+  const ended = sessions.filter(({ end }) => end <= now).sort((a, b) => b.end - a.end);
+  const night = ended.find(({ start, end }) => end - start >= SHORTEST_NIGHT);
+  return recentSleep(night ?? null, now) ?? ended[0] ?? null;
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '@/lib/errors/refusal';
 import { MAX_MINUTES } from '@/lib/limits';
-import { parseDecimal } from '@/lib/text/numbers';
+import { decimalToText, parseDecimal } from '@/lib/text/numbers';
 import { countOf } from '@/lib/text/text';
 
 export const MINUTES_IN = { minute: 1, hour: 60, day: 1440, week: 7 * 1440, month: 30 * 1440 };
@@ -30,16 +30,25 @@ export function parseInterval(draft: IntervalDraft, field: string): number {
   return minutes;
 }
 
-/** In the largest unit that needs no fraction. */
-export function toIntervalDraft(minutes: number | null): IntervalDraft {
-  if (minutes === null) return { amount: '', unit: 'hour' };
-  const larger = ['month', 'week', 'day', 'hour'] as const;
-  const unit = larger.find((candidate) => minutes % MINUTES_IN[candidate] === 0) ?? 'minute';
-  return { amount: String(minutes / MINUTES_IN[unit]), unit };
+/** The largest unit that needs no fraction, except that 150 minutes are 2.5 hours. */
+function fittingUnit(minutes: number): IntervalUnit {
+  const whole = (['month', 'week', 'day'] as const).find(
+    (unit) => minutes % MINUTES_IN[unit] === 0,
+  );
+  return whole ?? (minutes >= 60 && minutes % 15 === 0 ? 'hour' : 'minute');
 }
 
-/** "90 minutes", "2 weeks". */
-export function formatInterval(minutes: number): string {
-  const { amount, unit } = toIntervalDraft(minutes);
+export function toIntervalDraft(
+  minutes: number | null,
+  typedIn?: IntervalUnit | null,
+): IntervalDraft {
+  if (minutes === null) return { amount: '', unit: 'hour' };
+  const unit = typedIn ?? fittingUnit(minutes);
+  return { amount: decimalToText(Number((minutes / MINUTES_IN[unit]).toFixed(5))), unit };
+}
+
+/** "45 minutes", "2 weeks". */
+export function formatInterval(minutes: number, typedIn?: IntervalUnit | null): string {
+  const { amount, unit } = toIntervalDraft(minutes, typedIn);
   return countOf(Number(amount), unit);
 }

@@ -5,12 +5,12 @@ import { formatLastLog } from '@/lib/items/itemText';
 import { describeLimit, describeNextFit, describeTotals } from '@/lib/logs/amountText';
 import { cooldownMinutesLeft } from '@/lib/logs/cooldown';
 import { summarizeReminders } from '@/lib/reminders/reminderText';
-import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
 import type { RoutineStep } from '@/lib/routines/steps';
 import { joinParts } from '@/lib/text/text';
 import { formatMinutes } from '@/lib/time/elapsed';
 import type { ItemState } from '@/types/item.types';
 import type { Totals } from '@/types/log.types';
+import type { ReminderFacts } from '@/types/reminder.types';
 
 /** All that a tile on Today shows. */
 export interface Tile extends ItemState {

@@ -1,5 +1,6 @@
 import { selectLog } from '@/db/log.queries';
 import { parseAlertId } from '@/lib/reminders/alertId';
+import { SNOOZE_MS } from '@/lib/reminders/later';
 import { commitOnce } from '@/services/commit';
 import { findItemState, logsInOneTap } from '@/services/items/itemState.service';
 import { stopDuration } from '@/services/logs/duration.service';
@@ -8,7 +9,8 @@ import { isFastLogOn } from '@/services/pro/plan.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { ScreenRequest } from '@/types/reminder.types';
 import type { AlertResponse } from '@/types/scheduler.types';
-import { findReminder, snoozeReminder } from './reminder.service';
+import { putOffReminder, skipReminder } from './putOff.service';
+import { findReminder } from './reminder.service';
 
 type Action = AlertResponse['action'];
 
@@ -29,12 +31,12 @@ export function respondToAlert(
 }
 
 function respondToReminder(app: AppRuntime, id: string, action: Action): ScreenRequest | null {
-  if (action === 'snooze') {
-    snoozeReminder(app, id);
-    return null;
-  }
+  if (action === 'snooze') putOffReminder(app, id, app.now() + SNOOZE_MS);
+  if (action === 'skip') skipReminder(app, id);
+  if (action === 'snooze' || action === 'skip') return null;
+
   const { itemId, groupId } = findReminder(app, id) ?? {};
-  if (groupId) return { kind: 'openGroup', id: groupId };
+  if (groupId) return { kind: 'pickFromGroup', id };
   if (!itemId) return null;
   return action === 'log' ? logFromAlert(app, itemId) : { kind: 'openItem', id: itemId };
 }

@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import {
   doubtScheduledAlerts,
   forgetScheduledAlert,
@@ -8,9 +8,8 @@ import {
 import { selectRunningLogs } from '@/db/log.queries';
 import { finishAll } from '@/lib/async/finishAll';
 import { inTime } from '@/lib/async/timeout';
-import { isAtOrAfter } from '@/lib/collections';
-import { parseAlertId } from '@/lib/reminders/alertId';
-import { type Alert, type Alerts, deriveAlerts } from '@/lib/reminders/alerts';
+import { dueTimeOf, parseAlertId } from '@/lib/reminders/alertId';
+import { type Alert, type Alerts, deriveAlerts, isOpen } from '@/lib/reminders/alerts';
 import { nextFireTime } from '@/lib/time/timeOfDay';
 import { getItem } from '@/services/items/item.service';
 import { listJourneys } from '@/services/journeys/journey.service';
@@ -18,6 +17,7 @@ import { isFastLogOn, isPro } from '@/services/pro/plan.service';
 import type { AppRuntime } from '@/types/app.types';
 import { refreshReminderBlock } from './reminderAccess.service';
 import { listReminders } from './reminderFacts.service';
+import { forgetEndedStops } from './stopped.service';
 
 /** Both systems drop an alert whose time has passed by the moment it reaches them. */
 const MIN_LEAD_MS = 3000;
@@ -31,6 +31,7 @@ export function getAlerts(app: AppRuntime): Alerts {
         name: getItem(app, log.itemId).name,
       })),
       journeys: listJourneys(app),
+      pausedUntil: app.settings.getState().remindersPausedUntil,
       isPro: isPro(app),
       isFastLog: isFastLogOn(app),
       uses24h: app.status.getState().uses24h,
@@ -52,13 +53,14 @@ export async function syncAlerts(app: AppRuntime): Promise<void> {
 
   const alerts = getAlerts(app);
   const scheduled = selectScheduledAlerts(app.db);
+  forgetEndedStops(app, alerts);
 
   // Cancelling comes first, because iOS has only so many places.
   await carryOn(cancelOutdated(app, alerts, [...scheduled.keys()]));
   await carryOn(
-    finishAll(alerts.pending.map((alert) => send(app, alert, scheduled.get(alert.id)))),
+    finishAll(alerts.pending.map((alert) => send(app, alerts, alert, scheduled.get(alert.id)))),
   );
-  await carryOn(clearAnsweredFromTray(app, alerts));
+  await carryOn(tidyTray(app, alerts));
   if (failures.length > 0) throw failures[0];
 }
 
@@ -68,10 +70,13 @@ async function cancelOutdated(
   scheduledIds: string[],
 ): Promise<void> {
   const pending = new Set(alerts.pending.map(({ id }) => id));
-  const current = new Set(alerts.current.map(({ id }) => id));
 
-  // The system may be late with an alert that is due. It stays for as long as it is called for.
-  const mayStillArrive = (id: string) => current.has(id) && parseAlertId(id).firesAt <= app.now();
+  // The system may be late with an alert that is due. It stays for a day, if it is still called for.
+  function mayStillArrive(id: string): boolean {
+    const { firesAt } = parseAlertId(id);
+    const lateBy = app.now() - firesAt;
+    return lateBy >= 0 && lateBy < millisecondsInDay && isOpen(alerts, id, firesAt);
+  }
   const outdated = scheduledIds.filter((id) => !pending.has(id) && !mayStillArrive(id));
 
   await finishAll(
@@ -82,36 +87,48 @@ async function cancelOutdated(
   );
 }
 
-async function send(app: AppRuntime, alert: Alert, lastSent?: string | null): Promise<void> {
-  const { id, fireAt, text, actions } = alert;
-  const json = JSON.stringify([fireAt, text, actions]);
+async function send(
+  app: AppRuntime,
+  alerts: Alerts,
+  alert: Alert,
+  lastSent?: string | null,
+): Promise<void> {
+  const { id, fireAt, text, actions, urgency } = alert;
+  const json = JSON.stringify([fireAt, text, actions, urgency]);
   const earliest = app.now() + MIN_LEAD_MS;
   const isImminent = parseAlertId(id).firesAt < earliest;
   if (json === lastSent) return;
   // Sending an alert again just as it fires could show it twice, or not at all.
-  if (lastSent !== undefined && (isImminent || mayBeRunningLate(app, alert))) return;
+  if (lastSent !== undefined && (isImminent || mayBeRunningLate(app, alerts, alert))) return;
 
   // Noted first, so that the alert can be cancelled even if the app dies during the call.
   recordScheduledAlert(app.db, id, null);
   const result = await inTime(
-    app.device.scheduler.schedule(id, isImminent ? earliest : fireAt, text, actions),
+    app.device.scheduler.schedule(id, isImminent ? earliest : fireAt, text, actions, urgency),
   );
   recordScheduledAlert(app.db, id, json);
   if (result === 'blocked') await refreshReminderBlock(app);
 }
 
 /** Without exact alarms, today's showing of a daily alert can still be on its way an hour later. */
-function mayBeRunningLate(app: AppRuntime, { fireAt, answeredAt }: Alert): boolean {
+function mayBeRunningLate(app: AppRuntime, alerts: Alerts, { id, fireAt }: Alert): boolean {
   if (app.status.getState().reminderBlock !== 'exactAlarms') return false;
   const due = nextFireTime(fireAt, app.now() - millisecondsInHour);
-  return due <= app.now() && !isAtOrAfter(answeredAt, due);
+  return due <= app.now() && isOpen(alerts, id, due);
 }
 
-async function clearAnsweredFromTray(app: AppRuntime, alerts: Alerts): Promise<void> {
+/** Leaves the latest alert of each thing that is still unanswered. */
+async function tidyTray(app: AppRuntime, alerts: Alerts): Promise<void> {
   const { scheduler } = app.device;
-  const answered = (await inTime(scheduler.listShown())).filter(({ id, shownAt }) => {
-    const alert = alerts.current.find((candidate) => candidate.id === id);
-    return alert ? isAtOrAfter(alert.answeredAt, shownAt) : parseAlertId(id).source !== 'notice';
-  });
-  await finishAll(answered.map(({ id }) => inTime(scheduler.dismiss(id))));
+  const shown = (await inTime(scheduler.listShown()))
+    .filter(({ id }) => parseAlertId(id).source !== 'notice')
+    .sort((a, b) => a.shownAt - b.shownAt);
+  const latestIds = new Set(
+    new Map(shown.map(({ id }) => [parseAlertId(id).subjectId, id])).values(),
+  );
+
+  const spent = shown.filter(
+    ({ id, shownAt }) => !latestIds.has(id) || !isOpen(alerts, id, dueTimeOf(id, shownAt)),
+  );
+  await finishAll(spent.map(({ id }) => inTime(scheduler.dismiss(id))));
 }

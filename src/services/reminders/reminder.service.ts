@@ -11,14 +11,18 @@ import {
   type ReminderDraft,
   toReminderDraft,
 } from '@/lib/reminders/reminderDraft';
-import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
 import { commit } from '@/services/commit';
 import { findGroup } from '@/services/groups/group.service';
 import { findItem } from '@/services/items/item.service';
 import { requirePro } from '@/services/pro/plan.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Group, Item } from '@/types/item.types';
-import type { Reminder, ReminderOwner } from '@/types/reminder.types';
+import type {
+  Reminder,
+  ReminderFacts,
+  ReminderOwner,
+  ReminderSettings,
+} from '@/types/reminder.types';
 import { withFacts } from './reminderFacts.service';
 
 /** Whose reminder it is, and its id unless it is new. */
@@ -51,9 +55,7 @@ export function saveReminder(
   if (proKind && reminder.type !== saved?.type) requirePro(app, proKind);
   if (reminder.text !== null && reminder.text !== saved?.text) requirePro(app, 'reminderText');
 
-  commit(app, () =>
-    saved ? updateReminder(app.db, saved.id, reminder) : insertReminder(app.db, reminder),
-  );
+  commit(app, () => (saved ? updateReminder(app.db, reminder) : insertReminder(app.db, reminder)));
   return reminder.id;
 }
 
@@ -73,10 +75,6 @@ export function previewReminder(
   }
 }
 
-export function snoozeReminder(app: AppRuntime, id: string): void {
-  commit(app, () => updateReminder(app.db, id, { snoozedAt: app.now() }));
-}
-
 export function removeReminder(app: AppRuntime, id: string): void {
   commit(app, () => deleteReminder(app.db, id));
 }
@@ -87,12 +85,23 @@ function applyDraft(
   draft: ReminderDraft,
 ): Reminder {
   const saved = findReminder(app, reminderId);
+  const settings = parseReminderDraft(draft);
+  if (saved && goesOn(saved, settings)) return { ...saved, ...settings };
   return {
     itemId,
     groupId,
-    ...parseReminderDraft(draft),
+    ...settings,
     id: saved?.id ?? app.device.newId(),
-    enabledAt: saved?.enabled ? saved.enabledAt : app.now(),
-    snoozedAt: saved?.snoozedAt ?? null,
+    enabledAt: app.now(),
+    snoozedAt: null,
+    snoozedUntil: null,
+    skippedAt: null,
   };
+}
+
+/** Otherwise it starts afresh, so that a daily time that is moved back has not been missed. */
+function goesOn(saved: Reminder, { type, timeOfDay }: ReminderSettings): boolean {
+  return (
+    saved.enabled && saved.type === type && (type !== 'dailyAt' || saved.timeOfDay === timeOfDay)
+  );
 }

@@ -2,18 +2,18 @@ import { selectTimesIn } from '@/db/activity.queries';
 import { selectReminders } from '@/db/reminder.queries';
 import { finishedAt } from '@/lib/books/pace';
 import { byLatestLog, latest } from '@/lib/collections';
+import { allowedFrom } from '@/lib/logs/limit';
 import { PRO_REMINDERS } from '@/lib/pro/features';
-import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
 import { recentSleep } from '@/lib/sleep/sessions';
-import { dayStart, LATEST_DAY_START_HOUR } from '@/lib/time/day';
+import { dayStart } from '@/lib/time/day';
 import { toLocal } from '@/lib/time/lived';
 import { listGroups } from '@/services/groups/group.service';
 import { listItemStates, logsInOneTap } from '@/services/items/itemState.service';
 import { isPro } from '@/services/pro/plan.service';
-import { dayLived, rangeOfDay } from '@/services/time/day.service';
+import { dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Group, ItemState } from '@/types/item.types';
-import type { Reminder } from '@/types/reminder.types';
+import type { Group, ItemActivity, ItemState } from '@/types/item.types';
+import type { Reminder, ReminderFacts, ReminderPause } from '@/types/reminder.types';
 
 /** A caller that has already read the items and groups hands them in. */
 export function listReminders(
@@ -23,6 +23,10 @@ export function listReminders(
 ): ReminderFacts[] {
   const reminders = selectReminders(app.db);
   return reminders.length > 0 ? withFacts(app, reminders, items, groups) : [];
+}
+
+export function findReminderFacts(app: AppRuntime, id: string): ReminderFacts | undefined {
+  return listReminders(app).find((reminder) => reminder.id === id);
 }
 
 export function withFacts(
@@ -36,28 +40,50 @@ export function withFacts(
   return reminders.flatMap((reminder) => {
     const own = items.find(({ item }) => item.id === reminder.itemId);
     const owner = own?.item ?? groups.find(({ id }) => id === reminder.groupId);
-    const watched = own ? [own] : items.filter(({ item }) => item.groupId === reminder.groupId);
     if (!owner) return [];
+    const watched = own ? [own] : resettingItems(reminder, items).sort(byLatestLog);
+    const mindsGoal = reminder.restAtGoal || reminder.type === 'dailyAt';
 
-    return {
-      ...reminder,
+    return Object.assign(reminder, {
       name: owner.name,
       icon: owner.icon,
       pausedByPlan: reminder.type in PRO_REMINDERS && !isPro(app),
-      pausedByItem: own ? pauseOfItem(own) : null,
+      obstacle: own ? obstacleOfItem(app, reminder, own) : obstacleOfGroup(reminder, watched),
+      pausedUntil: app.settings.getState().remindersPausedUntil,
       logsInOneTap: own ? logsInOneTap(own) : false,
-      lastAt: latest(watched.map(({ lastAt }) => lastAt)),
-      lastOffsetMin: [...watched].sort(byLatestLog)[0]?.lastOffsetMin ?? null,
+      lastAt: watched[0]?.lastAt ?? null,
+      lastOffsetMin: watched[0]?.lastOffsetMin ?? null,
       lastSavedAt: latest(watched.map(({ lastSavedAt }) => lastSavedAt)),
-      goalMet: own && reminder.restAtGoal ? findGoalMet(app, own) : null,
+      allowedFrom: own ? allowedFrom(own) : null,
+      goalMet: own && mindsGoal ? findGoalMet(app, own) : null,
       awakeSince: sleep?.end ?? null,
-    };
+    });
   });
 }
 
-function pauseOfItem({ item, reading }: ItemState): ReminderFacts['pausedByItem'] {
+/** The items whose logs reset a group's reminder. */
+export function resettingItems<T extends ItemActivity>(
+  { groupId, resetBy }: Pick<Reminder, 'groupId' | 'resetBy'>,
+  items: T[],
+): T[] {
+  return items.filter(
+    ({ item }) => item.groupId === groupId && (resetBy?.includes(item.id) ?? true),
+  );
+}
+
+function obstacleOfItem(
+  app: AppRuntime,
+  { type }: Reminder,
+  { item, reading, runningSince }: ItemState,
+): ReminderPause | null {
   if (item.hidden) return 'hidden';
-  return reading && finishedAt(reading) !== null ? 'finished' : null;
+  if (reading && finishedAt(reading) !== null) return 'finished';
+  if (type === 'awake' && !app.settings.getState().healthEnabled) return 'sleepOff';
+  return type === 'afterLast' && runningSince !== null ? 'running' : null;
+}
+
+function obstacleOfGroup({ resetBy }: Reminder, watched: ItemState[]): ReminderPause | null {
+  return resetBy && watched.length === 0 ? 'noItems' : null;
 }
 
 /** Judged on the day of the latest log rather than today, so that a rest holds over midnight. */
@@ -69,6 +95,6 @@ function findGoalMet(
   const day = dayLived(app, toLocal(lastAt, lastOffsetMin));
   const times = selectTimesIn(app.db, item.id, rangeOfDay(app, day));
   return times.length >= item.goalPerDay
-    ? { firstAt: Math.min(...times), nightEndsAt: dayStart(day + 1, LATEST_DAY_START_HOUR) }
+    ? { firstAt: Math.min(...times), dayEndsAt: dayStart(day + 1, dayStartHour(app)) }
     : null;
 }

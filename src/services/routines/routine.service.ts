@@ -37,7 +37,7 @@ export function runRoutine(app: AppRuntime, routineId: string, chosenIds?: strin
   const logged = wanted.filter((step) => !needsAnswer(step));
   const at = app.now();
   const logs = commit(app, () =>
-    logged.map(({ item, memberId }) => logItem(app, item.id, { at, memberId })),
+    logged.map(({ item, memberId }) => logItem(app, item.id, { at, memberId, routineId })),
   );
 
   return {

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { strFromU8, strToU8 } from 'fflate';
+import { lastNight } from '@/lib/sleep/sessions';
 import { markChanged } from '@/services/commit';
 import type { AppRuntime } from '@/types/app.types';
 import type { Files } from '@/types/files.types';
@@ -22,10 +23,7 @@ export async function refreshSleep(app: AppRuntime): Promise<void> {
 
   if (!isOn()) keep(app, null, null);
   else if (typeof found === 'string') keep(app, null, found);
-  else if (found) {
-    const [last] = found.filter(({ end }) => end <= range.to).sort((a, b) => b.end - a.end);
-    keep(app, last ?? null, null);
-  }
+  else if (found) keep(app, lastNight(found, range.to), null);
 }
 
 export async function connectSleep(app: AppRuntime): Promise<void> {

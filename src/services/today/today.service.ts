@@ -1,5 +1,4 @@
 import { latest } from '@/lib/collections';
-import type { ReminderFacts } from '@/lib/reminders/reminderTimes';
 import { type Tile, toTile } from '@/lib/today/tile';
 import { listGroups } from '@/services/groups/group.service';
 import { isOnToday, listItemStates } from '@/services/items/itemState.service';
@@ -8,6 +7,7 @@ import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { getStepsByRoutine } from '@/services/routines/routine.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Group, Item, ItemState } from '@/types/item.types';
+import type { ReminderFacts } from '@/types/reminder.types';
 
 export interface RunningDuration {
   item: Item;

@@ -46,6 +46,14 @@ test('an interval of nothing is refused', () => {
   );
 });
 
+test.each([
+  { amount: '2.5', unit: 'hour' },
+  { amount: '90', unit: 'minute' },
+  { amount: '30', unit: 'day' },
+])('an interval of $amount $unit reads back as typed', (typed) => {
+  expect(toIntervalDraft(parseInterval(typed, 'interval'), typed.unit)).toEqual(typed);
+});
+
 test('an interval is shown in its largest whole unit', () => {
   expect(toIntervalDraft(48 * 60)).toEqual({ amount: '2', unit: 'day' });
 });

@@ -7,7 +7,7 @@ const never = () => new Promise(() => {});
 const pendingTitles = (app) => [...app.device.scheduler.pending.values()].map(({ title }) => title);
 
 function remindOf(app, name, minutes) {
-  addReminder(app, addItem(app, { name }), { minutes });
+  addReminder(app, addItem(app, { name }), { minutes, keepsAsking: false });
 }
 
 beforeEach(() => jest.useFakeTimers());

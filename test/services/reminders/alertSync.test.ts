@@ -22,7 +22,7 @@ test('an alert names the thing as it is called now, and the last log’s clock t
   await runUntil(app, '14:00');
 
   expect(scheduler.fired).toMatchObject([
-    { title: '<b>Pill</b> 100%s', body: 'Last logged Mon 10:00' },
+    { title: '<b>Pill</b> 100%s', body: 'Last logged Mon, Mar 1 at 10:00' },
   ]);
 });
 

@@ -1,5 +1,6 @@
 import { addItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
+import { listNewStops } from '@/services/reminders/stopped.service';
 import { connectSleep, disconnectSleep, refreshSleep } from '@/services/sleep/sleep.service';
 import { addReminder, firedTimes, runUntil } from '../../support/reminders';
 import { createTestApp, launch } from '../../support/testApp';
@@ -23,14 +24,14 @@ test('the last session is still known after a restart', async () => {
   expect(sleepAfterRestart(await appWithSleep())).toEqual(NIGHT);
 });
 
-test('a nap that ended at 07:45 takes over from the night', async () => {
+test('a nap does not replace the night', async () => {
   const app = await appWithSleep();
   const nap = { start: at('2027-03-01T07:35'), end: at('2027-03-01T07:45') };
   app.device.sleep.sessions.push(nap);
 
   await refreshSleep(app);
 
-  expect(sleepAfterRestart(app)).toEqual(nap);
+  expect(sleepAfterRestart(app)).toEqual(NIGHT);
 });
 
 test('at 08:00, a session that ends at 09:00 does not count yet', async () => {
@@ -78,4 +79,13 @@ test('an awake reminder counts from the end of the last sleep, and a log ends it
   await runUntil(app, '23:00');
 
   expect(firedTimes(app)).toEqual(['11:30', '11:40']);
+});
+
+test('switching Sleep off is reported as stopping an awake reminder', async () => {
+  const app = await appWithSleep();
+  addReminder(app, addItem(app, { name: 'Pill' }), { type: 'awake', minutes: 600 });
+
+  await disconnectSleep(app);
+
+  expect(listNewStops(app)).toMatchObject([{ name: 'Pill', why: 'sleepOff' }]);
 });

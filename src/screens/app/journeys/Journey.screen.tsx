@@ -5,7 +5,6 @@ import { Card } from '@/components/Card';
 import { Headline } from '@/components/Figures';
 import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Page } from '@/layouts/Page.layout';
-import { describeCheckIn } from '@/lib/journeys/checkIn';
 import { dayOf } from '@/lib/time/day';
 import { ProOnly } from '@/screens/app/pro/components/ProOnly';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
@@ -17,12 +16,13 @@ import {
   removeJourney,
   reopenJourney,
 } from '@/services/journeys/journey.service';
-import { useApp, useStatus } from '@/stores/useApp';
+import { useApp } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 import type { ScreenProps } from '@/types/navigation.types';
 import { JourneySheet } from './components/Journey.sheet';
 import { JourneyEntries } from './components/JourneyEntries';
+import { useCheckInText } from './hooks/useCheckInText';
 
 export function JourneyScreen({ route, navigation }: ScreenProps<'Journey'>) {
   const { journeyId } = route.params;
@@ -30,7 +30,7 @@ export function JourneyScreen({ route, navigation }: ScreenProps<'Journey'>) {
   const editor = useSheet();
   const attempt = useAttempt();
   const now = useNow();
-  const uses24h = useStatus('uses24h');
+  const describeCheckIn = useCheckInText();
   const journey = useRead(listJourneys).find(({ id }) => id === journeyId);
   if (!journey) return <Deleted />;
 
@@ -42,7 +42,7 @@ export function JourneyScreen({ route, navigation }: ScreenProps<'Journey'>) {
       <ProOnly feature="journeys" icon={Route}>
         <Card>
           <Headline
-            label={describeCheckIn(journey, now, uses24h)}
+            label={describeCheckIn(journey)}
             value={
               isActive
                 ? `Day ${dayOf(now, 0) - dayOf(journey.startedAt, 0) + 1}`

@@ -6,20 +6,17 @@ import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
-import { describeCheckIn } from '@/lib/journeys/checkIn';
 import { ProOnly } from '@/screens/app/pro/components/ProOnly';
 import { listJourneys } from '@/services/journeys/journey.service';
-import { useStatus } from '@/stores/useApp';
-import { useNow } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 import type { Journey } from '@/types/journey.types';
 import type { ScreenProps } from '@/types/navigation.types';
 import { JourneySheet } from './components/Journey.sheet';
+import { useCheckInText } from './hooks/useCheckInText';
 
 export function JourneysScreen({ navigation }: ScreenProps<'Journeys'>) {
   const editor = useSheet();
-  const now = useNow();
-  const uses24h = useStatus('uses24h');
+  const describeCheckIn = useCheckInText();
   const journeys = useRead(listJourneys);
 
   const open = (journeyId: string) => navigation.navigate('Journey', { journeyId });
@@ -35,7 +32,7 @@ export function JourneysScreen({ navigation }: ScreenProps<'Journeys'>) {
           key={journey.id}
           chip={Route}
           title={journey.title}
-          detail={describeCheckIn(journey, now, uses24h)}
+          detail={describeCheckIn(journey)}
           onPress={() => open(journey.id)}
         />
       ));

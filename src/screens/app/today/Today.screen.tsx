@@ -3,10 +3,13 @@ import { View } from 'react-native';
 import { Page } from '@/layouts/Page.layout';
 import { BackupBanner } from '@/screens/app/backups/components/BackupBanner';
 import { BlockedBanner } from '@/screens/app/reminders/components/BlockedBanner';
+import { PausedBanner } from '@/screens/app/reminders/components/PausedBanner';
+import { StoppedBanner } from '@/screens/app/reminders/components/StoppedBanner';
 import { getToday } from '@/services/today/today.service';
 import { useRead } from '@/stores/useRead';
 import { AheadBanner } from './components/AheadBanner';
 import { AwakeCard } from './components/AwakeCard';
+import { DueCard } from './components/DueCard';
 import { FollowUpBanner } from './components/FollowUpBanner';
 import { GroupSection } from './components/GroupSection';
 import { NoTiles } from './components/NoTiles';
@@ -23,9 +26,12 @@ export function TodayScreen() {
       <Page title="Today">
         <BlockedBanner />
         <FollowUpBanner />
+        <StoppedBanner />
+        <PausedBanner />
         <BackupBanner />
         <AheadBanner />
         <NowCard tiles={tiles} />
+        <DueCard sections={sections} />
         <AwakeCard />
         {sections.map((section) => (
           <GroupSection key={section.group?.id ?? 'other'} section={section} />

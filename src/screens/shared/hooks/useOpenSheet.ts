@@ -12,6 +12,8 @@ export interface SheetParams {
   Earlier: { logIds: string[]; moves: 'at' | 'endAt' };
   Ask: { logId: string };
   Where: { logIds: string[] };
+  Later: { reminderId: string };
+  GroupLog: { reminderId: string };
 }
 
 /** Resolves when the sheet has closed. */

@@ -2,12 +2,15 @@ import { Button, ButtonRow } from '@/components/Button';
 import { ChoiceSheet } from '@/components/overlays/Choice.sheet';
 import { useConfirm } from '@/components/overlays/confirm';
 import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
+import type { ToastContent } from '@/components/overlays/ToastCard';
 import { useToasts } from '@/components/overlays/useToasts';
+import { describeStopping } from '@/lib/reminders/reminderText';
 import { countOf } from '@/lib/text/text';
 import { GroupPickerSheet } from '@/screens/app/groups/components/GroupPicker.sheet';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { changeItems, countItemLogs } from '@/services/items/item.service';
 import { checkMergeable, mergeItems } from '@/services/items/merge.service';
+import { countRemindersOf } from '@/services/reminders/stopped.service';
 import { useApp } from '@/stores/useApp';
 import type { Item, ItemChanges } from '@/types/item.types';
 
@@ -21,15 +24,18 @@ export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => vo
   const ids = items.map((item) => item.id);
   const areHidden = items.every((item) => item.hidden);
 
-  const run = (title: string, action: () => void) =>
+  const run = (toast: ToastContent, action: () => void) =>
     attempt(() => {
       action();
       onDone();
-      toasts.show({ title });
+      toasts.show(toast);
     });
 
-  const change = (verb: string, changes: ItemChanges) =>
-    run(`${countOf(items.length, 'item')} ${verb}`, () => changeItems(app, ids, changes));
+  function change(verb: string, changes: ItemChanges) {
+    const stopping = changes.hidden && describeStopping(countRemindersOf(app, ids));
+    const toast = { title: `${countOf(items.length, 'item')} ${verb}`, mark: stopping || null };
+    return run(toast, () => changeItems(app, ids, changes));
+  }
 
   async function mergeInto(target: Item) {
     const sourceIds = ids.filter((id) => id !== target.id);
@@ -40,7 +46,9 @@ export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => vo
       confirmLabel: 'Merge items',
     });
     if (isSure) {
-      await run(`Merged into ${target.name}`, () => mergeItems(app, target.id, sourceIds));
+      await run({ title: `Merged into ${target.name}` }, () =>
+        mergeItems(app, target.id, sourceIds),
+      );
     }
   }
 

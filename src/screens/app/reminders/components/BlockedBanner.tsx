@@ -6,7 +6,7 @@ import type { ReminderBlock } from '@/types/scheduler.types';
 
 export const BLOCKS: Record<ReminderBlock, { title: string; message: string }> = {
   notifications: { title: 'Reminders are blocked', message: 'Notifications are off for Awhile.' },
-  channel: { title: 'Reminders are blocked', message: 'The “Reminders” category is switched off.' },
+  channel: { title: 'Reminders are blocked', message: 'A notification category is switched off.' },
   exactAlarms: {
     title: 'Reminders may be late',
     message: '“Alarms & reminders” is off for Awhile.',

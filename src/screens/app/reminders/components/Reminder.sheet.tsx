@@ -1,13 +1,13 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { RowGroup } from '@/components/Section';
+import { stateOf } from '@/lib/reminders/reminderState';
 import { describeState } from '@/lib/reminders/reminderText';
-import { stateOf } from '@/lib/reminders/reminderTimes';
 import { DeleteButton } from '@/screens/shared/components/DeleteButton';
 import { DeletedSheet } from '@/screens/shared/components/Deleted';
 import { useSubmit } from '@/screens/shared/hooks/useSubmit';
@@ -25,6 +25,7 @@ import { useRead } from '@/stores/useRead';
 import { BlockedBanner } from './BlockedBanner';
 import { ReminderChoices } from './ReminderChoices';
 import { ReminderTiming } from './ReminderTiming';
+import { ResetByField, ResetByHint } from './ResetByField';
 
 export function ReminderSheet(reminder: ReminderTarget) {
   const app = useApp();
@@ -35,6 +36,7 @@ export function ReminderSheet(reminder: ReminderTarget) {
   const form = useForm({ defaultValues });
   const { control } = form;
   const { isDirty } = form.formState;
+  const [showsMore, setShowsMore] = useState(false);
   const preview = useRead(
     previewReminder,
     reminder,
@@ -70,9 +72,22 @@ export function ReminderSheet(reminder: ReminderTarget) {
         />
       </RowGroup>
       <ReminderTiming control={control} groupId={reminder.groupId} />
-      <ReminderChoices control={control} itemId={reminder.itemId} />
-      <Button label="Save" onPress={save} />
-      {savedId && (
+      {reminder.groupId !== null && !showsMore && (
+        <ResetByHint groupId={reminder.groupId} resetBy={defaultValues.resetBy} />
+      )}
+      {reminder.groupId !== null && showsMore && (
+        <ResetByField control={control} groupId={reminder.groupId} />
+      )}
+      {showsMore && (
+        <ReminderChoices control={control} itemId={reminder.itemId} preview={preview} />
+      )}
+      <ButtonRow>
+        {!showsMore && (
+          <Button variant="secondary" label="More" onPress={() => setShowsMore(true)} />
+        )}
+        <Button label="Save" onPress={save} />
+      </ButtonRow>
+      {showsMore && savedId && (
         <DeleteButton
           label="Delete reminder"
           name="this reminder"

@@ -3,21 +3,32 @@ import { View } from 'react-native';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
 import { RowGroup } from '@/components/Section';
-import type { ReminderDraft } from '@/lib/reminders/reminderDraft';
-import { MAX_REPEATS } from '@/lib/reminders/reminderTimes';
+import { turnOf } from '@/lib/reminders/dueTime';
+import { isLongInterval, type ReminderDraft } from '@/lib/reminders/reminderDraft';
+import { describeTurn } from '@/lib/reminders/reminderText';
+import { MAX_REPEATS } from '@/lib/reminders/rounds';
 import { ProRow } from '@/screens/app/pro/components/ProRow';
 import { findItem } from '@/services/items/item.service';
-import { useSetting } from '@/stores/useApp';
+import { useApp, useSetting, useStatus } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
+import type { ReminderFacts } from '@/types/reminder.types';
 import { TimeOfDayField } from './TimeOfDayField';
 
-export function ReminderChoices({
-  control,
-  itemId,
-}: {
+const IMPORTANT = {
+  android: 'Sounds in silent mode too, at the alarm’s volume',
+  ios: 'Comes through a Focus, but not through the mute switch',
+};
+
+interface ReminderChoicesProps {
   control: Control<ReminderDraft>;
   itemId: string | null;
-}) {
+  /** Undefined while the draft breaks a rule. */
+  preview: ReminderFacts | undefined;
+}
+
+export function ReminderChoices({ control, itemId, preview }: ReminderChoicesProps) {
+  const { platform } = useApp().device;
+  const uses24h = useStatus('uses24h');
   const [type, repeats, isQuiet] = useWatch({ control, name: ['type', 'repeats', 'isQuiet'] });
   const isPro = useSetting('isPro');
   const hasGoal = Boolean(useRead(findItem, itemId)?.goalPerDay);
@@ -26,6 +37,33 @@ export function ReminderChoices({
   return (
     <>
       <RowGroup>
+        {hasInterval && (
+          <SwitchField
+            control={control}
+            name="keepsAsking"
+            title="Keep asking"
+            detail={preview && `${describeTurn(turnOf(preview), uses24h)}, until you answer`}
+          />
+        )}
+        <SwitchField
+          control={control}
+          name="isImportant"
+          title="Important"
+          detail={IMPORTANT[platform]}
+        />
+        {isLongInterval(preview?.minutes) && (
+          <SwitchField
+            control={control}
+            name="hasTimeOfDay"
+            title="At a time of day"
+            detail="Rather than at the time of the last log"
+          />
+        )}
+        {hasInterval && Boolean(preview?.timeOfDay) && (
+          <View className="p-3">
+            <TimeOfDayField control={control} name="timeOfDay" label="Arrives at" />
+          </View>
+        )}
         {hasInterval && (
           <SwitchField
             control={control}

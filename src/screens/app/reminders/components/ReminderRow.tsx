@@ -1,11 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import { Button } from '@/components/Button';
 import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
+import { stateOf } from '@/lib/reminders/reminderState';
 import { describeRule, describeState } from '@/lib/reminders/reminderText';
-import { type ReminderFacts, stateOf } from '@/lib/reminders/reminderTimes';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { useStatus } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
+import type { ReminderFacts } from '@/types/reminder.types';
 import { ReminderSheet } from './Reminder.sheet';
 
 /** Away from its item or group, the row leads with that name. */
@@ -17,11 +20,21 @@ export function ReminderRow({
   isNamed?: boolean;
 }) {
   const editor = useSheet();
+  const openSheet = useOpenSheet();
   const uses24h = useStatus('uses24h');
   const now = useNow();
   const state = stateOf(reminder, now);
   const rule = describeRule(reminder, uses24h);
   const when = describeState(state, now, uses24h);
+  const canPutOff = state.kind !== 'paused' || state.why === 'nextLog';
+  const later = (
+    <Button
+      variant="ghost"
+      label="Later"
+      spokenLabel={`Later: ${reminder.name}`}
+      onPress={() => openSheet('Later', { reminderId: reminder.id })}
+    />
+  );
 
   return (
     <>
@@ -30,6 +43,7 @@ export function ReminderRow({
           ? { chip: reminder.icon, title: reminder.name, detail: `${rule}\n${when}` }
           : { icon: state.kind === 'paused' ? BellOff : Bell, title: rule, detail: when })}
         detailTone={state.kind === 'overdue' ? 'warning' : 'muted'}
+        {...(canPutOff && { trailing: null, aside: later })}
         onPress={editor.open}
       />
       <SheetModal {...editor}>

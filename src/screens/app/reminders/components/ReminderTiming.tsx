@@ -3,14 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { Chip, ChipRow } from '@/components/Chip';
 import { IntervalField } from '@/components/fields/IntervalField';
-import { Hint } from '@/components/Text';
 import { PRO_REMINDERS } from '@/lib/pro/features';
 import type { ReminderDraft } from '@/lib/reminders/reminderDraft';
-import { toIntervalDraft } from '@/lib/time/interval';
+import { MINUTES_IN, toIntervalDraft } from '@/lib/time/interval';
 import { useProGate } from '@/screens/app/pro/hooks/useProGate';
-import { listActivity } from '@/services/items/item.service';
 import { useSetting } from '@/stores/useApp';
-import { useRead } from '@/stores/useRead';
 import { TimeOfDayField } from './TimeOfDayField';
 
 const ITEM_TYPES = [
@@ -25,7 +22,18 @@ const INTERVAL_LABELS = {
   awake: 'Time awake',
 };
 
-const PRESET_HOURS = { '2h': 2, '3h': 3, '4h': 4, '6h': 6, '8h': 8, '12h': 12, '1d': 24 };
+const { hour, day, week, month } = MINUTES_IN;
+const PRESET_ROWS: Record<string, number>[] = [
+  {
+    '2h': 2 * hour,
+    '3h': 3 * hour,
+    '4h': 4 * hour,
+    '6h': 6 * hour,
+    '8h': 8 * hour,
+    '12h': 12 * hour,
+  },
+  { '1d': day, '3d': 3 * day, '1w': week, '2w': 2 * week, '1mo': month, '3mo': 3 * month },
+];
 
 export function ReminderTiming({
   control,
@@ -35,12 +43,10 @@ export function ReminderTiming({
   groupId: string | null;
 }) {
   const type = useWatch({ control, name: 'type' });
-  const interval = useController({ control, name: 'interval' }).field;
-  const isSleepOn = useSetting('healthEnabled');
 
   return (
     <>
-      {groupId ? <ResetBy groupId={groupId} /> : <TypeChips control={control} />}
+      {groupId === null && <TypeChips control={control} />}
       {type === 'dailyAt' ? (
         <TimeOfDayField control={control} name="timeOfDay" label="Every day at" />
       ) : (
@@ -48,25 +54,12 @@ export function ReminderTiming({
           control={control}
           name="interval"
           label={INTERVAL_LABELS[type]}
-          hint={
-            type === 'awake' && !isSleepOn ? 'This needs Sleep switched on in Settings.' : undefined
-          }
           units={type === 'awake' ? ['minute', 'hour'] : ['minute', 'hour', 'day', 'week', 'month']}
         >
-          <ChipRow>
-            {Object.entries(PRESET_HOURS).map(([label, hours]) => {
-              const preset = toIntervalDraft(hours * 60);
-              return (
-                <Chip
-                  key={label}
-                  label={label}
-                  isSelected={dequal(preset, interval.value)}
-                  className="grow px-0"
-                  onPress={() => interval.onChange(preset)}
-                />
-              );
-            })}
-          </ChipRow>
+          <Presets
+            control={control}
+            rows={type === 'awake' ? PRESET_ROWS.slice(0, 1) : PRESET_ROWS}
+          />
         </IntervalField>
       )}
     </>
@@ -98,12 +91,19 @@ function TypeChips({ control }: { control: Control<ReminderDraft> }) {
   );
 }
 
-function ResetBy({ groupId }: { groupId: string }) {
-  const members = useRead(listActivity).filter(({ item }) => item.groupId === groupId);
-  const names = members.map(({ item }) => item.name).join(', ');
-  return (
-    <Hint>
-      {names ? `Reset by any log of: ${names}.` : 'This group has no items to reset it yet.'}
-    </Hint>
-  );
+function Presets({ control, rows }: { control: Control<ReminderDraft>; rows: typeof PRESET_ROWS }) {
+  const { value, onChange } = useController({ control, name: 'interval' }).field;
+  return rows.map((presets, index) => (
+    <ChipRow key={index}>
+      {Object.entries(presets).map(([label, minutes]) => (
+        <Chip
+          key={label}
+          label={label}
+          isSelected={dequal(toIntervalDraft(minutes), value)}
+          className="grow px-0"
+          onPress={() => onChange(toIntervalDraft(minutes))}
+        />
+      ))}
+    </ChipRow>
+  ));
 }

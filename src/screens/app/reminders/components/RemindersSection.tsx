@@ -2,6 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
+import { hasSameOwner } from '@/lib/reminders/reminderState';
+import { FollowUpBanner } from '@/screens/app/today/components/FollowUpBanner';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { useRead } from '@/stores/useRead';
 import type { ReminderOwner } from '@/types/reminder.types';
@@ -10,12 +12,11 @@ import { ReminderRow } from './ReminderRow';
 
 export function RemindersSection(owner: ReminderOwner) {
   const editor = useSheet();
-  const reminders = useRead(listReminders).filter(
-    ({ itemId, groupId }) => itemId === owner.itemId && groupId === owner.groupId,
-  );
+  const reminders = useRead(listReminders).filter((reminder) => hasSameOwner(reminder, owner));
 
   return (
     <>
+      {reminders.length > 0 && <FollowUpBanner />}
       <RowGroup caption="Reminders">
         {reminders.map((reminder) => (
           <ReminderRow key={reminder.id} reminder={reminder} />

@@ -7,6 +7,7 @@ import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { getItem } from '@/services/items/item.service';
 import { getLog } from '@/services/logs/logging.service';
 import { useApp, useStatus } from '@/stores/useApp';
@@ -17,6 +18,7 @@ export function useScreenRequests(): void {
   const app = useApp();
   const navigation = useNavigation();
   const closeSheets = useCloseSheets();
+  const openSheet = useOpenSheet();
   const attempt = useAttempt();
   const announce = useAnnounceLogs();
   const goToToday = useGoToToday();
@@ -32,8 +34,8 @@ export function useScreenRequests(): void {
         return openItem(getItem(app, request.id));
       case 'tapItem':
         return tap(getItem(app, request.id));
-      case 'openGroup':
-        return navigation.navigate('Group', { groupId: request.id }, { pop: true });
+      case 'pickFromGroup':
+        return openSheet('GroupLog', { reminderId: request.id });
       case 'openJourney':
         return navigation.navigate('Journey', { journeyId: request.id });
       case 'announceLog': {

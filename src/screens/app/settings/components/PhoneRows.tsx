@@ -1,9 +1,13 @@
 import { SwitchRow } from '@/components/Row';
+import { describeStopping } from '@/lib/reminders/reminderText';
+import { joinParts } from '@/lib/text/text';
 import { ProRow } from '@/screens/app/pro/components/ProRow';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import { countAwakeReminders } from '@/services/reminders/stopped.service';
 import { setSuperFastLog } from '@/services/settings/settings.service';
 import { connectSleep, disconnectSleep } from '@/services/sleep/sleep.service';
 import { useApp, useSetting } from '@/stores/useApp';
+import { useRead } from '@/stores/useRead';
 import type { SettingProps } from './settingProps';
 
 const FAST_LOG_DETAILS = {
@@ -14,11 +18,17 @@ const FAST_LOG_DETAILS = {
 export function SleepRow({ title }: SettingProps) {
   const app = useApp();
   const attempt = useAttempt();
+  const store = app.device.platform === 'ios' ? 'Health' : 'Health Connect';
+  const stopping = describeStopping(useRead(countAwakeReminders));
+
   return (
     <SwitchRow
       icon="moon-star"
       title={title}
-      detail={`Time awake, from ${app.device.platform === 'ios' ? 'Health' : 'Health Connect'}`}
+      detail={joinParts(
+        [`Time awake, from ${store}`, stopping && `${stopping} while it is off`],
+        '\n',
+      )}
       value={useSetting('healthEnabled')}
       onChange={(isOn) =>
         attempt(() => (isOn ? connectSleep(app) : disconnectSleep(app)), {

@@ -16,7 +16,11 @@ export function FollowUpBanner() {
   return (
     <Banner
       title={FAILURES[failed]}
-      message="Your logs are saved."
+      message={
+        failed === 'reminders'
+          ? 'Some may not ring until this works. Your logs are saved.'
+          : 'Your logs are saved.'
+      }
       action={{ label: 'Retry', onPress: app.requestFollowUps }}
     />
   );

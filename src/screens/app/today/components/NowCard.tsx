@@ -5,12 +5,15 @@ import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
 import { useIsCramped } from '@/components/useIsCramped';
 import type { Tile } from '@/lib/today/tile';
-import { useSuggestions } from '../hooks/useSuggestions';
+import { getSuggestions } from '@/services/today/suggestion.service';
+import { useReadOnOpening } from '../hooks/useReadOnOpening';
 import { ItemTile } from './ItemTile';
 
 export function NowCard({ tiles }: { tiles: Tile[] }) {
   const isCramped = useIsCramped();
-  const suggested = useSuggestions().flatMap((id) => tiles.filter(({ item }) => item.id === id));
+  const suggested = useReadOnOpening(getSuggestions).flatMap(({ item: { id } }) =>
+    tiles.filter(({ item }) => item.id === id),
+  );
   if (suggested.length === 0) return null;
 
   const columns = suggested.map((tile) => (

@@ -1,0 +1,127 @@
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { checkInSchedule } from '@/lib/journeys/checkIn';
+import { joinParts } from '@/lib/text/text';
+import { formatClock, formatWeekdayDate } from '@/lib/time/dateText';
+import { dayOf } from '@/lib/time/day';
+import { livedDay, offsetAt, toLocal } from '@/lib/time/lived';
+import type { JourneyActivity } from '@/types/journey.types';
+import type { LogRecord } from '@/types/log.types';
+import type { ReminderFacts } from '@/types/reminder.types';
+import type { AlertActions, AlertText, Urgency } from '@/types/scheduler.types';
+import type { AlertSource } from './alertId';
+import { scheduleOf } from './dueTime';
+import { pauseOf } from './reminderState';
+import { type Schedule, turnOfInterval } from './rounds';
+
+// Everything that sends alerts, in one shape.
+
+const STILL_RUNNING_AFTER_MIN = 4 * 60;
+
+export interface Asker extends AlertContent {
+  source: AlertSource;
+  subjectId: string;
+  schedule: Schedule;
+  /** Set where the system could repeat it by itself each day. */
+  dailyAt?: string;
+  /** When it was last answered. An alert from before that has been dealt with. */
+  answeredAt: number | null;
+}
+
+export interface AlertContent {
+  text: AlertText;
+  actions: AlertActions;
+  urgency: Urgency;
+}
+
+export interface AlertInput {
+  reminders: ReminderFacts[];
+  running: (LogRecord & { name: string })[];
+  journeys: JourneyActivity[];
+  pausedUntil: number | null;
+  isPro: boolean;
+  isFastLog: boolean;
+  uses24h: boolean;
+}
+
+export function listAskers(input: AlertInput): Asker[] {
+  const journeys = input.journeys.filter(({ status }) => input.isPro && status === 'active');
+  return [
+    ...input.reminders.flatMap((reminder) => reminderAsker(reminder, input) ?? []),
+    ...input.running.map((log) => stillRunningAsker(log, input)),
+    ...journeys.map((journey) => checkInAsker(journey, input)),
+  ];
+}
+
+/** With its date, since an alert can lie in the tray for days: "Mon, Mar 1 at 09:00". */
+function formatForTray(
+  at: number,
+  { due }: Schedule,
+  uses24h: boolean,
+  offsetMin = offsetAt(at),
+): string {
+  const date = formatWeekdayDate(livedDay(toLocal(at, offsetMin), 0), dayOf(due, 0));
+  return `${date} at ${formatClock(at, uses24h, offsetMin)}`;
+}
+
+function reminderAsker(
+  reminder: ReminderFacts,
+  { isPro, isFastLog, uses24h }: AlertInput,
+): Asker | null {
+  const { type, timeOfDay, lastAt, lastOffsetMin } = reminder;
+  const schedule = scheduleOf(reminder);
+  if (!schedule || pauseOf(reminder)) return null;
+
+  const logButton = isFastLog && reminder.logsInOneTap ? 'fastLog' : 'log';
+  const lastLog =
+    lastAt === null || lastOffsetMin === null
+      ? 'Not logged yet'
+      : `Last logged ${formatForTray(lastAt, schedule, uses24h, lastOffsetMin)}`;
+  return {
+    source: 'reminder',
+    subjectId: reminder.id,
+    schedule,
+    dailyAt: type === 'dailyAt' && timeOfDay ? timeOfDay : undefined,
+    answeredAt: reminder.lastSavedAt,
+    text: { title: reminder.name, body: joinParts([isPro && reminder.text, lastLog], '\n') },
+    actions: reminder.itemId === null ? 'snooze' : logButton,
+    urgency: reminder.isImportant ? 'important' : 'normal',
+  };
+}
+
+function stillRunningAsker(log: AlertInput['running'][number], { uses24h }: AlertInput): Asker {
+  const schedule = {
+    due: Math.max(log.at, log.keptAt ?? log.at) + minutesToMilliseconds(STILL_RUNNING_AFTER_MIN),
+    turn: turnOfInterval(STILL_RUNNING_AFTER_MIN),
+    keepsAsking: true,
+  };
+  return {
+    source: 'running',
+    subjectId: log.id,
+    schedule,
+    answeredAt: log.keptAt,
+    text: {
+      title: 'Still running?',
+      body: `${log.name} started ${formatForTray(log.at, schedule, uses24h, log.offsetMin)}`,
+    },
+    actions: 'stop',
+    urgency: 'normal',
+  };
+}
+
+function checkInAsker(journey: JourneyActivity, { pausedUntil, uses24h }: AlertInput): Asker {
+  const { id, title, lastEntryAt } = journey;
+  const schedule = checkInSchedule(journey, pausedUntil);
+  const lastEntry =
+    lastEntryAt === null
+      ? 'No entry yet'
+      : `Last entry ${formatForTray(lastEntryAt, schedule, uses24h)}`;
+  return {
+    source: 'journey',
+    subjectId: id,
+    schedule,
+    answeredAt: lastEntryAt,
+    text: { title, body: `How is it now?\n${lastEntry}` },
+    actions: 'none',
+    urgency: 'normal',
+  };
+}
