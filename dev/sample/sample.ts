@@ -1,4 +1,4 @@
-import { getNumber } from '@/db/sql';
+import { getNumber, updateRow } from '@/db/sql';
 import { CATALOG } from '@/lib/items/catalog';
 import { toReminderDraft } from '@/lib/reminders/reminderDraft';
 import { findByName } from '@/lib/text/text';
@@ -17,6 +17,7 @@ import {
   ownStep,
   saveRoutineDraft,
 } from '@/services/routines/routineDraft.service';
+import { getSharingDraft, saveSharing } from '@/services/routines/sharing.service';
 import { currentDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
@@ -31,7 +32,7 @@ export function fillSample(app: AppRuntime, size: HistorySize): void {
     const places = PLACES.map((place) => savePlace(app, toPlaceDraft(place)));
     const habits = HABITS.map((habit) => createHabit(app, habit, places));
     addMix(app);
-    addMorning(app);
+    addRoutines(app);
     addBooks(app);
     addReminders(app);
     const loggedSoFar = getNumber(app.db, 'SELECT count(*) FROM logs') ?? 0;
@@ -82,13 +83,22 @@ function addMix(app: AppRuntime): void {
   moveLogs(app, [logMix(app, snack.id, Object.fromEntries(amounts)).id], daysAgo(app, 1, 17));
 }
 
-function addMorning(app: AppRuntime): void {
-  saveRoutineDraft(app, {
-    ...newRoutineDraft('Morning'),
-    icon: 'sunrise',
-    groupId: itemNamed(app, 'Stretch').groupId,
-    steps: MORNING_STEPS.map((name) => ownStep(app, itemNamed(app, name))),
+function addRoutines(app: AppRuntime): void {
+  function add(name: string, icon: string, stepNames: string[]): string {
+    const steps = stepNames.map((step) => ownStep(app, itemNamed(app, step)));
+    const { groupId } = itemNamed(app, 'Stretch');
+    return saveRoutineDraft(app, { ...newRoutineDraft(name), icon, groupId, steps });
+  }
+  const morning = add('Morning', 'sunrise', MORNING_STEPS);
+  const evening = add('Evening', 'moon-star', ['Stretch', 'Tea']);
+  saveSharing(app, evening, {
+    ...getSharingDraft(app, evening),
+    sharing: { [itemNamed(app, 'Stretch').id]: 'each' },
   });
+
+  [morning, evening].forEach((id) =>
+    updateRow(app.db, 'items', id, { createdAt: daysAgo(app, 23, 7) }),
+  );
   logItem(app, itemNamed(app, 'Vitamins').id, { at: daysAgo(app, 0, 7) });
 }
 

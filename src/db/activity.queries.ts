@@ -18,9 +18,12 @@ export function countLogsPerRange(db: Database, ranges: LocalRange[], itemId?: s
   return rows.map((row) => row.count);
 }
 
+/** The logs of a routine's run count as one log of the routine. */
 export function selectLogsInRanges(db: Database, ranges: LocalRange[]) {
   return db.getAllSync<{ itemId: string; localAt: LocalTime }>(
-    `SELECT itemId, localAt FROM json_each(?) AS range CROSS JOIN logs ON ${IN_RANGE}`,
+    `SELECT coalesce(routineId, itemId) AS itemId, localAt
+     FROM json_each(?) AS range CROSS JOIN logs ON ${IN_RANGE}
+     GROUP BY localAt, coalesce(routineId, seq)`,
     JSON.stringify(ranges),
   );
 }

@@ -9,6 +9,7 @@ export const BACKUP_TABLES = [
   'items',
   'listMembers',
   'routineMembers',
+  'formerSteps',
   'books',
   'places',
   'logs',

@@ -23,6 +23,7 @@ function toItem(row: Row<Item>): Item {
     countsFrom: row.countsFrom,
     maxLogs: row.maxLogs,
     maxAmount: row.maxAmount,
+    beginsAt: row.beginsAt,
     createdAt: row.createdAt,
   };
 }

@@ -11,6 +11,12 @@ const isName = (column: string) =>
   `trim(${column}) <> '' AND ${isShort(column, limits.MAX_NAME_LENGTH)}`;
 const NAME_AND_ICON = [isName('name'), isShort('icon', limits.MAX_NAME_LENGTH)];
 const LIMIT = [`maxLogs <= ${limits.MAX_GOAL}`, `maxAmount <= ${limits.MAX_AMOUNT}`];
+const STEP = [
+  isTime('addedAt'),
+  `amount <= ${limits.MAX_AMOUNT}`,
+  `(SELECT kind FROM items WHERE id = routineId) = 'routine'`,
+  `(SELECT kind FROM items WHERE id = itemId) <> 'routine'`,
+];
 const READ_NUMBER = 'readNumber BETWEEN 1 AND 10000';
 
 /** What the forms demand of each table's rows, beyond the schema's constraints. A null passes. */
@@ -27,11 +33,8 @@ const RULES: Partial<Record<Table, string[]>> = {
     `(kind = 'book') = (id IN (SELECT itemId FROM books))`,
   ],
   listMembers: NAME_AND_ICON,
-  routineMembers: [
-    isTime('addedAt'),
-    `(SELECT kind FROM items WHERE id = routineId) = 'routine'`,
-    `(SELECT kind FROM items WHERE id = itemId) <> 'routine'`,
-  ],
+  routineMembers: STEP,
+  formerSteps: [...STEP, isTime('leftAt')],
   books: [`totalPages <= ${limits.MAX_TOTAL_PAGES}`, READ_NUMBER, isTime('startedAt')],
   places: [isName('name'), `radiusM BETWEEN ${limits.MIN_RADIUS_M} AND ${limits.MAX_RADIUS_M}`],
   logs: [

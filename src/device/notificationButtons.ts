@@ -16,7 +16,10 @@ export async function registerButtons(): Promise<void> {
         buttonTitle: BUTTON_LABELS[button],
         // iOS may never hand a press to an app that is shut, so there every button opens it.
         options: {
-          opensAppToForeground: Platform.OS === 'ios' || (category === 'log' && button === 'log'),
+          opensAppToForeground:
+            Platform.OS === 'ios' ||
+            button === 'logRest' ||
+            (category === 'log' && button === 'log'),
         },
       })),
     );

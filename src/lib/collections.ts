@@ -39,3 +39,14 @@ export function toggle<T>(list: T[], value: T): T[] {
 export function byLatestLog(a: { lastAt: number | null }, b: { lastAt: number | null }): number {
   return (b.lastAt ?? 0) - (a.lastAt ?? 0);
 }
+
+export function groupBy<T, Key>(list: T[], keyOf: (element: T) => Key): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (const element of list) {
+    const key = keyOf(element);
+    const group = groups.get(key);
+    if (group) group.push(element);
+    else groups.set(key, [element]);
+  }
+  return groups;
+}

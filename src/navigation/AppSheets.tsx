@@ -11,6 +11,8 @@ import { PaywallSheet } from '@/screens/app/pro/components/Paywall.sheet';
 import { GroupLogSheet } from '@/screens/app/reminders/components/GroupLog.sheet';
 import { LaterSheet } from '@/screens/app/reminders/components/Later.sheet';
 import { RunSheet } from '@/screens/app/routines/components/Run.sheet';
+import { SharingSheet } from '@/screens/app/routines/components/Sharing.sheet';
+import { StepMemberSheet } from '@/screens/app/routines/components/StepMember.sheet';
 import { StepsSheet } from '@/screens/app/routines/components/Steps.sheet';
 import {
   type OpenSheet,
@@ -54,6 +56,8 @@ export function AppSheets({ children }: PropsWithChildren) {
         {sheet('Mix', MixSheet)}
         {sheet('Page', PageSheet)}
         {sheet('Steps', StepsSheet)}
+        {sheet('Sharing', SharingSheet)}
+        {sheet('StepMember', StepMemberSheet)}
         {sheet('Run', RunSheet)}
         {sheet('Earlier', MoveSheet)}
         {sheet('Ask', AskSheet)}

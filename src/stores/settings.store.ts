@@ -13,6 +13,7 @@ const DEFAULT_SETTINGS: Settings = {
   photosLeftOut: 0,
   photosLeftOutSeen: 0,
   hasAskedForFolder: false,
+  hasOfferedLateDay: false,
   isDataMissing: false,
   remindersPausedUntil: null,
   knownStops: [],

@@ -32,6 +32,8 @@ export interface Item extends Limit {
   asks: 'amount' | 'scale' | null;
   /** Which end of a duration its elapsed time, cooldown and reminders count from. */
   countsFrom: 'start' | 'end' | null;
+  /** "HH:mm": from when a shared step that is logged on its own belongs to this routine. */
+  beginsAt: string | null;
   createdAt: number;
 }
 

@@ -71,6 +71,8 @@ export interface ReminderFacts extends Reminder {
   /** Set when the goal was met on the day of the latest log. */
   goalMet: { firstAt: number; dayEndsAt: number } | null;
   awakeSince: number | null;
+  /** For a routine: the names of its steps, and of those that are left until the day ends. */
+  steps: { all: string; left: string; dayEndsAt: number } | null;
 }
 
 /** What a press on an alert leaves for the screens to do. */

@@ -2,9 +2,9 @@
 export type ReminderBlock = 'notifications' | 'channel' | 'exactAlarms';
 
 /** The sets of buttons that an alert can have. */
-export type AlertActions = 'none' | 'snooze' | 'log' | 'fastLog' | 'stop';
+export type AlertActions = 'none' | 'snooze' | 'log' | 'fastLog' | 'logRest' | 'stop';
 
-export type AlertButton = 'log' | 'snooze' | 'skip' | 'stop' | 'keep';
+export type AlertButton = 'log' | 'logRest' | 'snooze' | 'skip' | 'stop' | 'keep';
 
 /** An important alert sounds through silent mode on Android, and through a Focus on iOS. */
 export type Urgency = 'normal' | 'important';

@@ -22,6 +22,7 @@ export interface Settings extends Preferences {
   photosLeftOut: number;
   photosLeftOutSeen: number;
   hasAskedForFolder: boolean;
+  hasOfferedLateDay: boolean;
   /** Set from when a database is found empty until the user restores or starts afresh. */
   isDataMissing: boolean;
   /** The start of the day on which "Pause all" ends. It stays set, as later alerts follow from it. */

@@ -12,10 +12,13 @@ import { at } from '../support/time';
 const readFixture = (name) => new Uint8Array(readFileSync(`test/fixtures/${name}`));
 const rowsOf = (db, table) => db.getAllSync(`SELECT * FROM ${table} ORDER BY rowid`);
 const releasedRows = (table) => rowsOf(openTestDatabase(readFixture('database-v1.db')), table);
+const RELEASED_TABLES = BACKUP_TABLES.filter(
+  (table) => !['formerSteps', 'earlierReads'].includes(table),
+);
 const upgradedApp = () => createTestApp({ database: readFixture('database-v1.db'), plan: 'pro' });
 
 describe('a database of version 1', () => {
-  test.each([...BACKUP_TABLES, 'discardedPhotos', 'handledPresses'])('keeps its %s', (table) => {
+  test.each([...RELEASED_TABLES, 'discardedPhotos', 'handledPresses'])('keeps its %s', (table) => {
     const rows = rowsOf(upgradedApp().db, table);
 
     expect(rows).not.toEqual([]);

@@ -1,10 +1,25 @@
 import { act } from '@testing-library/react-native';
 import { addItem, searchItems } from '@/services/items/item.service';
+import { setMembers } from '@/services/lists/list.service';
 import { logItem } from '@/services/logs/logging.service';
-import { getSteps } from '@/services/routines/routine.service';
+import { runRoutine } from '@/services/routines/routine.service';
+import { getSteps } from '@/services/routines/step.service';
 import { listEntries } from '@/services/timeline/timeline.service';
-import { addMorning, addPaperBook, addRoutine, logAt } from '../support/fixtures';
-import { button, heading, hold, openApp, pick, press, text, touch, wait } from '../support/screens';
+import { addList, addMorning, addPaperBook, addRoutine, logAt } from '../support/fixtures';
+import { addReminder, pressLastAlert, runUntil } from '../support/reminders';
+import {
+  button,
+  heading,
+  hold,
+  openApp,
+  pick,
+  press,
+  returnToApp,
+  settle,
+  text,
+  touch,
+  wait,
+} from '../support/screens';
 import { countRows, createTestApp } from '../support/testApp';
 import { localTime, MINUTE } from '../support/time';
 
@@ -83,7 +98,7 @@ test('holding the tile lets a step be left out, and a done one be logged again',
   const { app } = await openWithPillTaken();
 
   await hold(/^Morning/);
-  await press('Pill, Done today · 3h 0m ago', 'checkbox');
+  await press('Pill, Done 05:00', 'checkbox');
   await press(/^Water/, 'checkbox');
   await press('Log 2 steps');
 
@@ -108,6 +123,72 @@ test('tapping an empty routine opens its builder', async () => {
   await press(/^Bedtime/);
 
   expect(heading('Edit routine')).toBeOnTheScreen();
+});
+
+describe('routines that already share a step', () => {
+  async function tapEveningAfterMorning() {
+    const app = createTestApp();
+    const { morning, pill } = addMorning(app);
+    addRoutine(app, 'Evening', [pill]);
+    runRoutine(app, morning);
+    await openApp(app);
+    await press(/^Evening/);
+  }
+
+  test('ask at the next run, which follows the answer', async () => {
+    await tapEveningAfterMorning();
+
+    await press('In each routine', 'radio');
+    await press('Save');
+
+    expect(text('Evening: logged 1 step')).toBeOnTheScreen();
+  });
+
+  test('ask only once', async () => {
+    await tapEveningAfterMorning();
+    await press('Close');
+
+    await press(/^Morning/);
+
+    expect(text('All done today')).toBeOnTheScreen();
+  });
+});
+
+test('a run at 00:30 offers a later start of the day, which frees the new day', async () => {
+  const app = createTestApp({ now: '2027-03-02T00:30' });
+  addMorning(app);
+  await openApp(app);
+  await press(/^Morning/);
+
+  await press('Start my day at 04:00');
+  app.advanceTo('2027-03-02T08:00');
+  await returnToApp();
+
+  expect(button(/^Morning, 3 to go/)).toBeOnTheScreen();
+});
+
+test('"Log the rest" on its alert runs the routine', async () => {
+  const { app } = await openWithPillTaken();
+  await act(async () => addReminder(app, searchItems(app, 'Morning')[0].item, { minutes: 60 }));
+  await runUntil(app, '09:00');
+
+  await act(() => pressLastAlert(app, 'logRest'));
+  await settle();
+
+  expect(text('Morning: logged 2 steps')).toBeOnTheScreen();
+});
+
+test('a step whose member has left its list asks what to log', async () => {
+  const app = createTestApp();
+  const pills = addList(app, 'Pills', ['Melatonin', 'Magnesium']);
+  addRoutine(app, 'Bedtime', [pills]);
+  setMembers(app, pills.id, [{ memberId: pills.ids.Magnesium, name: 'Magnesium' }]);
+  await openApp(app);
+
+  await press(/^Bedtime/);
+  await press('Magnesium', 'radio');
+
+  expect(listEntries(app)).toMatchObject([{ memberName: 'Magnesium' }]);
 });
 
 describe('a starter', () => {

@@ -138,11 +138,11 @@ describe('the Now card', () => {
     expect(button('Coffee, just now, 1 today, suggested')).toBeOnTheScreen();
   });
 
-  test('updates when the hour changes', async () => {
+  test('does not appear when the hour changes', async () => {
     const app = await logCoffeeOnToday();
 
     await wait(app, MINUTE);
 
-    expect(heading('Now')).toBeOnTheScreen();
+    expect(heading('Now')).toBeNull();
   });
 });

@@ -8,6 +8,8 @@ interface Question {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** True for an offer, which loses nothing. */
+  isHarmless?: boolean;
 }
 
 export const DISCARD_CHANGES: Question = {
@@ -52,7 +54,11 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
               <Dialog.Title className="font-bold text-xl">{asked.title}</Dialog.Title>
               <Dialog.Description>{asked.message}</Dialog.Description>
               <View className="mt-3 gap-2">
-                <Button variant="danger" label={asked.confirmLabel} onPress={() => answer(true)} />
+                <Button
+                  variant={asked.isHarmless ? 'primary' : 'danger'}
+                  label={asked.confirmLabel}
+                  onPress={() => answer(true)}
+                />
                 <Button
                   variant="secondary"
                   label={asked.cancelLabel ?? 'Cancel'}

@@ -29,6 +29,21 @@ UPDATE logs SET unit = (SELECT unit FROM items WHERE id = itemId)
 WHERE amount IS NOT NULL OR id IN (SELECT logId FROM mixParts);
 ALTER TABLE logs ADD COLUMN routineId TEXT REFERENCES items (id) ON DELETE SET NULL;
 
+ALTER TABLE items ADD COLUMN beginsAt TEXT CHECK (beginsAt IS strftime('%H:%M', beginsAt));
+ALTER TABLE routineMembers ADD COLUMN amount REAL CHECK (amount >= 0);
+ALTER TABLE routineMembers ADD COLUMN sharing TEXT CHECK (sharing IN ('once', 'each'));
+-- What a routine's steps were on past days.
+CREATE TABLE formerSteps (
+  routineId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
+  itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
+  memberId TEXT REFERENCES listMembers (id) ON DELETE SET NULL,
+  sortOrder INTEGER NOT NULL,
+  addedAt INTEGER,
+  amount REAL CHECK (amount >= 0),
+  sharing TEXT CHECK (sharing IN ('once', 'each')),
+  leftAt INTEGER NOT NULL
+) STRICT;
+
 ALTER TABLE reminders ADD COLUMN intervalUnit TEXT
   CHECK (intervalUnit IN ('minute', 'hour', 'day', 'week', 'month'));
 ALTER TABLE reminders ADD COLUMN keepsAsking INTEGER NOT NULL DEFAULT 1 CHECK (keepsAsking IN (0, 1));

@@ -5,11 +5,13 @@ export const ALERT_BUTTONS: Record<AlertActions, AlertButton[]> = {
   snooze: ['snooze', 'skip'],
   log: ['log', 'snooze', 'skip'],
   fastLog: ['log', 'snooze', 'skip'],
+  logRest: ['logRest', 'snooze', 'skip'],
   stop: ['stop', 'keep'],
 };
 
 export const BUTTON_LABELS: Record<AlertButton, string> = {
   log: 'Log',
+  logRest: 'Log the rest',
   snooze: 'Snooze',
   skip: 'Skip',
   stop: 'Stop',

@@ -1,15 +1,18 @@
 import { nextFireTime, nextTimeOfDay, splitTimeOfDay } from '@/lib/time/timeOfDay';
-import type { FireAt } from '@/types/scheduler.types';
+import type { AlertActions, AlertText, FireAt, Urgency } from '@/types/scheduler.types';
 import { alertId, parseAlertId } from './alertId';
-import { type AlertContent, type AlertInput, type Asker, listAskers } from './askers';
+import { type AlertInput, type Asker, listAskers } from './askers';
 import { firstAlertAt, upcomingTimes } from './rounds';
 
 /** iOS keeps 64 pending requests, and does not say which it drops. */
 export const MAX_PENDING = 60;
 
-export interface Alert extends AlertContent {
+export interface Alert {
   id: string;
   fireAt: FireAt;
+  text: AlertText;
+  actions: AlertActions;
+  urgency: Urgency;
 }
 
 export interface Alerts {
@@ -37,7 +40,9 @@ export function deriveAlerts(input: AlertInput, now: number): Alerts {
     .sort((a, b) => a.rank - b.rank || a.at - b.at);
 
   return {
-    pending: wanted.slice(0, MAX_PENDING).map(({ asker, fireAt }) => toAlert(asker, fireAt)),
+    pending: wanted
+      .slice(0, MAX_PENDING)
+      .map(({ asker, fireAt, at }) => toAlert(asker, fireAt, at)),
     openSince: new Map(askers.map((asker) => [asker.subjectId, openSince(asker)])),
     leftOut: wanted.slice(MAX_PENDING).filter(({ rank }) => rank === 0).length,
   };
@@ -65,6 +70,10 @@ function fireTimes({ schedule, dailyAt }: Asker, now: number): FireAt[] {
     : times;
 }
 
-function toAlert({ source, subjectId, text, actions, urgency }: Asker, fireAt: FireAt): Alert {
-  return { id: alertId(source, subjectId, fireAt), fireAt, text, actions, urgency };
+function toAlert(
+  { source, subjectId, textAt, actions, urgency }: Asker,
+  fireAt: FireAt,
+  at: number,
+): Alert {
+  return { id: alertId(source, subjectId, fireAt), fireAt, text: textAt(at), actions, urgency };
 }

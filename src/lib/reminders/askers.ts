@@ -17,7 +17,7 @@ import { type Schedule, turnOfInterval } from './rounds';
 
 const STILL_RUNNING_AFTER_MIN = 4 * 60;
 
-export interface Asker extends AlertContent {
+export interface Asker {
   source: AlertSource;
   subjectId: string;
   schedule: Schedule;
@@ -25,10 +25,7 @@ export interface Asker extends AlertContent {
   dailyAt?: string;
   /** When it was last answered. An alert from before that has been dealt with. */
   answeredAt: number | null;
-}
-
-export interface AlertContent {
-  text: AlertText;
+  textAt(at: number): AlertText;
   actions: AlertActions;
   urgency: Urgency;
 }
@@ -67,25 +64,39 @@ function reminderAsker(
   reminder: ReminderFacts,
   { isPro, isFastLog, uses24h }: AlertInput,
 ): Asker | null {
-  const { type, timeOfDay, lastAt, lastOffsetMin } = reminder;
+  const { type, timeOfDay, lastAt, lastOffsetMin, steps } = reminder;
   const schedule = scheduleOf(reminder);
   if (!schedule || pauseOf(reminder)) return null;
 
-  const logButton = isFastLog && reminder.logsInOneTap ? 'fastLog' : 'log';
   const lastLog =
     lastAt === null || lastOffsetMin === null
       ? 'Not logged yet'
       : `Last logged ${formatForTray(lastAt, schedule, uses24h, lastOffsetMin)}`;
+  // The system would go on repeating today's words.
+  const canRepeat = type === 'dailyAt' && steps?.left === steps?.all;
+
   return {
     source: 'reminder',
     subjectId: reminder.id,
     schedule,
-    dailyAt: type === 'dailyAt' && timeOfDay ? timeOfDay : undefined,
+    dailyAt: canRepeat && timeOfDay ? timeOfDay : undefined,
     answeredAt: reminder.lastSavedAt,
-    text: { title: reminder.name, body: joinParts([isPro && reminder.text, lastLog], '\n') },
-    actions: reminder.itemId === null ? 'snooze' : logButton,
+    textAt(at) {
+      const news = steps ? `Left: ${at < steps.dayEndsAt ? steps.left : steps.all}` : lastLog;
+      return { title: reminder.name, body: joinParts([isPro && reminder.text, news], '\n') };
+    },
+    actions: actionsOf(reminder, isFastLog),
     urgency: reminder.isImportant ? 'important' : 'normal',
   };
+}
+
+function actionsOf(
+  { itemId, steps, logsInOneTap }: ReminderFacts,
+  isFastLog: boolean,
+): AlertActions {
+  if (itemId === null) return 'snooze';
+  if (steps) return 'logRest';
+  return isFastLog && logsInOneTap ? 'fastLog' : 'log';
 }
 
 function stillRunningAsker(log: AlertInput['running'][number], { uses24h }: AlertInput): Asker {
@@ -94,15 +105,13 @@ function stillRunningAsker(log: AlertInput['running'][number], { uses24h }: Aler
     turn: turnOfInterval(STILL_RUNNING_AFTER_MIN),
     keepsAsking: true,
   };
+  const body = `${log.name} started ${formatForTray(log.at, schedule, uses24h, log.offsetMin)}`;
   return {
     source: 'running',
     subjectId: log.id,
     schedule,
     answeredAt: log.keptAt,
-    text: {
-      title: 'Still running?',
-      body: `${log.name} started ${formatForTray(log.at, schedule, uses24h, log.offsetMin)}`,
-    },
+    textAt: () => ({ title: 'Still running?', body }),
     actions: 'stop',
     urgency: 'normal',
   };
@@ -120,7 +129,7 @@ function checkInAsker(journey: JourneyActivity, { pausedUntil, uses24h }: AlertI
     subjectId: id,
     schedule,
     answeredAt: lastEntryAt,
-    text: { title, body: `How is it now?\n${lastEntry}` },
+    textAt: () => ({ title, body: `How is it now?\n${lastEntry}` }),
     actions: 'none',
     urgency: 'normal',
   };

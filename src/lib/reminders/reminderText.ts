@@ -14,7 +14,7 @@ export const PAUSES: Record<ReminderPause, string> = {
   hidden: 'Paused while the item is hidden',
   finished: 'Stopped, as the book is finished',
   running: 'Waiting while it runs',
-  noItems: 'Stopped, as its items have left the group',
+  noItems: 'Stopped, as it has nothing left to log',
   sleepOff: 'Paused while Sleep is off in Settings',
   noSleep: 'Waiting for your next sleep',
   nextLog: 'Waiting for your next log',

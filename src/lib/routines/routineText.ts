@@ -1,28 +1,41 @@
 import { formatLastLog } from '@/lib/items/itemText';
 import { joinParts } from '@/lib/text/text';
+import { formatClock } from '@/lib/time/dateText';
 import { describeCooldown } from '@/lib/today/tile';
-import type { RoutineRun, RoutineStep } from './steps';
+import type { Item } from '@/types/item.types';
+import type { PlannedStep, RoutineRun, RoutineStep } from './steps';
+
+export const stepName = ({ item, memberName }: PlannedStep) =>
+  joinParts([item.name, memberName], ': ');
+
+export const stepNames = (steps: PlannedStep[]) => steps.map(stepName).join(', ');
 
 /** What a run did besides logging, such as "Skipped Vitamins · Early: Ibuprofen". */
 export function describeRun({ skipped, early }: RoutineRun): string {
-  const names = (steps: RoutineStep[]) => steps.map(({ item }) => item.name).join(', ');
   return joinParts([
-    skipped.length > 0 && `Skipped ${names(skipped)}`,
-    early.length > 0 && `Early: ${names(early)}`,
+    skipped.length > 0 && `Skipped ${stepNames(skipped)}`,
+    early.length > 0 && `Early: ${stepNames(early)}`,
   ]);
 }
 
-export function describeStep(step: RoutineStep, now: number) {
+export function describeStep(step: RoutineStep, now: number, uses24h: boolean) {
+  const { doneBy, doneIn, runningSince, lastAt, item } = step;
   const cooldown = describeCooldown(step, now);
-  const { goalPerDay } = step.item;
-  const done = goalPerDay === null ? 'Done today' : `${step.todayCount}/${goalPerDay} today`;
-  const state = step.runningSince === null ? done : 'Running';
+  const done =
+    doneBy &&
+    joinParts([formatClock(doneBy.at, uses24h, doneBy.offsetMin), doneIn && `in ${doneIn}`], ', ');
+  // A list's last log may be of another member.
+  const notDone = item.kind === 'list' ? 'Not yet today' : formatLastLog(lastAt, now);
   return {
-    title: joinParts([step.item.name, step.memberName], ': '),
+    title: stepName(step),
     detail: joinParts([
-      step.isDone && state,
-      formatLastLog(step.lastAt, now),
+      done ? `Done ${done}` : notDone,
+      runningSince !== null && 'still running',
       cooldown && `cooldown ${cooldown}`,
     ]),
   };
 }
+
+/** Why a run passes over an item that is not on Today. */
+export const describeLeftOut = ({ hidden }: Item) =>
+  `${hidden ? 'Hidden' : 'No longer being read'}, so left out`;

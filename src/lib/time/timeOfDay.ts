@@ -1,6 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { FireAt } from '@/types/scheduler.types';
+import type { Day, LocalTime } from '@/types/time.types';
+import { localHourOf } from './lived';
 
 // A time of day is stored as "HH:mm", which sorts as text, and follows the phone's zone.
 
@@ -29,4 +32,10 @@ export function nextTimeOfDay(timeOfDay: string, after: number): number {
  */
 export function exampleOfTimeOfDay(timeOfDay: string): number {
   return nextTimeOfDay(timeOfDay, new Date(2024, 0, 20).getTime());
+}
+
+/** A time of day within the user's day, whose small hours lie on the next date. */
+export function localTimeIn(day: Day, timeOfDay: string, startHour: number): LocalTime {
+  const { hour, minute } = splitTimeOfDay(timeOfDay);
+  return localHourOf(hour < startHour ? day + 1 : day, hour) + minutesToMilliseconds(minute);
 }

@@ -5,7 +5,7 @@ import { formatLastLog } from '@/lib/items/itemText';
 import { describeLimit, describeNextFit, describeTotals } from '@/lib/logs/amountText';
 import { cooldownMinutesLeft } from '@/lib/logs/cooldown';
 import { summarizeReminders } from '@/lib/reminders/reminderText';
-import type { RoutineStep } from '@/lib/routines/steps';
+import { isDone, type RoutineStep } from '@/lib/routines/steps';
 import { joinParts } from '@/lib/text/text';
 import { formatMinutes } from '@/lib/time/elapsed';
 import type { ItemState } from '@/types/item.types';
@@ -15,25 +15,28 @@ import type { ReminderFacts } from '@/types/reminder.types';
 /** All that a tile on Today shows. */
 export interface Tile extends ItemState {
   /** Set for a routine. */
-  steps: { done: number; total: number } | null;
+  steps: { name: string; icon: string; isDone: boolean }[] | null;
   reminders: ReminderFacts[];
   totals: Totals | undefined;
 }
 
-/** A routine has no logs of its own, so its time is that of its steps' latest log. */
+/** A routine has no logs of its own, so its time is that of today's last step, or of its last run. */
 export function toTile(
   state: ItemState,
   steps: RoutineStep[],
   reminders: ReminderFacts[],
   totals?: Totals,
 ): Tile {
-  if (state.item.kind !== 'routine') return { ...state, reminders, totals, steps: null };
+  const tile = Object.assign({ reminders, totals, steps: null }, state);
+  if (state.item.kind !== 'routine') return tile;
   return {
-    ...state,
-    reminders,
-    totals,
-    steps: { done: steps.filter((step) => step.isDone).length, total: steps.length },
-    lastAt: latest(steps.map((step) => step.lastAt)),
+    ...tile,
+    steps: steps.map((step) => ({
+      name: step.memberName ?? step.item.name,
+      icon: step.item.icon,
+      isDone: isDone(step),
+    })),
+    lastAt: latest(steps.map(({ doneBy }) => doneBy && doneBy.at)) ?? state.lastAt,
   };
 }
 
@@ -45,16 +48,17 @@ export function describeCooldown({ item, lastAt }: Pick<Tile, 'item' | 'lastAt'>
 
 function describeElapsed({ runningSince, steps, lastAt }: Tile, now: number): string {
   if (runningSince !== null) return 'running';
-  if (steps?.total === 0) return 'no steps yet';
-  if (steps && steps.done < steps.total) return `${steps.total - steps.done} to go`;
+  if (steps?.length === 0) return 'no steps yet';
+  const left = steps?.filter((step) => !step.isDone).length;
+  if (left) return `${left} to go`;
   return formatLastLog(lastAt, now);
 }
 
 /** All the text on a tile. */
 export function describeTile(tile: Tile, now: number, uses24h: boolean) {
   const { item, steps, reading } = tile;
-  const done = steps ? steps.done : tile.todayCount;
-  const target = steps ? steps.total : item.goalPerDay;
+  const done = steps ? steps.filter((step) => step.isDone).length : tile.todayCount;
+  const target = steps ? steps.length : item.goalPerDay;
   const isMet = reading
     ? finishedAt(reading) !== null
     : target !== null && target > 0 && done >= target;

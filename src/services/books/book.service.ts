@@ -9,6 +9,7 @@ import { commit } from '@/services/commit';
 import { ensureGroup } from '@/services/groups/group.service';
 import { addItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
+import { rejoinRoutines } from '@/services/routines/lineup.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
 import type { Log } from '@/types/log.types';
@@ -49,10 +50,10 @@ export function addBook(app: AppRuntime, draft: BookDraft): Item {
   });
 }
 
-export function logPage(app: AppRuntime, itemId: string, text: string): Log {
+export function logPage(app: AppRuntime, itemId: string, text: string, routineId?: string): Log {
   const reading = getReading(app, itemId);
   const page = parsePage(text, allowedPages(app, reading, app.now()));
-  return logItem(app, itemId, { page });
+  return logItem(app, itemId, { page, routineId });
 }
 
 export function changeTotalPages(app: AppRuntime, itemId: string, text: string): void {
@@ -67,7 +68,10 @@ export function changeTotalPages(app: AppRuntime, itemId: string, text: string):
 /** Starts a fresh read. The logs of the old one stay. */
 export function readAgain(app: AppRuntime, itemId: string): void {
   const { readNumber } = getReading(app, itemId);
-  commit(app, () => updateReadNumber(app.db, itemId, readNumber + 1));
+  commit(app, () => {
+    rejoinRoutines(app, itemId);
+    updateReadNumber(app.db, itemId, readNumber + 1);
+  });
 }
 
 export function undoReadAgain(app: AppRuntime, itemId: string): void {

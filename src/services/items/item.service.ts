@@ -7,8 +7,10 @@ import {
   updateItem,
 } from '@/db/item.queries';
 import { countLogs } from '@/db/log.queries';
+import { keepAsFormerSteps, restartSteps } from '@/db/routine.queries';
 import { Refusal } from '@/lib/errors/refusal';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
+import { usesSlot } from '@/lib/pro/slots';
 import { search } from '@/lib/text/search';
 import { alphabet, findByName, parseName } from '@/lib/text/text';
 import { latestTrueTime } from '@/lib/time/lived';
@@ -17,7 +19,14 @@ import { ensureGroup } from '@/services/groups/group.service';
 import { requireRoomFor } from '@/services/pro/plan.service';
 import { currentDay, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { CatalogEntry, Item, ItemActivity, ItemChanges, NewItem } from '@/types/item.types';
+import type {
+  CatalogEntry,
+  Item,
+  ItemActivity,
+  ItemChanges,
+  ItemKind,
+  NewItem,
+} from '@/types/item.types';
 
 export function findItem(app: AppRuntime, id: string | null): Item | null {
   return id === null ? null : selectItem(app.db, id);
@@ -48,7 +57,7 @@ export function countItemLogs(app: AppRuntime, ...ids: string[]): number {
 export function addItem(app: AppRuntime, { kind = 'item', name, ...settings }: NewItem): Item {
   const item: Item = {
     id: app.device.newId(),
-    name: parseUnusedName(app, name),
+    name: parseUnusedName(app, name, { kind }),
     kind,
     icon: ITEM_KINDS[kind].icon,
     groupId: null,
@@ -62,6 +71,7 @@ export function addItem(app: AppRuntime, { kind = 'item', name, ...settings }: N
     countsFrom: kind === 'duration' ? 'end' : null,
     maxLogs: null,
     maxAmount: null,
+    beginsAt: null,
     createdAt: app.now(),
     ...settings,
   };
@@ -77,8 +87,14 @@ export function addCatalogItem(app: AppRuntime, { group, words, ...entry }: Cata
 }
 
 export function changeItem(app: AppRuntime, id: string, changes: ItemChanges): void {
-  const name = changes.name === undefined ? undefined : parseUnusedName(app, changes.name, id);
-  commit(app, () => updateItem(app.db, id, { ...changes, name }));
+  const item = getItem(app, id);
+  const name = changes.name === undefined ? undefined : parseUnusedName(app, changes.name, item);
+  commit(app, () => {
+    // A hidden item is no step of any routine for as long as it is hidden.
+    if (changes.hidden === true) keepAsFormerSteps(app.db, id, app.now());
+    if (changes.hidden === false && item.hidden) restartSteps(app.db, id, app.now());
+    updateItem(app.db, id, { ...changes, name });
+  });
 }
 
 export function changeItems(app: AppRuntime, ids: string[], changes: ItemChanges): void {
@@ -90,10 +106,17 @@ export function removeItem(app: AppRuntime, id: string): void {
   commit(app, () => deleteItem(app.db, id));
 }
 
-function parseUnusedName(app: AppRuntime, text: string, ownId?: string): string {
+/** A routine may be named like one of its steps, and a book like anything. */
+function parseUnusedName(
+  app: AppRuntime,
+  text: string,
+  own: { kind: ItemKind; id?: string },
+): string {
   const name = parseName(text);
-  const others = selectItems(app.db).filter((item) => item.id !== ownId);
-  const twin = findByName(others, name);
+  const isRival = ({ id, kind }: Item) =>
+    id !== own.id &&
+    (own.kind === 'routine' ? kind === 'routine' : usesSlot(kind) && usesSlot(own.kind));
+  const twin = findByName(selectItems(app.db).filter(isRival), name);
   if (twin) throw new Refusal(`You already have “${twin.name}”.`, 'name');
   return name;
 }

@@ -5,16 +5,18 @@ import { latestTrueTime } from '@/lib/time/lived';
 import { currentDay, dayLived } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Dose, Item, ItemState } from '@/types/item.types';
+import type { Day } from '@/types/time.types';
 import { listActivity } from './item.service';
 
 /** Every item, each paper book with its read under way. */
 export function listItemStates(app: AppRuntime): ItemState[] {
   const readings = new Map(selectReadings(app.db).map((reading) => [reading.itemId, reading]));
-  return listActivity(app).map((activity) => ({
-    ...activity,
-    reading: readings.get(activity.item.id) ?? null,
-    recent: recentDoses(app, activity.item),
-  }));
+  return listActivity(app).map((activity) =>
+    Object.assign(activity, {
+      reading: readings.get(activity.item.id) ?? null,
+      recent: recentDoses(app, activity.item),
+    }),
+  );
 }
 
 function recentDoses(app: AppRuntime, item: Item): Dose[] {
@@ -31,8 +33,14 @@ export function logsInOneTap({ item, reading }: ItemState): boolean {
   return item.kind === 'book' ? !reading : item.kind === 'item' || item.kind === 'duration';
 }
 
-/** False for a hidden item, and for a book that was finished before today. */
-export function isOnToday(app: AppRuntime, { item, reading }: ItemState): boolean {
+/** A hidden item has no such day, and a book's is the day on which it ended. */
+export function lastDayOnToday(app: AppRuntime, { item, reading }: ItemState): Day {
+  if (item.hidden) return -Infinity;
   const endedAt = reading && finishedAt(reading);
-  return !item.hidden && (endedAt === null || dayLived(app, endedAt) >= currentDay(app));
+  return endedAt === null ? Infinity : dayLived(app, endedAt);
+}
+
+export function isLeftOut(app: AppRuntime, itemId: string): boolean {
+  const state = findItemState(app, itemId);
+  return state !== null && lastDayOnToday(app, state) < currentDay(app);
 }

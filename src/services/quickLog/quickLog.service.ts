@@ -3,6 +3,7 @@ import { selectItems } from '@/db/item.queries';
 import { byLatestLog } from '@/lib/collections';
 import { POPULAR } from '@/lib/items/catalogPicks';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
+import { usesSlot } from '@/lib/pro/slots';
 import { searchCatalog, searchOwn } from '@/lib/quickLog/matching';
 import { findByName, nameKey, tidy } from '@/lib/text/text';
 import { commit } from '@/services/commit';
@@ -44,7 +45,10 @@ export function findMatches(app: AppRuntime, text: string): Matches {
     item.kind === 'list' ? memberMatches(app, item) : [],
   );
   const own = [...activities.map(itemMatch), ...members];
-  const ownNames = new Set(own.map((match) => nameKey(match.name)));
+  const plain = own.filter(
+    (match) => match.source === 'member' || usesSlot(match.activity.item.kind),
+  );
+  const ownNames = new Set(plain.map((match) => nameKey(match.name)));
   const isNew = (entry: CatalogEntry) => !ownNames.has(nameKey(entry.name));
 
   const name = tidy(text);

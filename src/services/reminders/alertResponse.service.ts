@@ -38,7 +38,7 @@ function respondToReminder(app: AppRuntime, id: string, action: Action): ScreenR
   const { itemId, groupId } = findReminder(app, id) ?? {};
   if (groupId) return { kind: 'pickFromGroup', id };
   if (!itemId) return null;
-  return action === 'log' ? logFromAlert(app, itemId) : { kind: 'openItem', id: itemId };
+  return action === 'open' ? { kind: 'openItem', id: itemId } : logFromAlert(app, itemId);
 }
 
 function logFromAlert(app: AppRuntime, itemId: string): ScreenRequest | null {

@@ -4,15 +4,18 @@ import { finishedAt } from '@/lib/books/pace';
 import { byLatestLog, latest } from '@/lib/collections';
 import { allowedFrom } from '@/lib/logs/limit';
 import { PRO_REMINDERS } from '@/lib/pro/features';
+import { stepNames } from '@/lib/routines/routineText';
+import { isDone, type PlannedStep } from '@/lib/routines/steps';
 import { recentSleep } from '@/lib/sleep/sessions';
-import { dayStart } from '@/lib/time/day';
 import { toLocal } from '@/lib/time/lived';
 import { listGroups } from '@/services/groups/group.service';
 import { listItemStates, logsInOneTap } from '@/services/items/itemState.service';
 import { isPro } from '@/services/pro/plan.service';
-import { dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
+import { findLastCompletion } from '@/services/routines/routineHistory.service';
+import { getPlan, getSteps } from '@/services/routines/step.service';
+import { currentDay, dayLived, endOfDay, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Group, ItemActivity, ItemState } from '@/types/item.types';
+import type { Group, Item, ItemActivity, ItemState } from '@/types/item.types';
 import type { Reminder, ReminderFacts, ReminderPause } from '@/types/reminder.types';
 
 /** A caller that has already read the items and groups hands them in. */
@@ -36,15 +39,18 @@ export function withFacts(
   groups = listGroups(app),
 ): ReminderFacts[] {
   const sleep = recentSleep(app.status.getState().lastSleep, app.now());
+  const states = new Map<string | null, ItemState>(items.map((state) => [state.item.id, state]));
+  const isOfRoutine = ({ itemId }: Reminder) => states.get(itemId)?.item.kind === 'routine';
+  const plan = reminders.some(isOfRoutine) ? getPlan(app, items) : [];
 
   return reminders.flatMap((reminder) => {
-    const own = items.find(({ item }) => item.id === reminder.itemId);
+    const own = states.get(reminder.itemId);
     const owner = own?.item ?? groups.find(({ id }) => id === reminder.groupId);
     if (!owner) return [];
     const watched = own ? [own] : resettingItems(reminder, items).sort(byLatestLog);
     const mindsGoal = reminder.restAtGoal || reminder.type === 'dailyAt';
 
-    return Object.assign(reminder, {
+    const facts: ReminderFacts = Object.assign(reminder, {
       name: owner.name,
       icon: owner.icon,
       pausedByPlan: reminder.type in PRO_REMINDERS && !isPro(app),
@@ -57,7 +63,11 @@ export function withFacts(
       allowedFrom: own ? allowedFrom(own) : null,
       goalMet: own && mindsGoal ? findGoalMet(app, own) : null,
       awakeSince: sleep?.end ?? null,
+      steps: null,
     });
+    return own && isOfRoutine(reminder)
+      ? Object.assign(facts, factsOfRoutine(app, own.item, plan))
+      : facts;
   });
 }
 
@@ -95,6 +105,30 @@ function findGoalMet(
   const day = dayLived(app, toLocal(lastAt, lastOffsetMin));
   const times = selectTimesIn(app.db, item.id, rangeOfDay(app, day));
   return times.length >= item.goalPerDay
-    ? { firstAt: Math.min(...times), dayEndsAt: dayStart(day + 1, dayStartHour(app)) }
+    ? { firstAt: Math.min(...times), dayEndsAt: endOfDay(app, day) }
     : null;
+}
+
+/** Being complete is a routine's log and its goal, at which it always rests. */
+function factsOfRoutine(
+  app: AppRuntime,
+  routine: Item,
+  plan: PlannedStep[],
+): Partial<ReminderFacts> {
+  const today = currentDay(app);
+  const steps = getSteps(app, routine.id, today, plan);
+  const last = findLastCompletion(app, routine, plan);
+  return {
+    ...(steps.length === 0 && { obstacle: 'noItems' }),
+    lastAt: last && last.at,
+    lastOffsetMin: last && last.offsetMin,
+    lastSavedAt: last && last.createdAt,
+    restAtGoal: true,
+    goalMet: last && { firstAt: last.at, dayEndsAt: endOfDay(app, dayLived(app, last.localAt)) },
+    steps: {
+      all: stepNames(steps),
+      left: stepNames(steps.filter((step) => !isDone(step))),
+      dayEndsAt: endOfDay(app, today),
+    },
+  };
 }

@@ -1,20 +1,23 @@
 import { selectItems } from '@/db/item.queries';
-import { replaceRoutineMembers, selectRoutineMembers } from '@/db/routine.queries';
+import { selectRoutineMembers } from '@/db/routine.queries';
 import { Refusal } from '@/lib/errors/refusal';
 import { CATALOG } from '@/lib/items/catalog';
 import type { RoutineStarter } from '@/lib/items/catalogPicks';
 import { ITEM_KINDS } from '@/lib/items/itemKinds';
-import { findByName, tidy } from '@/lib/text/text';
+import { usesSlot } from '@/lib/pro/slots';
+import { decimalToText, parseDecimal } from '@/lib/text/numbers';
+import { findByName, nameKey, tidy } from '@/lib/text/text';
 import { commit } from '@/services/commit';
 import { addCatalogItem, addItem, changeItem, getItem } from '@/services/items/item.service';
 import { listMembers } from '@/services/lists/list.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { CatalogEntry, Item, ListMember } from '@/types/item.types';
+import { setSteps, type StepSettings } from './lineup.service';
 
 /** An entry of the catalog becomes an item when the routine is saved. */
 export type StepDraft =
-  | { source: 'own'; item: Item; memberId: string | null }
-  | { source: 'catalog'; item: CatalogEntry; memberId: null };
+  | { source: 'own'; item: Item; memberId: string | null; amount: string }
+  | { source: 'catalog'; item: CatalogEntry; memberId: null; amount: string };
 
 /** A routine as its builder holds it. A new one has no id. */
 export interface RoutineDraft extends Pick<Item, 'name' | 'icon' | 'groupId'> {
@@ -34,11 +37,12 @@ export function newRoutineDraft(name: string): RoutineDraft {
 
 export function getRoutineDraft(app: AppRuntime, routineId: string): RoutineDraft {
   const { name, icon, groupId } = getItem(app, routineId);
-  const steps = membersOf(app, routineId).map(({ itemId, memberId }): StepDraft => ({
-    source: 'own',
-    item: getItem(app, itemId),
-    memberId,
-  }));
+  const steps = selectRoutineMembers(app.db, routineId).map(
+    ({ itemId, memberId, amount }): StepDraft => {
+      const item = getItem(app, itemId);
+      return { source: 'own', item, memberId, amount: decimalToText(amount ?? item.usualAmount) };
+    },
+  );
   return { routineId, name, icon, groupId, steps };
 }
 
@@ -48,12 +52,21 @@ export function ownStep(
   item: Item,
   member: ListMember | undefined = listMembers(app, item.id)[0],
 ): StepDraft {
-  return { source: 'own', item, memberId: member?.id ?? null };
+  return {
+    source: 'own',
+    item,
+    memberId: member?.id ?? null,
+    amount: decimalToText(item.usualAmount),
+  };
 }
 
 export function catalogStep(item: CatalogEntry): StepDraft {
-  return { source: 'catalog', item, memberId: null };
+  return { source: 'catalog', item, memberId: null, amount: '' };
 }
+
+/** Tells steps apart, since a book and an item can have the same name. */
+export const stepKey = ({ source, item }: StepDraft) =>
+  source === 'own' ? item.id : nameKey(item.name);
 
 export function listStepMembers(app: AppRuntime, { source, item }: StepDraft): ListMember[] {
   return source === 'own' ? listMembers(app, item.id) : [];
@@ -61,10 +74,10 @@ export function listStepMembers(app: AppRuntime, { source, item }: StepDraft): L
 
 /** Takes the user's own item wherever they have one of that name. */
 export function starterSteps(app: AppRuntime, starter: RoutineStarter): StepDraft[] {
-  const items = selectItems(app.db);
+  const items = selectItems(app.db).filter(({ kind }) => usesSlot(kind));
   return starter.stepNames.flatMap((name) => {
     const own = findByName(items, name);
-    if (own) return own.kind === 'routine' ? [] : [ownStep(app, own)];
+    if (own) return [ownStep(app, own)];
     return CATALOG.filter((entry) => entry.name === name).map(catalogStep);
   });
 }
@@ -74,33 +87,35 @@ export function saveRoutineDraft(
   { routineId, steps, ...fields }: RoutineDraft,
 ): string {
   checkSteps(steps);
-  const before = routineId ? membersOf(app, routineId) : [];
-  const joinedAt = before.length > 0 ? app.now() : null;
-
   return commit(app, () => {
     if (routineId) changeItem(app, routineId, fields);
     const id = routineId ?? addItem(app, { kind: 'routine', ...fields }).id;
 
-    const members = steps.map(({ source, item, memberId }, sortOrder) => {
-      const itemId = source === 'own' ? item.id : addCatalogItem(app, item).id;
-      const kept = before.find((member) => member.itemId === itemId);
-      const addedAt = kept ? kept.addedAt : joinedAt;
-      return { routineId: id, itemId, memberId, sortOrder, addedAt };
-    });
-    replaceRoutineMembers(app.db, id, members);
+    setSteps(
+      app,
+      id,
+      steps.map((step) => toStepSettings(app, step)),
+    );
     return id;
   });
 }
 
-function membersOf(app: AppRuntime, routineId: string) {
-  return selectRoutineMembers(app.db).filter((member) => member.routineId === routineId);
+/** A step that has the usual amount goes on following it. */
+function toStepSettings(app: AppRuntime, step: StepDraft): StepSettings {
+  const item = step.source === 'own' ? step.item : addCatalogItem(app, step.item);
+  const amount = parseDecimal(step.amount, 'steps');
+  return {
+    itemId: item.id,
+    memberId: step.memberId,
+    amount: amount === item.usualAmount ? null : amount,
+  };
 }
 
 function checkSteps(steps: StepDraft[]): void {
-  const items = steps.map((step) => step.item);
-  if (items.some((item) => item.kind === 'routine')) {
+  if (steps.some(({ item }) => item.kind === 'routine')) {
     throw new Refusal('A routine can’t be a step of another.', 'steps');
   }
-  const twin = items.find((item, index) => findByName(items.slice(0, index), item.name));
-  if (twin) throw new Refusal(`“${twin.name}” is in the routine twice.`, 'steps');
+  const keys = steps.map(stepKey);
+  const twin = steps.find((step, index) => keys.indexOf(stepKey(step)) < index);
+  if (twin) throw new Refusal(`“${twin.item.name}” is in the routine twice.`, 'steps');
 }

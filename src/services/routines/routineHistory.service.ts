@@ -1,63 +1,79 @@
-import { countLogsPerRange, selectLastLivedBefore } from '@/db/activity.queries';
-import { latest } from '@/lib/collections';
-import type { RoutineStep } from '@/lib/routines/steps';
+import { selectLastLivedBefore } from '@/db/activity.queries';
+import { groupBy } from '@/lib/collections';
+import {
+  isComplete,
+  isDone,
+  type PlannedStep,
+  type RoutineStep,
+  stepsOn,
+} from '@/lib/routines/steps';
 import { daysFrom, weekStart } from '@/lib/time/day';
-import { currentDay, dayAt, dayLived, rangeOfDay } from '@/services/time/day.service';
+import { findItem } from '@/services/items/item.service';
+import { currentDay, dayAt, dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Log } from '@/types/log.types';
+import type { Item } from '@/types/item.types';
+import type { StepLog } from '@/types/routine.types';
 import type { Day } from '@/types/time.types';
-import { getSteps } from './routine.service';
+import { getPlan, getSteps, listStepLogs, planAround } from './step.service';
 
-export type Completion = 'complete' | 'partial' | 'empty';
+/** The search for the last complete day gives up after this many days that were not. */
+const MAX_DAYS_TRIED = 20;
+
+export interface DayTally {
+  done: number;
+  total: number;
+}
 
 /** This week and the three before it, and when the routine was last complete. */
 export function getRoutineHistory(app: AppRuntime, routineId: string) {
-  const steps = getSteps(app, routineId);
+  const plan = planAround(getPlan(app), routineId);
   const today = currentDay(app);
-  const days = daysFrom(weekStart(today, app.status.getState().firstWeekday) - 21, 28);
-  const ranges = days.map((day) => rangeOfDay(app, day));
-  const counts = new Map(
-    steps.map((step) => [step, countLogsPerRange(app.db, ranges, step.item.id)]),
-  );
+  const firstShown = weekStart(today, app.status.getState().firstWeekday) - 21;
+  const routine = findItem(app, routineId);
+  const logs = listStepLogs(app, plan, firstShown, today);
+  const logsByDay = groupBy(logs, ({ localAt }) => dayLived(app, localAt));
 
-  function completionOf(day: Day, index: number): Completion {
-    const due = stepsOn(app, steps, day);
-    const done = due.filter((step) => (day === today ? step.isDone : counts.get(step)?.[index]));
-    if (done.length === 0) return 'empty';
-    return done.length === due.length ? 'complete' : 'partial';
+  function tallyOf(day: Day): DayTally {
+    if (!routine || day < dayAt(app, routine.createdAt) || day > today)
+      return { done: 0, total: 0 };
+    const steps = stepsOn(plan, day, logsByDay.get(day) ?? [], dayStartHour(app)).filter(
+      (step) => step.routineId === routineId,
+    );
+    return { done: steps.filter(isDone).length, total: steps.length };
   }
 
   return {
-    days: new Map(days.map((day, index) => [day, completionOf(day, index)])),
-    lastCompletedAt: findLastCompletion(app, steps, today),
+    days: new Map(daysFrom(firstShown, 28).map((day) => [day, tallyOf(day)])),
+    lastCompletedAt: (routine && findLastCompletion(app, routine, plan)?.at) ?? null,
   };
 }
 
-function stepsOn(app: AppRuntime, steps: RoutineStep[], day: Day): RoutineStep[] {
-  return steps.filter(({ addedAt }) => addedAt === null || dayAt(app, addedAt) <= day);
-}
-
-/** Walks back from today, skipping the days on which some step is known to be missing. */
-function findLastCompletion(app: AppRuntime, steps: RoutineStep[], today: Day): number | null {
-  let day: Day | null = today;
-  while (day !== null) {
-    const { from, to } = rangeOfDay(app, day);
-    const lastLogs: LastLog[] = stepsOn(app, steps, day).map(({ item, addedAt }) => ({
-      log: selectLastLivedBefore(app.db, item.id, to),
-      addedAt,
-    }));
-    const missing = lastLogs.find(({ log }) => log === null || log.localAt < from);
-    if (!missing) return latest(lastLogs.map(({ log }) => log && log.at));
-    day = lastDayNotMissing(app, missing);
+/** The log that last made the routine complete. */
+export function findLastCompletion(
+  app: AppRuntime,
+  routine: Item,
+  plan: PlannedStep[],
+): StepLog | null {
+  let day = currentDay(app);
+  for (let tried = 0; tried < MAX_DAYS_TRIED && day >= dayAt(app, routine.createdAt); tried++) {
+    const steps = getSteps(app, routine.id, day, plan);
+    if (isComplete(steps)) {
+      return steps.flatMap(({ doneBy }) => doneBy ?? []).sort((a, b) => b.at - a.at)[0] ?? null;
+    }
+    day = lastDayWorthTrying(
+      app,
+      steps.filter((step) => !isDone(step)),
+      day,
+    );
   }
   return null;
 }
 
-type LastLog = Pick<RoutineStep, 'addedAt'> & { log: Pick<Log, 'at' | 'localAt'> | null };
-
-/** The day of the step's last log, or the day before it joined the routine if that is later. */
-function lastDayNotMissing(app: AppRuntime, { log, addedAt }: LastLog): Day | null {
-  const lastLogged = log && dayLived(app, log.localAt);
-  const beforeJoining = addedAt === null ? null : dayAt(app, addedAt) - 1;
-  return latest([lastLogged, beforeJoining]);
+/** A day can be complete only if each missing step had a log then, or was no step yet. */
+function lastDayWorthTrying(app: AppRuntime, missing: RoutineStep[], before: Day): Day {
+  const days = missing.map(({ itemId, firstDay }) => {
+    const log = selectLastLivedBefore(app.db, itemId, rangeOfDay(app, before).from);
+    return Math.max(log ? dayLived(app, log.localAt) : -Infinity, firstDay - 1);
+  });
+  return Math.min(before - 1, ...days);
 }

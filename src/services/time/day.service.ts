@@ -1,4 +1,4 @@
-import { dayOf } from '@/lib/time/day';
+import { dayOf, dayStart } from '@/lib/time/day';
 import { livedDay, livedRange } from '@/lib/time/lived';
 import type { AppRuntime } from '@/types/app.types';
 import type { Day, LocalRange, LocalTime } from '@/types/time.types';
@@ -23,4 +23,9 @@ export function rangeOfDay(app: AppRuntime, day: Day): LocalRange {
 
 export function dayLived(app: AppRuntime, localAt: LocalTime): Day {
   return livedDay(localAt, dayStartHour(app));
+}
+
+/** The instant at which a day turns, in the phone's present zone. */
+export function endOfDay(app: AppRuntime, day: Day): number {
+  return dayStart(day + 1, dayStartHour(app));
 }

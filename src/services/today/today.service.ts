@@ -1,10 +1,11 @@
-import { latest } from '@/lib/collections';
+import { groupBy, latest } from '@/lib/collections';
 import { type Tile, toTile } from '@/lib/today/tile';
 import { listGroups } from '@/services/groups/group.service';
-import { isOnToday, listItemStates } from '@/services/items/itemState.service';
+import { lastDayOnToday, listItemStates } from '@/services/items/itemState.service';
 import { getTotals } from '@/services/logs/amount.service';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
-import { getStepsByRoutine } from '@/services/routines/routine.service';
+import { getAllSteps, getPlan } from '@/services/routines/step.service';
+import { currentDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Group, Item, ItemState } from '@/types/item.types';
 import type { ReminderFacts } from '@/types/reminder.types';
@@ -15,7 +16,8 @@ export interface RunningDuration {
 }
 
 export interface TodaySection {
-  /** Null for the items that have no group. */
+  name: string;
+  /** Null for the routines, and for the other items, that have no group. */
   group: Group | null;
   tiles: Tile[];
   /** The latest log of any of the group's items. */
@@ -31,35 +33,48 @@ export interface Today {
   hasItems: boolean;
 }
 
-/** The order depends on groups and creation alone, so logging never moves a tile. */
+const isRoutine = ({ item }: ItemState) => item.kind === 'routine';
+
+/** Routines come first. The order never depends on the logs, so logging moves no tile. */
 export function getToday(app: AppRuntime): Today {
+  const today = currentDay(app);
   const items = listItemStates(app);
-  const stepsByRoutine = getStepsByRoutine(app, items);
-  const totals = getTotals(app);
   const groups = listGroups(app);
-  const allReminders = listReminders(app, items, groups);
+  const totals = getTotals(app);
+  const steps = groupBy(getAllSteps(app, getPlan(app, items)), (step) => step.routineId);
+  const reminders = groupBy(
+    listReminders(app, items, groups),
+    ({ itemId, groupId }) => itemId ?? groupId,
+  );
+  const byGroup = groupBy(items, ({ item }) => item.groupId);
 
   function tileOf(state: ItemState): Tile {
-    const reminders = allReminders.filter(({ itemId }) => itemId === state.item.id);
-    return toTile(
-      state,
-      stepsByRoutine.get(state.item.id) ?? [],
-      reminders,
-      totals.get(state.item.id),
-    );
+    const { id } = state.item;
+    return toTile(state, steps.get(id) ?? [], reminders.get(id) ?? [], totals.get(id));
   }
 
-  function toSection(group: Group | null): TodaySection {
-    const members = items.filter(({ item }) => item.groupId === (group?.id ?? null));
+  function toSection(name: string, members: ItemState[], group: Group | null = null): TodaySection {
     return {
+      name,
       group,
-      tiles: members.filter((member) => isOnToday(app, member)).map(tileOf),
+      tiles: members
+        .filter((member) => lastDayOnToday(app, member) >= today)
+        .sort((a, b) => Number(isRoutine(b)) - Number(isRoutine(a)))
+        .map(tileOf),
       lastAt: latest(members.map((member) => member.lastAt)),
-      reminders: allReminders.filter(({ groupId }) => groupId === group?.id),
+      reminders: (group && reminders.get(group.id)) ?? [],
     };
   }
 
-  const sections = [...groups, null].map(toSection);
+  const ungrouped = byGroup.get(null) ?? [];
+  const sections = [
+    toSection('Routines', ungrouped.filter(isRoutine)),
+    ...groups.map((group) => toSection(group.name, byGroup.get(group.id) ?? [], group)),
+    toSection(
+      'Other',
+      ungrouped.filter((state) => !isRoutine(state)),
+    ),
+  ];
   return {
     sections: sections.filter(({ tiles, reminders }) => tiles.length + reminders.length > 0),
     running: items.flatMap(({ item, runningSince: since }) =>

@@ -5,14 +5,14 @@ import { isBounce } from '@/lib/logs/bounce';
 import { recentSleep, staleFrom } from '@/lib/sleep/sessions';
 import { alphabet } from '@/lib/text/text';
 import { formatClock, formatMoment } from '@/lib/time/dateText';
-import { dateOf, dayStart } from '@/lib/time/day';
+import { dateOf } from '@/lib/time/day';
 import { formatGap } from '@/lib/time/elapsed';
 import { latestTrueTime } from '@/lib/time/lived';
 import { commitOnce } from '@/services/commit';
 import { findItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
 import { isFastLogOn } from '@/services/pro/plan.service';
-import { currentDay, dayAt, dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
+import { currentDay, dayAt, dayLived, endOfDay, rangeOfDay } from '@/services/time/day.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import { getSuggestions } from '@/services/today/suggestion.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -64,9 +64,7 @@ export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEnt
     };
   }
 
-  const dayTurns = Array.from({ length: DAYS_AHEAD }, (_, ahead) =>
-    dayStart(today + ahead + 1, dayStartHour(app)),
-  );
+  const dayTurns = Array.from({ length: DAYS_AHEAD }, (_, ahead) => endOfDay(app, today + ahead));
   const changes = lastSleep ? [...dayTurns, staleFrom(lastSleep)] : dayTurns;
   return [
     entryFrom(now),

@@ -4,7 +4,7 @@ import { addItem, findItem } from '@/services/items/item.service';
 import { mergeItems } from '@/services/items/merge.service';
 import { listMembers, logMix, setMembers } from '@/services/lists/list.service';
 import { logItem } from '@/services/logs/logging.service';
-import { getSteps } from '@/services/routines/routine.service';
+import { getSteps } from '@/services/routines/step.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import { addList, addMorning } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';

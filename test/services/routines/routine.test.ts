@@ -4,25 +4,24 @@ import { describeRun } from '@/lib/routines/routineText';
 import { addItem, changeItem, getItem, removeItem } from '@/services/items/item.service';
 import { setMembers } from '@/services/lists/list.service';
 import { getLog, logItem } from '@/services/logs/logging.service';
-import { getSteps, runRoutine } from '@/services/routines/routine.service';
+import { runRoutine } from '@/services/routines/routine.service';
 import {
-  getRoutineDraft,
   newRoutineDraft,
   ownStep,
   saveRoutineDraft,
   starterSteps,
 } from '@/services/routines/routineDraft.service';
-import { getRoutineHistory } from '@/services/routines/routineHistory.service';
-import { currentDay } from '@/services/time/day.service';
+import { getSteps } from '@/services/routines/step.service';
 import {
   addAudiobook,
   addList,
   addMorning,
   addPaperBook,
   addRoutine,
+  tileText,
 } from '../../support/fixtures';
 import { countRows, createTestApp, fillDisk } from '../../support/testApp';
-import { at, DAY, MINUTE } from '../../support/time';
+import { DAY, MINUTE } from '../../support/time';
 
 function appWithMorning(now = '2027-03-01T08:00') {
   const app = createTestApp({ now });
@@ -87,18 +86,20 @@ describe('a step', () => {
   test('that is a list logs the member chosen in the builder', () => {
     const app = createTestApp();
     const snack = addList(app, 'Snack', ['Apple', 'Nuts']);
-    const steps = [{ source: 'own', item: snack, memberId: snack.ids.Nuts }];
+    const steps = [{ source: 'own', item: snack, memberId: snack.ids.Nuts, amount: '' }];
     const routine = saveRoutineDraft(app, { ...newRoutineDraft('Break'), steps });
 
     expect(runRoutine(app, routine).logs).toMatchObject([{ memberId: snack.ids.Nuts }]);
   });
 
-  test('that is a list is done by any log of the list', () => {
+  test('that is a list is not done by another member', () => {
     const app = createTestApp();
     const snack = addList(app, 'Snack', ['Apple', 'Nuts']);
     logItem(app, snack.id, { memberId: snack.ids.Nuts });
 
-    expect(runRoutine(app, addRoutine(app, 'Break', [snack])).logs).toEqual([]);
+    expect(runRoutine(app, addRoutine(app, 'Break', [snack])).logs).toMatchObject([
+      { memberId: snack.ids.Apple },
+    ]);
   });
 
   test('that is a duration starts', () => {
@@ -128,7 +129,30 @@ describe('a step', () => {
     expect(runRoutine(app, addRoutine(app, 'Evening', [fast])).logs).toEqual([]);
   });
 
-  test('whose member has left its list waits for a choice', () => {
+  test('that has been running since yesterday is not done today', () => {
+    const app = createTestApp();
+    const routine = addRoutine(app, 'Evening', [addItem(app, { name: 'Fast', kind: 'duration' })]);
+    runRoutine(app, routine);
+
+    app.advance(DAY);
+
+    expect(tileText(app, 'Evening').count).toBe('0/1');
+  });
+
+  test.each([
+    ['500', 500],
+    ['250', 300],
+  ])('saved with %s ml logs %i after the usual 250 has become 300', (amount, expected) => {
+    const app = createTestApp();
+    const water = addItem(app, { name: 'Water', usualAmount: 250 });
+    const steps = [{ ...ownStep(app, water), amount }];
+    const routine = saveRoutineDraft(app, { ...newRoutineDraft('Morning'), steps });
+    changeItem(app, water.id, { usualAmount: 300 });
+
+    expect(runRoutine(app, routine).logs).toMatchObject([{ amount: expected }]);
+  });
+
+  test('whose member has left its list is not logged', () => {
     const app = createTestApp();
     const snack = addList(app, 'Snack', ['Apple', 'Nuts']);
     const routine = addRoutine(app, 'Break', [snack]);
@@ -136,7 +160,7 @@ describe('a step', () => {
 
     expect(runRoutine(app, routine)).toMatchObject({
       logs: [],
-      needAnswer: [{ item: { name: 'Snack' } }],
+      skipped: [{ item: { name: 'Snack' } }],
     });
   });
 
@@ -147,7 +171,7 @@ describe('a step', () => {
     const run = runRoutine(app, addRoutine(app, 'Bedtime', books));
 
     expect(loggedNames(app, run)).toEqual(['Audio']);
-    expect(run.needAnswer).toMatchObject([{ item: { name: 'Paper' } }]);
+    expect(run.needPage).toMatchObject([{ item: { name: 'Paper' } }]);
   });
 });
 
@@ -156,6 +180,12 @@ describe('the builder', () => {
     const { app, water } = appWithMorning();
 
     expect(() => addRoutine(app, 'Thirsty', [water, water])).toThrow('in the routine twice');
+  });
+
+  test('lets a routine have the name of its step', () => {
+    const { app, water } = appWithMorning();
+
+    expect(getItem(app, addRoutine(app, 'Water', [water])).name).toBe('Water');
   });
 
   test('refuses a routine within a routine', () => {
@@ -176,45 +206,5 @@ describe('the builder', () => {
     const { app, water } = appWithMorning();
 
     expect(starterSteps(app, ROUTINE_STARTERS[0])[0].item.id).toBe(water.id);
-  });
-});
-
-describe('the history', () => {
-  function afterCompletePartialAndEmptyDays() {
-    const { app, morning, water } = appWithMorning('2027-03-01T08:00');
-    runRoutine(app, morning);
-    app.advance(DAY);
-    logItem(app, water.id);
-    app.advance(DAY);
-    return { app, morning };
-  }
-
-  test('marks each day as complete, partial or empty', () => {
-    const { app, morning } = afterCompletePartialAndEmptyDays();
-
-    const { days } = getRoutineHistory(app, morning);
-
-    expect([2, 1, 0].map((back) => days.get(currentDay(app) - back))).toEqual([
-      'complete',
-      'partial',
-      'empty',
-    ]);
-  });
-
-  test('finds a completion from before the four weeks', () => {
-    const { app, morning } = afterCompletePartialAndEmptyDays();
-    app.advance(100 * DAY);
-
-    expect(getRoutineHistory(app, morning).lastCompletedAt).toBe(at('2027-03-01T08:00'));
-  });
-
-  test('keeps a day complete when a step is added later', () => {
-    const { app, morning } = afterCompletePartialAndEmptyDays();
-    const draft = getRoutineDraft(app, morning);
-    draft.steps.push(ownStep(app, addItem(app, { name: 'Stretch' })));
-
-    saveRoutineDraft(app, draft);
-
-    expect(getRoutineHistory(app, morning).lastCompletedAt).toBe(at('2027-03-01T08:00'));
   });
 });

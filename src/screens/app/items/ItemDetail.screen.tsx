@@ -6,6 +6,7 @@ import { Button, IconButton } from '@/components/Button';
 import { Page } from '@/layouts/Page.layout';
 import { useProGate } from '@/screens/app/pro/hooks/useProGate';
 import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
+import { useRoutineQuestions } from '@/screens/app/routines/hooks/useRoutineQuestions';
 import { SummaryCard } from '@/screens/app/stats/components/SummaryCard';
 import { Deleted } from '@/screens/shared/components/Deleted';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
@@ -30,6 +31,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
 function ItemPage({ item }: { item: Item }) {
   const app = useApp();
   const navigation = useNavigation();
+  const { askMembers } = useRoutineQuestions();
   const withPro = useProGate();
   const [defaultValues] = useState(() => getItemDraft(app, item.id));
   const form = useForm({ defaultValues });
@@ -41,6 +43,7 @@ function ItemPage({ item }: { item: Item }) {
   const save = useSubmit(form, (draft) => {
     saveItemDraft(app, draft);
     form.reset(getItemDraft(app, item.id));
+    void askMembers(item.id);
   });
 
   return (

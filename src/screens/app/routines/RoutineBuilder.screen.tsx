@@ -11,16 +11,19 @@ import {
   getRoutineDraft,
   newRoutineDraft,
   saveRoutineDraft,
+  stepKey,
 } from '@/services/routines/routineDraft.service';
 import { useApp } from '@/stores/useApp';
 import type { ScreenProps } from '@/types/navigation.types';
 import { AddStep } from './components/AddStep';
 import { BuilderHead } from './components/BuilderHead';
 import { StepCard } from './components/StepCard';
+import { useRoutineQuestions } from './hooks/useRoutineQuestions';
 
 export function RoutineBuilderScreen({ route: { params } }: ScreenProps<'RoutineBuilder'>) {
   const app = useApp();
   const goToToday = useGoToToday();
+  const { askSharing } = useRoutineQuestions();
   const isNew = params.kind === 'new';
   const [defaultValues] = useState(() =>
     isNew ? newRoutineDraft(params.name) : getRoutineDraft(app, params.routineId),
@@ -31,8 +34,8 @@ export function RoutineBuilderScreen({ route: { params } }: ScreenProps<'Routine
   const leave = useLeaveGuard(isDirty);
   const steps = useController({ control, name: 'steps' }).field;
 
-  const save = useSubmit(form, (draft) => {
-    saveRoutineDraft(app, draft);
+  const save = useSubmit(form, async (draft) => {
+    await askSharing(saveRoutineDraft(app, draft));
     leave(isNew ? () => goToToday(draft.name) : undefined);
   });
 
@@ -50,7 +53,7 @@ export function RoutineBuilderScreen({ route: { params } }: ScreenProps<'Routine
           activeItemScale={1.02}
           rowGap={8}
           data={steps.value}
-          keyExtractor={(step) => step.item.name}
+          keyExtractor={stepKey}
           renderItem={({ item }) => <StepCard step={item} control={control} />}
           onDragEnd={({ data }) => steps.onChange(data)}
         />

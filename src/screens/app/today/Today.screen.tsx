@@ -34,7 +34,7 @@ export function TodayScreen() {
         <DueCard sections={sections} />
         <AwakeCard />
         {sections.map((section) => (
-          <GroupSection key={section.group?.id ?? 'other'} section={section} />
+          <GroupSection key={section.group?.id ?? section.name} section={section} />
         ))}
         {tiles.length === 0 ? (
           <NoTiles hasItems={hasItems} />

@@ -18,7 +18,7 @@ interface ItemPickerProps extends PropsWithChildren {
 export function ItemPickerSheet({ title, onPick, children }: ItemPickerProps) {
   const close = useCloseSheet();
   const [text, setText] = useState('');
-  const matches = useRead(searchItems, text).filter(({ item }) => item.kind !== 'routine');
+  const matches = useRead(searchItems, text);
 
   function pick(item: Item) {
     close();

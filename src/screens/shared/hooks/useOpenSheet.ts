@@ -6,8 +6,10 @@ export interface SheetParams {
   Paywall: { feature?: ProFeature };
   Pick: { listId: string };
   Mix: { listId: string };
-  Page: { bookId: string };
+  Page: { bookId: string; routineId?: string };
   Steps: { routineId: string };
+  Sharing: { routineId: string };
+  StepMember: { routineId: string; itemId: string };
   Run: { routineId: string; logIds: string[] };
   Earlier: { logIds: string[]; moves: 'at' | 'endAt' };
   Ask: { logId: string };

@@ -12,7 +12,7 @@ import { findItem } from '@/services/items/item.service';
 import { useRead } from '@/stores/useRead';
 import { PageForm } from './PageForm';
 
-export function PageSheet({ bookId }: SheetParams['Page']) {
+export function PageSheet({ bookId, routineId }: SheetParams['Page']) {
   const close = useCloseSheet();
   const openItem = useOpenItem();
   const book = useRead(findItem, bookId);
@@ -27,7 +27,7 @@ export function PageSheet({ bookId }: SheetParams['Page']) {
   if (!book || !reading) return <DeletedSheet />;
   return (
     <Sheet title={book.name} hasChanges={isDirty}>
-      <PageForm form={form} book={book} reading={reading} onLeave={close} />
+      <PageForm form={form} book={book} reading={reading} routineId={routineId} onLeave={close} />
       <Button
         variant="ghost"
         label="Book details"

@@ -24,11 +24,13 @@ interface PageFormProps {
   form: UseFormReturn<{ page: string }>;
   book: Item;
   reading: Reading;
+  /** The routine whose run asks for the page. */
+  routineId?: string;
   /** Called when the page has been logged, or the user goes to fix the last one. */
   onLeave?: () => void;
 }
 
-export function PageForm({ form, book, reading, onLeave }: PageFormProps) {
+export function PageForm({ form, book, reading, routineId, onLeave }: PageFormProps) {
   const app = useApp();
   const announce = useAnnounceLogs();
   const { edit } = useLogActions();
@@ -54,7 +56,7 @@ export function PageForm({ form, book, reading, onLeave }: PageFormProps) {
   }
 
   const save = useSubmit(form, ({ page }) => {
-    const log = logPage(app, book.id, page);
+    const log = logPage(app, book.id, page, routineId);
     form.reset();
     onLeave?.();
     const title = `${book.name}, page ${log.page}`;

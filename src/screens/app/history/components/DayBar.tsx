@@ -6,7 +6,9 @@ import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Text } from '@/components/Text';
 import { formatDay } from '@/lib/time/dateText';
 import { dayStart } from '@/lib/time/day';
+import { useRunRoutine } from '@/screens/app/routines/hooks/useRunRoutine';
 import { ItemPickerSheet } from '@/screens/shared/components/ItemPicker.sheet';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useApp } from '@/stores/useApp';
 import type { Item } from '@/types/item.types';
 import type { Day } from '@/types/time.types';
@@ -15,8 +17,14 @@ export function DayBar({ day, today }: { day: Day; today: Day }) {
   const app = useApp();
   const navigation = useNavigation();
   const picker = useSheet();
+  const routines = useRunRoutine();
+  const attempt = useAttempt();
+
+  const addRun = (routine: Item) =>
+    day === today ? routines.run(routine) : routines.runOnPastDay(routine, day);
 
   function addLog(item: Item) {
+    if (item.kind === 'routine') return void attempt(() => addRun(item));
     const noon = dayStart(day, 12);
     navigation.navigate('LogEditor', {
       kind: 'new',

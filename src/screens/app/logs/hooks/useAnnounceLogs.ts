@@ -27,10 +27,10 @@ export function useAnnounceLogs() {
 
   // A duration is asked where when it starts, and how much when it stops.
   async function askQuestions(logs: Log[]) {
-    for (const { id, itemId, state } of logs) {
+    for (const { id, itemId, state, amount } of logs) {
       const { asks } = getItem(app, itemId);
       const isMix = Boolean(findEntry(app, id)?.mix.length);
-      const hasQuestion = asks === 'scale' || (asks === 'amount' && !isMix);
+      const hasQuestion = asks === 'scale' || (asks === 'amount' && amount === null && !isMix);
       if (hasQuestion && state === 'done') await openSheet('Ask', { logId: id });
     }
     const unplaced = logs.filter((log) => log.endAt === null && getItem(app, log.itemId).askWhere);

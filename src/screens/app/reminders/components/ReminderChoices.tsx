@@ -8,11 +8,11 @@ import { isLongInterval, type ReminderDraft } from '@/lib/reminders/reminderDraf
 import { describeTurn } from '@/lib/reminders/reminderText';
 import { MAX_REPEATS } from '@/lib/reminders/rounds';
 import { ProRow } from '@/screens/app/pro/components/ProRow';
+import { TimeOfDayField } from '@/screens/shared/components/TimeOfDayField';
 import { findItem } from '@/services/items/item.service';
 import { useApp, useSetting, useStatus } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 import type { ReminderFacts } from '@/types/reminder.types';
-import { TimeOfDayField } from './TimeOfDayField';
 
 const IMPORTANT = {
   android: 'Sounds in silent mode too, at the alarm’s volume',

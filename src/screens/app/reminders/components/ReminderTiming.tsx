@@ -7,8 +7,8 @@ import { PRO_REMINDERS } from '@/lib/pro/features';
 import type { ReminderDraft } from '@/lib/reminders/reminderDraft';
 import { MINUTES_IN, toIntervalDraft } from '@/lib/time/interval';
 import { useProGate } from '@/screens/app/pro/hooks/useProGate';
+import { TimeOfDayField } from '@/screens/shared/components/TimeOfDayField';
 import { useSetting } from '@/stores/useApp';
-import { TimeOfDayField } from './TimeOfDayField';
 
 const ITEM_TYPES = [
   ['afterLast', 'After last log'],

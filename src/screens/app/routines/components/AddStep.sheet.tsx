@@ -2,13 +2,18 @@ import { useState } from 'react';
 import { SearchField } from '@/components/fields/SearchField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
-import { findByName } from '@/lib/text/text';
 import { MatchList } from '@/screens/shared/components/MatchList';
 import { searchItems } from '@/services/items/item.service';
 import { findMatches, itemMatch } from '@/services/quickLog/quickLog.service';
-import { catalogStep, ownStep, type StepDraft } from '@/services/routines/routineDraft.service';
+import {
+  catalogStep,
+  ownStep,
+  type StepDraft,
+  stepKey,
+} from '@/services/routines/routineDraft.service';
 import { useApp, useSetting } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
+import type { CatalogEntry, Item } from '@/types/item.types';
 
 export function AddStepSheet({
   taken,
@@ -24,15 +29,15 @@ export function AddStepSheet({
   const everyItem = useRead(searchItems, '');
   const { own, catalog, custom } = useRead(findMatches, text);
 
-  const takenItems = taken.map((step) => step.item);
-  const isOffered = ({ kind, name }: StepDraft['item']) =>
-    kind !== 'routine' && !findByName(takenItems, name);
+  const takenKeys = taken.map(stepKey);
+  const isOffered = ({ id, kind }: Item) => kind !== 'routine' && !takenKeys.includes(id);
+  const isOfferedAsNew = (entry: CatalogEntry) => !takenKeys.includes(stepKey(catalogStep(entry)));
   const matches = {
     own: (text.trim() === '' ? everyItem.map(itemMatch) : own).filter((match) =>
       isOffered(match.source === 'item' ? match.activity.item : match.list),
     ),
-    catalog: catalog.filter(isOffered),
-    custom: custom && isOffered(custom) ? custom : null,
+    catalog: catalog.filter(isOfferedAsNew),
+    custom: custom && isOfferedAsNew(custom) ? custom : null,
   };
 
   function pick(step: StepDraft) {

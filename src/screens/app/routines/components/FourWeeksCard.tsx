@@ -6,16 +6,21 @@ import { Text } from '@/components/Text';
 import { chunk } from '@/lib/collections';
 import { formatDay } from '@/lib/time/dateText';
 import { dateOf } from '@/lib/time/day';
-import { type Completion, getRoutineHistory } from '@/services/routines/routineHistory.service';
+import { getRoutineHistory } from '@/services/routines/routineHistory.service';
 import { useAgo, useCurrentDay } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 import type { Day } from '@/types/time.types';
 
-const LOOKS: Record<Completion, { label: string; className: string }> = {
+const LOOKS = {
   complete: { label: 'All steps', className: 'bg-accent' },
   partial: { label: 'Some', className: 'border-2 border-accent' },
   empty: { label: 'None', className: 'bg-default' },
 };
+
+function lookOf(done: number, total: number) {
+  if (done === 0) return LOOKS.empty;
+  return done === total ? LOOKS.complete : LOOKS.partial;
+}
 
 export function FourWeeksCard({ routineId }: { routineId: string }) {
   const today = useCurrentDay();
@@ -23,20 +28,21 @@ export function FourWeeksCard({ routineId }: { routineId: string }) {
   const ago = useAgo(lastCompletedAt);
 
   function renderDay(day: Day) {
-    const completion = days.get(day);
-    if (!completion || day > today) return null;
+    const { done = 0, total = 0 } = days.get(day) ?? {};
+    if (day > today) return null;
+    const look = total > 0 ? lookOf(done, total) : null;
     return (
       <View
         accessible
-        aria-label={`${formatDay(day, today)}: ${LOOKS[completion].label}`}
+        aria-label={`${formatDay(day, today)}: ${look ? `${done} of ${total}` : 'no steps'}`}
         className={cn(
           'size-8.5 items-center justify-center self-center rounded-full',
-          LOOKS[completion].className,
+          look?.className,
         )}
       >
         <Text
           variant="caption"
-          tone={completion === 'complete' ? 'accent-foreground' : 'muted'}
+          tone={look === LOOKS.complete ? 'accent-foreground' : 'muted'}
           maxFontSizeMultiplier={1.5}
         >
           {dateOf(day).getDate()}

@@ -6,13 +6,17 @@ import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { IconButton } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
+import { Input } from '@/components/fields/Input';
 import { Icon, IconChip } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { moveBy } from '@/lib/collections';
+import { describeLeftOut } from '@/lib/routines/routineText';
+import { isLeftOut } from '@/services/items/itemState.service';
 import {
   listStepMembers,
   type RoutineDraft,
   type StepDraft,
+  stepKey,
 } from '@/services/routines/routineDraft.service';
 import { useRead } from '@/stores/useRead';
 
@@ -24,9 +28,13 @@ interface StepCardProps {
 export function StepCard({ step, control }: StepCardProps) {
   const steps = useController({ control, name: 'steps' }).field;
   const { source, item } = step;
-  const index = steps.value.findIndex((other) => other.item.name === item.name);
+  const index = steps.value.findIndex((other) => stepKey(other) === stepKey(step));
   const members = useRead(listStepMembers, step);
-  const note = source === 'own' ? item.hidden && 'Hidden, so skipped' : 'New item';
+  const isPassedOver = useRead(isLeftOut, stepKey(step));
+  const note = source === 'own' ? isPassedOver && describeLeftOut(item) : 'New item';
+  const isMeasured =
+    Boolean(item.unit) ||
+    (source === 'own' && (item.usualAmount !== null || item.asks === 'amount'));
   const replaceWith = (others: StepDraft[]) =>
     steps.onChange(steps.value.flatMap((other, position) => (position === index ? others : other)));
 
@@ -61,7 +69,20 @@ export function StepCard({ step, control }: StepCardProps) {
           onPress={() => replaceWith([])}
         />
       </View>
-      {source === 'own' && members.length > 0 && (
+      {isMeasured && (
+        <View className="flex-row items-center gap-2 pr-2 pb-1.5 pl-9">
+          <Input
+            label={`Amount of ${item.name}`}
+            placeholder="Amount"
+            inputMode="decimal"
+            className="w-28"
+            value={step.amount}
+            onChangeText={(amount) => replaceWith([{ ...step, amount }])}
+          />
+          <Text tone="muted">{item.unit}</Text>
+        </View>
+      )}
+      {step.source === 'own' && members.length > 0 && (
         <View className="p-2">
           <ChipRow>
             {members.map(({ id, name }) => (
@@ -69,7 +90,7 @@ export function StepCard({ step, control }: StepCardProps) {
                 key={id}
                 label={name}
                 isSelected={id === step.memberId}
-                onPress={() => replaceWith([{ source, item, memberId: id }])}
+                onPress={() => replaceWith([{ ...step, memberId: id }])}
               />
             ))}
           </ChipRow>

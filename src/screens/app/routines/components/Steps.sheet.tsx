@@ -6,14 +6,15 @@ import { CheckRow, Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { toggle } from '@/lib/collections';
 import { describeStep } from '@/lib/routines/routineText';
-import type { RoutineStep } from '@/lib/routines/steps';
+import { isDone, type RoutineStep } from '@/lib/routines/steps';
 import { countOf } from '@/lib/text/text';
 import { DeletedSheet } from '@/screens/shared/components/Deleted';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
 import type { SheetParams } from '@/screens/shared/hooks/useOpenSheet';
 import { findItem } from '@/services/items/item.service';
-import { getSteps } from '@/services/routines/routine.service';
+import { getSteps } from '@/services/routines/step.service';
+import { useStatus } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 import { useRunRoutine } from '../hooks/useRunRoutine';
@@ -24,19 +25,21 @@ export function StepsSheet({ routineId }: SheetParams['Steps']) {
   const attempt = useAttempt();
   const openItem = useOpenItem();
   const now = useNow();
+  const uses24h = useStatus('uses24h');
   const routine = useRead(findItem, routineId);
   const steps = useRead(getSteps, routineId);
   const [toggledIds, setToggledIds] = useState<string[]>([]);
   if (!routine) return <DeletedSheet />;
 
   // A step starts out ticked unless it is done.
-  const isChosen = ({ item, isDone }: RoutineStep) =>
-    toggledIds.includes(item.id) ? isDone : !isDone;
-  const chosenIds = steps.filter(isChosen).map(({ item }) => item.id);
+  const isChosen = (step: RoutineStep) => toggledIds.includes(step.itemId) === isDone(step);
+  const chosenIds = steps
+    .filter((step) => isChosen(step) && step.runningSince === null)
+    .map(({ itemId }) => itemId);
 
   const run = () => {
-    routines.run(routine, chosenIds);
     close();
+    return routines.run(routine, chosenIds);
   };
 
   return (
@@ -52,7 +55,7 @@ export function StepsSheet({ routineId }: SheetParams['Steps']) {
       <RowGroup>
         {steps.map((step) => {
           const { id, icon } = step.item;
-          const row = { chip: icon, ...describeStep(step, now) };
+          const row = { chip: icon, ...describeStep(step, now, uses24h) };
           return step.runningSince === null ? (
             <CheckRow
               key={id}

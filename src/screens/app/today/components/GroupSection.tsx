@@ -9,26 +9,26 @@ import { Text } from '@/components/Text';
 import { summarizeReminders } from '@/lib/reminders/reminderText';
 import { joinParts } from '@/lib/text/text';
 import { formatElapsed } from '@/lib/time/elapsed';
+import type { Tile } from '@/lib/today/tile';
 import type { TodaySection } from '@/services/today/today.service';
 import { useClock } from '@/stores/useClock';
 import { ItemTile } from './ItemTile';
 
 export function GroupSection({ section }: { section: TodaySection }) {
+  const draw = (tile: Tile) => <ItemTile key={tile.item.id} tile={tile} />;
   return (
     <View className="-mt-2">
       <GroupHeader section={section} />
-      <Grid>
-        {section.tiles.map((tile) => (
-          <ItemTile key={tile.item.id} tile={tile} />
-        ))}
-      </Grid>
+      <View className="gap-3">
+        {section.tiles.filter(({ steps }) => steps).map(draw)}
+        <Grid>{section.tiles.filter(({ steps }) => !steps).map(draw)}</Grid>
+      </View>
     </View>
   );
 }
 
-function GroupHeader({ section: { group, lastAt, reminders } }: { section: TodaySection }) {
+function GroupHeader({ section: { name, group, lastAt, reminders } }: { section: TodaySection }) {
   const navigation = useNavigation();
-  const name = group?.name ?? 'Other';
   const { silence, hasReminder, overdue } = useClock((now) => ({
     silence: lastAt === null ? null : `silent ${formatElapsed(lastAt, now)}`,
     ...summarizeReminders(reminders, now),

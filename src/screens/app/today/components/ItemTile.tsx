@@ -6,6 +6,7 @@ import { describeTile, type Tile } from '@/lib/today/tile';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useStatus } from '@/stores/useApp';
 import { useClock } from '@/stores/useClock';
+import { RoutineFace } from './RoutineFace';
 import { TileFace } from './TileFace';
 
 interface ItemTileProps {
@@ -21,6 +22,7 @@ export const ItemTile = memo(function ItemTile({ tile, isSuggestion = false }: I
   const uses24h = useStatus('uses24h');
   const text = useClock((now) => describeTile(tile, now, uses24h));
   const label = isSuggestion ? `${text.label}, suggested` : text.label;
+  const Face = tile.steps && !isSuggestion ? RoutineFace : TileFace;
   const hold = () => actions.hold(tile.item);
   const holding = Gesture.LongPress().runOnJS(true).onStart(hold).withTestId(label);
 
@@ -36,7 +38,7 @@ export const ItemTile = memo(function ItemTile({ tile, isSuggestion = false }: I
         // With a handler here, the end of a hold is not also a tap.
         onLongPress={() => {}}
       >
-        {({ pressed }) => <TileFace tile={tile} text={text} isPressed={pressed} />}
+        {({ pressed }) => <Face tile={tile} text={text} isPressed={pressed} />}
       </Pressable>
     </GestureDetector>
   );

@@ -11,7 +11,7 @@ import { formatPages } from '@/lib/books/bookText';
 import { currentPage } from '@/lib/books/pace';
 import type { Tile, TileText } from '@/lib/today/tile';
 
-interface TileFaceProps {
+export interface TileFaceProps {
   tile: Tile;
   text: TileText;
   isPressed: boolean;

@@ -1,14 +1,13 @@
-import { useController } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import type { FieldOf, FieldText } from '@/components/fields/Field';
-import type { ReminderDraft } from '@/lib/reminders/reminderDraft';
 import { exampleOfTimeOfDay, timeOfDayAt } from '@/lib/time/timeOfDay';
-import { DateTimeInput } from '@/screens/shared/components/DateTimeInput';
+import { DateTimeInput } from './DateTimeInput';
 
-export function TimeOfDayField({
+export function TimeOfDayField<Draft extends FieldValues>({
   control,
   name,
   label,
-}: FieldOf<ReminderDraft, string> & FieldText) {
+}: FieldOf<Draft, string> & FieldText) {
   const { field, fieldState } = useController({ control, name });
   return (
     <DateTimeInput
