@@ -1,6 +1,7 @@
 import '../global.css';
 import './browserQuirks';
 import { clear } from 'idb-keyval';
+import { writesDayFirst } from '@/device/dateOrder';
 import { createPictures } from '@/device/pictures';
 import { startApp } from '@/start';
 import type { Device } from '@/types/device.types';
@@ -40,6 +41,7 @@ async function startPreview() {
     giveWay: () => new Promise((resolve) => setTimeout(resolve)),
     newId: () => crypto.randomUUID(),
     calendarStyle: () => ({ uses24h: !hour12, firstWeekday: hour12 ? 0 : 1 }),
+    isDayFirst: writesDayFirst(navigator.language),
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     restart: async () => location.reload(),
     haptic: () => {},

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { control, doubleTap, drag, openSample, tap, test } from './preview';
+import { control, doubleTap, drag, openSample, scrollToTile, tap, test } from './preview';
 
 const scrollToBottom = (locator) =>
   locator.evaluate((element) => element.scrollIntoView({ block: 'end' }));
@@ -7,6 +7,7 @@ const scrollToBottom = (locator) =>
 test('a double tap does not press the toast that comes up under the finger', async ({ page }) => {
   await openSample(page, 'month');
   const tile = control(page, /^Water plants/);
+  await scrollToTile(page, /^Water plants/);
   await scrollToBottom(tile);
 
   await doubleTap(page, tile);
@@ -16,6 +17,7 @@ test('a double tap does not press the toast that comes up under the finger', asy
 
 test('a double tap on Stop does not log the tile that was behind it', async ({ page }) => {
   await openSample(page, 'month');
+  await scrollToTile(page, /^Walk the dog/);
   await tap(page, /^Walk the dog/);
   await scrollToBottom(control(page, /^Laundry/));
 

@@ -82,3 +82,12 @@ export async function drag(page, locator, { dx = 0, dy = 0 }) {
   }
   await page.mouse.up();
 }
+
+/** Today mounts only the tiles in view. */
+export async function scrollToTile(page, name) {
+  await page.mouse.move(100, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(control(page, name)).toBeAttached({ timeout: 500 });
+  }).toPass();
+}

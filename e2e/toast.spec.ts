@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { control, drag, openSample, tap, test } from './preview';
+import { control, drag, openSample, scrollToTile, tap, test } from './preview';
 
 test.use({ viewport: { width: 360, height: 740 } });
 
@@ -22,6 +22,7 @@ test('the toast can be swiped away', async ({ page }) => {
 
 test('stopping one duration leaves the other’s Stop where it was', async ({ page }) => {
   await openSample(page, 'month');
+  await scrollToTile(page, /^Walk the dog/);
   await tap(page, /^Walk the dog/, 'Quick Log', /^Nap/);
   const before = await control(page, 'Stop Walk the dog').boundingBox();
 

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { setDateOrder } from '@/lib/time/dateText';
 import { openData } from '@/services/backups/recovery.service';
 import { markChanged } from '@/services/commit';
 import { createSettingsStore } from '@/stores/settings.store';
@@ -10,6 +11,7 @@ import { readCachedSleep } from './services/sleep/sleep.service';
 
 /** Opens the data and wires the stores. */
 export function createRuntime(device: Device): AppRuntime {
+  setDateOrder(device.isDayFirst);
   const settings = createSettingsStore(device.preferences);
   const { db, openFailure } = openData(device, settings);
 

@@ -1,11 +1,13 @@
+import { updateBook } from '@/db/book.queries';
 import { getNumber, updateRow } from '@/db/sql';
 import { CATALOG } from '@/lib/items/catalog';
 import { toReminderDraft } from '@/lib/reminders/reminderDraft';
 import { findByName } from '@/lib/text/text';
 import { dayStart } from '@/lib/time/day';
-import { addBook } from '@/services/books/book.service';
+import { addBook, type BookDraft, setFinishBy } from '@/services/books/book.service';
+import { endRead } from '@/services/books/ending.service';
 import { commit } from '@/services/commit';
-import { ensureGroup } from '@/services/groups/group.service';
+import { findGroup, groupIdOf } from '@/services/groups/group.service';
 import { addItem, listActivity } from '@/services/items/item.service';
 import { newEntryDraft, saveJourney, saveJourneyEntry } from '@/services/journeys/journey.service';
 import { listMembers, logMix, setMembers } from '@/services/lists/list.service';
@@ -55,7 +57,7 @@ function createHabit(app: AppRuntime, habit: Habit, places: Place[]): CreatedHab
   const group = CATALOG.find((entry) => entry.group?.name === habit.group)?.group;
   const item = addItem(app, {
     icon: findByName(CATALOG, habit.item.name)?.icon,
-    groupId: group && ensureGroup(app, group).id,
+    groupId: groupIdOf(app, group ?? null),
     ...habit.item,
   });
   if (habit.members) {
@@ -86,8 +88,8 @@ function addMix(app: AppRuntime): void {
 function addRoutines(app: AppRuntime): void {
   function add(name: string, icon: string, stepNames: string[]): string {
     const steps = stepNames.map((step) => ownStep(app, itemNamed(app, step)));
-    const { groupId } = itemNamed(app, 'Stretch');
-    return saveRoutineDraft(app, { ...newRoutineDraft(name), icon, groupId, steps });
+    const group = findGroup(app, itemNamed(app, 'Stretch').groupId);
+    return saveRoutineDraft(app, { ...newRoutineDraft(name), icon, group, steps });
   }
   const morning = add('Morning', 'sunrise', MORNING_STEPS);
   const evening = add('Evening', 'moon-star', ['Stretch', 'Tea']);
@@ -103,22 +105,46 @@ function addRoutines(app: AppRuntime): void {
 }
 
 function addBooks(app: AppRuntime): void {
-  function read(name: string, totalPages: number, pagesByDaysAgo: Record<number, number>) {
-    const { id } = addBook(app, { name, isAudio: false, totalPages: `${totalPages}`, page: '' });
+  function read(
+    book: Pick<BookDraft, 'name' | 'author' | 'format'>,
+    total: string,
+    pagesByDaysAgo: Record<number, number | null>,
+  ): string {
+    const { id } = addBook(app, { ...book, totalPages: total, page: '' });
+    updateBook(app.db, id, { startedAt: daysAgo(app, 30, 8) });
     for (const [days, page] of Object.entries(pagesByDaysAgo)) {
       logItem(app, id, { at: daysAgo(app, Number(days), 8), page });
     }
+    return id;
   }
-  read('The Time Machine', 120, { 20: 14, 18: 40, 17: 52, 14: 95, 12: 120 });
-  read('Persuasion', 300, { 3: 20, 0: 80 });
 
-  const audiobook = addBook(app, {
-    name: 'Treasure Island',
-    isAudio: true,
-    totalPages: '',
-    page: '',
+  read({ name: 'The Time Machine', author: 'H. G. Wells', format: 'pages' }, '120', {
+    20: 14,
+    18: 40,
+    17: 52,
+    14: 95,
+    12: 120,
   });
-  [9, 6, 5, 2, 1].forEach((days) => logItem(app, audiobook.id, { at: daysAgo(app, days, 18) }));
+  const loan = read({ name: 'Persuasion', author: 'Jane Austen', format: 'pages' }, '300', {
+    3: 20,
+    0: 80,
+  });
+  setFinishBy(app, loan, currentDay(app) + 13);
+  read({ name: 'Treasure Island', author: '', format: 'audio' }, '', {
+    9: null,
+    6: null,
+    5: null,
+    2: null,
+    1: null,
+  });
+  endRead(
+    app,
+    read({ name: 'Moby-Dick', author: 'Herman Melville', format: 'percent' }, '', {
+      26: 4,
+      22: 15,
+    }),
+    'stopped',
+  );
 }
 
 function addReminders(app: AppRuntime): void {

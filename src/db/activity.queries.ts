@@ -61,3 +61,7 @@ export function selectTimesIn(db: Database, itemId: string, { from, to }: LocalR
 export function countLogsAfter(db: Database, at: number): number {
   return getNumber(db, 'SELECT count(*) FROM logs WHERE at > ?', at) ?? 0;
 }
+
+export function selectFirstLived(db: Database, itemId: string): LocalTime | null {
+  return getNumber(db, 'SELECT min(localAt) FROM logs WHERE itemId = ?', itemId);
+}

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Database } from '@/types/database.types';
 import type { Dose, Item } from '@/types/item.types';
-import type { Totals } from '@/types/log.types';
-import type { LocalRange } from '@/types/time.types';
+import type { MeasuredLog, Totals } from '@/types/log.types';
+import type { LocalRange, LocalTime } from '@/types/time.types';
 import { getNumbers } from './sql';
 
 /** A log's own amount, or else that of its mix. */
@@ -68,5 +68,22 @@ export function selectRecentAmounts(db: Database, { id, unit }: Item): number[] 
      WHERE amount IS NOT NULL AND unit IS ?`,
     id,
     unit,
+  );
+}
+
+/** An item's logs from a local time on. Amounts in another unit count as none. */
+export function selectMeasuredLogs(
+  db: Database,
+  { id, unit }: Item,
+  from: LocalTime,
+  upTo: number,
+): MeasuredLog[] {
+  return db.getAllSync(
+    `SELECT localAt, scale, endAt - at AS ms, iif(unit IS ?2, ${amountOf('logs')}, NULL) AS amount
+     FROM logs INDEXED BY logsByItemAndLocalTime WHERE itemId = ?1 AND localAt >= ?3 AND at <= ?4`,
+    id,
+    unit,
+    from,
+    upTo,
   );
 }

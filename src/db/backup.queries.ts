@@ -11,6 +11,7 @@ export const BACKUP_TABLES = [
   'routineMembers',
   'formerSteps',
   'books',
+  'earlierReads',
   'places',
   'logs',
   'mixParts',

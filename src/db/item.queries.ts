@@ -24,11 +24,12 @@ function toItem(row: Row<Item>): Item {
     maxLogs: row.maxLogs,
     maxAmount: row.maxAmount,
     beginsAt: row.beginsAt,
+    sortOrder: row.sortOrder,
     createdAt: row.createdAt,
   };
 }
 
-/** In the order they were created, which is their order on Today. */
+/** In the order they were created. */
 export function selectItems(db: Database): Item[] {
   return db.getAllSync<Row<Item>>('SELECT * FROM items ORDER BY rowid').map(toItem);
 }
@@ -54,7 +55,7 @@ export function selectItemActivity(db: Database, today: LocalRange, upTo: number
        (SELECT at FROM logs WHERE itemId = items.id AND state = 'running') AS runningSince
      FROM items
      LEFT JOIN logs AS last ON last.seq = iif(items.kind = 'routine', ${latestBy('routineId')}, ${latestBy('itemId')})
-     ORDER BY items.rowid`,
+     ORDER BY items.sortOrder NULLS LAST, items.rowid`,
     today.from,
     today.to,
     upTo,

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { dequal } from 'dequal';
 import { DamagedData } from '@/lib/errors/failure';
 import * as limits from '@/lib/limits';
@@ -18,6 +19,7 @@ const STEP = [
   `(SELECT kind FROM items WHERE id = itemId) <> 'routine'`,
 ];
 const READ_NUMBER = 'readNumber BETWEEN 1 AND 10000';
+const READ = [`totalPages <= ${limits.MAX_TOTAL_PAGES}`, READ_NUMBER, isTime('markedAt')];
 
 /** What the forms demand of each table's rows, beyond the schema's constraints. A null passes. */
 const RULES: Partial<Record<Table, string[]>> = {
@@ -35,7 +37,13 @@ const RULES: Partial<Record<Table, string[]>> = {
   listMembers: NAME_AND_ICON,
   routineMembers: STEP,
   formerSteps: [...STEP, isTime('leftAt')],
-  books: [`totalPages <= ${limits.MAX_TOTAL_PAGES}`, READ_NUMBER, isTime('startedAt')],
+  books: [
+    ...READ,
+    isTime('startedAt'),
+    isTime(`finishBy * ${millisecondsInDay}`),
+    isShort('author', limits.MAX_NAME_LENGTH),
+  ],
+  earlierReads: READ,
   places: [isName('name'), `radiusM BETWEEN ${limits.MIN_RADIUS_M} AND ${limits.MAX_RADIUS_M}`],
   logs: [
     ...['at', 'endAt', 'keptAt', 'createdAt'].map(isTime),

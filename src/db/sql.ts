@@ -21,11 +21,12 @@ export function updateRow<T extends Columns<T>>(
   table: string,
   id: string,
   changes: T,
+  idColumn = 'id',
 ): void {
   const columns = definedColumns(changes);
   if (columns.length === 0) return;
   db.runSync(
-    `UPDATE ${table} SET ${columns.map(([name]) => `${name} = ?`)} WHERE id = ?`,
+    `UPDATE ${table} SET ${columns.map(([name]) => `${name} = ?`)} WHERE ${idColumn} = ?`,
     ...columns.map(([, value]) => value),
     id,
   );

@@ -4,11 +4,12 @@ import type { Log, LogCursor, LogEntry, LogFilter } from '@/types/log.types';
 import { LOG_COLUMNS, type LogRow, toLog } from './log.queries';
 import { getNumber, JSON_LIST } from './sql';
 
-/** A search, as what it matches. A log has to match any one part. */
+/** One word of a search, as what it matches. A log has to match any one part. */
 export interface TextMatch {
   foldedText: string;
   itemIds: string[];
   memberIds: string[];
+  placeIds: string[];
 }
 
 type Condition = [sql: string, ...params: SqlValue[]];
@@ -22,11 +23,14 @@ const SELECT_ENTRIES = `
     coalesce(listMembers.icon, items.icon) AS icon,
     listMembers.name AS memberName,
     (SELECT name FROM groups WHERE id = items.groupId) AS groupName,
+    (SELECT color FROM groups WHERE id = items.groupId) AS color,
     (SELECT name FROM places WHERE id = logs.placeId) AS placeName,
     (SELECT count(*) FROM photos WHERE logId = logs.id) AS photoCount,
-    (SELECT max(page) FROM logs AS earlier
+    (SELECT page FROM logs AS earlier INDEXED BY logsByRead
      WHERE earlier.itemId = logs.itemId AND earlier.readNumber = logs.readNumber
-       AND earlier.page < logs.page) AS previousPage,
+       AND (earlier.at, earlier.seq) < (logs.at, logs.seq)
+     ORDER BY earlier.at DESC, earlier.seq DESC LIMIT 1) AS previousPage,
+    (SELECT iif(isPercent, '%', NULL) FROM books WHERE itemId = logs.itemId) AS pageUnit,
     iif(items.kind = 'list', (
       SELECT json_group_array(
         json_object('memberId', member.id, 'name', member.name, 'amount', mixParts.amount)
@@ -57,33 +61,42 @@ function filterConditions(filter: LogFilter): Condition[] {
   return all;
 }
 
-function matchConditions({ foldedText, itemIds, memberIds }: TextMatch): Condition[] {
+function matchConditions({ foldedText, itemIds, memberIds, placeIds }: TextMatch): Condition[] {
   const members = JSON.stringify(memberIds);
   return [
     ['foldedNote IS NOT NULL AND instr(foldedNote, ?)', foldedText],
     [`itemId IN ${JSON_LIST}`, JSON.stringify(itemIds)],
+    [`placeId IN ${JSON_LIST}`, JSON.stringify(placeIds)],
     [`memberId IN ${JSON_LIST}`, members],
     [`id IN (SELECT logId FROM mixParts WHERE memberId IN ${JSON_LIST})`, members],
   ];
 }
 
+function anyOf(conditions: Condition[]): Condition {
+  return [
+    `(${conditions.map(([sql]) => sql).join(' OR ')})`,
+    ...conditions.flatMap(([, ...params]) => params),
+  ];
+}
+
 interface PageQuery {
   filter: LogFilter;
-  match: TextMatch | null;
+  words: TextMatch[];
   after: LogCursor | undefined;
   limit: number;
 }
 
 /**
- * One page, newest first. Each way of matching is a query of its own, so each can use its index.
+ * One page, newest first. Each way of matching the first word is a query of its own, so each can
+ * use its index.
  */
 export function selectEntries(
   db: Database,
-  { filter, match, after, limit }: PageQuery,
+  { filter, words: [first, ...others], after, limit }: PageQuery,
 ): LogEntry[] {
-  const shared = filterConditions(filter);
+  const shared = [...filterConditions(filter), ...others.map(matchConditions).map(anyOf)];
   if (after) shared.unshift(['(at, seq) < (?, ?)', after.at, after.seq]);
-  const ways: Condition[] = match ? matchConditions(match) : [['TRUE']];
+  const ways: Condition[] = first ? matchConditions(first) : [['TRUE']];
   const alternatives = ways.map((way) => [...shared, way]);
 
   const candidates = alternatives.map((conditions) => {
@@ -105,7 +118,8 @@ export function hasNoteWith(db: Database, foldedText: string): boolean {
 }
 
 export function selectLoggableNames(db: Database) {
-  return db.getAllSync<{ source: 'item' | 'member'; id: string; name: string }>(
-    `SELECT 'item' AS source, id, name FROM items UNION ALL SELECT 'member', id, name FROM listMembers`,
+  return db.getAllSync<{ source: 'item' | 'member' | 'place'; id: string; name: string }>(
+    `SELECT 'item' AS source, id, name FROM items UNION ALL SELECT 'member', id, name FROM listMembers
+     UNION ALL SELECT 'place', id, name FROM places`,
   );
 }

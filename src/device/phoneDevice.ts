@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Device } from '@/types/device.types';
@@ -11,6 +11,7 @@ import { onBackgroundRun } from './backgroundTask';
 import { createBackupFolder } from './backupFolder';
 import { storeBilling } from './billing';
 import { createDatabases } from './database';
+import { writesDayFirst } from './dateOrder';
 import { PhoneDatePicker } from './DatePicker';
 import { deleteCachedPictures, deleteFile, phoneFiles } from './files';
 import { phoneAddressSearch, phoneLocator } from './location';
@@ -33,6 +34,7 @@ export function createPhoneDevice(): Device {
     giveWay: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
     newId: randomUUID,
     calendarStyle,
+    isDayFirst: writesDayFirst(getLocales()[0].languageTag),
     timeZone: () => getCalendars()[0].timeZone,
     restart: () => reloadAppAsync(),
     haptic: () => void impactAsync(ImpactFeedbackStyle.Medium),

@@ -1,6 +1,7 @@
 import { type ComponentType, type PropsWithChildren, useState } from 'react';
 import { SheetHost } from '@/components/overlays/SheetHost';
 import { SheetModal } from '@/components/overlays/SheetModal';
+import { FinishedSheet } from '@/screens/app/books/components/Finished.sheet';
 import { PageSheet } from '@/screens/app/books/components/Page.sheet';
 import { MixSheet } from '@/screens/app/lists/components/Mix.sheet';
 import { PickSheet } from '@/screens/app/lists/components/Pick.sheet';
@@ -55,6 +56,7 @@ export function AppSheets({ children }: PropsWithChildren) {
         {sheet('Pick', PickSheet)}
         {sheet('Mix', MixSheet)}
         {sheet('Page', PageSheet)}
+        {sheet('Finished', FinishedSheet)}
         {sheet('Steps', StepsSheet)}
         {sheet('Sharing', SharingSheet)}
         {sheet('StepMember', StepMemberSheet)}

@@ -14,6 +14,7 @@ const DEFAULT_SETTINGS: Settings = {
   photosLeftOutSeen: 0,
   hasAskedForFolder: false,
   hasOfferedLateDay: false,
+  knowsHolding: false,
   isDataMissing: false,
   remindersPausedUntil: null,
   knownStops: [],

@@ -34,6 +34,8 @@ export interface Device extends Databases {
   giveWay(): Promise<void>;
   newId(): string;
   calendarStyle(): CalendarStyle;
+  /** Whether the phone writes the day before the month. */
+  isDayFirst: boolean;
   /** The name of the phone's zone, which `Date` follows only after a restart. */
   timeZone(): string | null;
   restart(): Promise<void>;

@@ -1,11 +1,17 @@
-import type { Reading } from './book.types';
+import type { ReadEnd, Reading } from './book.types';
 
 export type ItemKind = 'item' | 'list' | 'duration' | 'routine' | 'book';
 
-export interface Group {
-  id: string;
+export type GroupColor = 'teal' | 'rose' | 'amber' | 'green' | 'blue' | 'violet';
+
+export interface GroupLook {
   name: string;
   icon: string;
+  color: GroupColor;
+}
+
+export interface Group extends GroupLook {
+  id: string;
   sortOrder: number;
 }
 
@@ -34,6 +40,8 @@ export interface Item extends Limit {
   countsFrom: 'start' | 'end' | null;
   /** "HH:mm": from when a shared step that is logged on its own belongs to this routine. */
   beginsAt: string | null;
+  /** Its place in its group. Those that were never moved come last, oldest first. */
+  sortOrder: number | null;
   createdAt: number;
 }
 
@@ -77,6 +85,8 @@ export interface Dose {
 export interface ItemState extends ItemActivity {
   /** The read under way, for a paper book. */
   reading: Reading | null;
+  /** Set for a book, of any kind, that is finished or stopped. */
+  end: ReadEnd | null;
   /** For an item with a limit, the logs of the 24 hours up to its latest, oldest first. */
   recent: Dose[];
 }
@@ -86,5 +96,5 @@ export interface CatalogEntry extends Partial<Pick<Item, 'unit' | 'countsFrom'>>
   icon: string;
   kind: 'item' | 'duration';
   words?: string;
-  group: Pick<Group, 'name' | 'icon'> | null;
+  group: GroupLook | null;
 }

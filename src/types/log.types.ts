@@ -1,4 +1,4 @@
-import type { Item, ItemKind } from './item.types';
+import type { GroupColor, Item, ItemKind } from './item.types';
 import type { LocalRange, LocalTime } from './time.types';
 
 /** The item's settings when the log was made, so that changing them leaves the past alone. */
@@ -58,6 +58,7 @@ export type LogDetails = Omit<LogChanges, 'state' | 'unit' | 'readNumber'> & { m
 export interface LogEntry extends Log {
   itemName: string;
   groupName: string | null;
+  color: GroupColor | null;
   icon: string;
   kind: ItemKind;
   memberName: string | null;
@@ -65,6 +66,8 @@ export interface LogEntry extends Log {
   placeName: string | null;
   photoCount: number;
   previousPage: number | null;
+  /** Set for a book that is counted in percent. */
+  pageUnit: '%' | null;
 }
 
 /** What an item's logs add up to in a day. */
@@ -97,3 +100,6 @@ export type LogCursor = Pick<Log, 'at' | 'seq'>;
 /** What the log editor opens on: a log, or the item and time of one to add. */
 export type LogTarget =
   { kind: 'saved'; logId: string } | { kind: 'new'; itemId: string; at: number };
+
+/** What a chart can measure of a log. */
+export type MeasuredLog = Pick<Log, 'localAt' | 'amount' | 'scale'> & { ms: number | null };

@@ -1,4 +1,5 @@
 import type { IntervalUnit } from '@/lib/time/interval';
+import type { GroupColor } from './item.types';
 
 export type ReminderType = 'afterLast' | 'groupSilence' | 'dailyAt' | 'awake';
 
@@ -55,6 +56,7 @@ export interface ReminderFacts extends Reminder {
   /** Its item's or group's. */
   name: string;
   icon: string;
+  color: GroupColor | undefined;
   /** Follows from the plan, so the reminder itself is never touched when Pro ends or returns. */
   pausedByPlan: boolean;
   /** What stops it in its item, its group or the sleep that it counts from. */

@@ -23,6 +23,7 @@ export interface Settings extends Preferences {
   photosLeftOutSeen: number;
   hasAskedForFolder: boolean;
   hasOfferedLateDay: boolean;
+  knowsHolding: boolean;
   /** Set from when a database is found empty until the user restores or starts afresh. */
   isDataMissing: boolean;
   /** The start of the day on which "Pause all" ends. It stays set, as later alerts follow from it. */

@@ -32,6 +32,7 @@ export function createFakeDevice(databases: Databases, now: number, platform: De
     giveWay: () => new Promise<void>((resolve) => setTimeout(resolve)),
     newId: (): string => crypto.randomUUID(),
     calendarStyle: (): CalendarStyle => ({ uses24h: true, firstWeekday: 1 }),
+    isDayFirst: false,
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     restart: async () => {},
     haptic: () => {},

@@ -86,7 +86,7 @@ describe('a reminder', () => {
 
     await openApp();
 
-    expect(button('Coffee, just now, 2 today, reminder set')).toBeOnTheScreen();
+    expect(button('Coffee, just now, 2 today, due in 4h 0m')).toBeOnTheScreen();
   });
 
   if (Platform.OS === 'android') {

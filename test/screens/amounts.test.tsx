@@ -58,6 +58,7 @@ test('a usual amount and a limit are set on the item', async () => {
   addItem(app, { name: 'Ibuprofen', unit: 'mg' });
   await openApp(app);
   await hold(/^Ibuprofen/);
+  await press(/^Amount and limit/);
 
   await press('Logs a usual amount', 'radio');
   await fill('Usual amount', '400');

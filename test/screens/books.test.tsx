@@ -1,5 +1,14 @@
 import { addAudiobook, addPaperBook } from '../support/fixtures';
-import { button, fill, openApp, openFromMenu, openTab, press, text } from '../support/screens';
+import {
+  button,
+  fill,
+  heading,
+  openApp,
+  openFromMenu,
+  openTab,
+  press,
+  text,
+} from '../support/screens';
 import { createTestApp } from '../support/testApp';
 import { DAY } from '../support/time';
 
@@ -24,17 +33,17 @@ test('a new book starts at the page that the reader is on', async () => {
   expect(button('Emma, just now, page 150/400')).toBeOnTheScreen();
 });
 
-test('the chips count on from the last page, and the toast gives the new finish date', async () => {
+test('the chips count on from the last page, and the toast gives the pace, days and date', async () => {
   await openPageSheet('20');
 
   await press('+20');
   await press('+10');
   await press('Log page');
 
-  expect(text('+30 pages · Finish by Mar 11')).toBeOnTheScreen();
+  expect(text('+30 pages · 30 pages/day · 9 days left, to about Mar 11')).toBeOnTheScreen();
 });
 
-test('after 218 was typed for 128, the refusal leads to fixing that entry', async () => {
+test('after 218 was typed for 128, the refusal leads to a fix, and back to the typed page', async () => {
   await openPageSheet('218');
   await fill('Page reached', '140');
   await press('Log page');
@@ -42,8 +51,10 @@ test('after 218 was typed for 128, the refusal leads to fixing that entry', asyn
   await press('Page 218 was a typo? Fix it');
   await fill('Page', '128');
   await press('Save');
+  expect(text(/^Enter a page/)).toBeNull();
+  await press('Log page');
 
-  expect(text('128/300')).toBeOnTheScreen();
+  expect(text('Persuasion, page 140')).toBeOnTheScreen();
 });
 
 test('one tap on an audiobook logs it as listened', async () => {
@@ -55,4 +66,26 @@ test('one tap on an audiobook logs it as listened', async () => {
   await openTab('Timeline');
 
   expect(button('Emma, 08:00, just now, Listened')).toBeOnTheScreen();
+});
+
+test('the last page gets a moment of its own, with the days and the pace', async () => {
+  await openPageSheet('260');
+
+  await fill('Page reached', '300');
+  await press('Log page');
+
+  expect(heading('You finished it')).toBeOnTheScreen();
+  expect(text('40 pages/day')).toBeOnTheScreen();
+});
+
+test('an empty reread can be cancelled later', async () => {
+  await openPageSheet('260');
+  await press('Book details');
+  await press('Mark finished');
+  await press('Done');
+  await press('Read again');
+
+  await press('Cancel this reread');
+
+  expect(text('Finished Mar 2, in 1 day')).toBeOnTheScreen();
 });

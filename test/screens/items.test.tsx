@@ -1,5 +1,6 @@
 import { ensureGroup } from '@/services/groups/group.service';
 import { addItem, getItem } from '@/services/items/item.service';
+import { logItem } from '@/services/logs/logging.service';
 import { addList, logAt } from '../support/fixtures';
 import {
   button,
@@ -27,11 +28,27 @@ test('holding a tile opens the item, where its cooldown and goal are set', async
   const { app, coffee } = await openWithDrinks();
 
   await hold(/^Coffee/);
-  await fill('Cooldown', '1,5');
+  await press('Cooldown, None');
+  await fill('Cooldown between logs', '1,5');
+  await press('Save');
+  await press('Goal, None');
   await fill('Goal per day', '3');
   await press('Save');
 
   expect(getItem(app, coffee.id)).toMatchObject({ cooldownMin: 90, goalPerDay: 3 });
+});
+
+test.each([
+  [{ goalPerDay: 1 }, true],
+  [{}, false],
+])('an item with %j shows a streak: %s', async (settings, isShown) => {
+  const app = createTestApp();
+  logItem(app, addItem(app, { name: 'Floss', ...settings }).id);
+  await openApp(app);
+
+  await hold(/^Floss/);
+
+  expect(text('Streak') !== null).toBe(isShown);
 });
 
 test('deleting an item says how many logs go', async () => {
@@ -57,7 +74,7 @@ test('a deleted item’s screen closes', async () => {
 test('a group’s header opens the group, where it can be renamed', async () => {
   await openWithDrinks();
 
-  await press('Group Drinks, silent 4h 0m');
+  await press('Group Drinks');
   await fill('Name', 'Caffeine');
   await press('Save');
   await press('Back');
@@ -85,6 +102,7 @@ test('a sixth member opens the paywall on the free plan', async () => {
   await openApp(app);
   await press(/^Letters/);
   await press('Edit list');
+  await press(/^Members/);
 
   await press('Add a member');
 

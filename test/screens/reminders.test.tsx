@@ -64,7 +64,7 @@ test('a tile turns overdue as the minutes pass', async () => {
   const { app, pill } = appWithPill();
   addReminder(app, pill, { minutes: 120 });
   await openApp(app);
-  expect(button(/^Pill.*reminder set$/)).toBeOnTheScreen();
+  expect(button(/^Pill.*due in 0h 5m$/)).toBeOnTheScreen();
 
   await wait(app, 7 * MINUTE);
 
@@ -126,19 +126,18 @@ describe('from a cold start', () => {
   });
 });
 
-test('tapping an alert keeps what was typed in another item’s form', async () => {
+test('tapping an alert keeps what was typed in another form', async () => {
   const { app, pill } = appWithPill();
-  addItem(app, { name: 'Coffee' });
   addReminder(app, pill, { minutes: 180 });
   await runUntil(app, '13:10');
   await openApp(app);
-  await hold(/^Coffee/);
-  await fill('Name', 'Espresso');
+  await press(/^Group Medicine/);
+  await fill('Name', 'Meds');
 
   await act(() => pressLastAlert(app, 'open'));
   await press('Back');
 
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Espresso');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Meds');
 });
 
 test('a snoozed reminder says until when', async () => {

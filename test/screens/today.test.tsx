@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { addItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
-import { button, openApp, press, returnToApp, text, wait } from '../support/screens';
+import { button, hold, openApp, press, returnToApp, text, wait } from '../support/screens';
 import { countRows, createTestApp, fillDisk } from '../support/testApp';
 import { HOUR, MINUTE } from '../support/time';
 
@@ -107,4 +107,14 @@ test('the count starts again when the day turns', async () => {
   await wait(app, MINUTE);
 
   expect(button('Coffee, 0h 1m ago, 0 today')).toBeOnTheScreen();
+});
+
+test('the hint about holding goes once a tile has been held', async () => {
+  await openWithCoffee();
+  expect(text(/Hold it to open it/)).toBeOnTheScreen();
+
+  await hold(/^Coffee/);
+  await press('Back');
+
+  expect(text(/Hold it to open it/)).toBeNull();
 });

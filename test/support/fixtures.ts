@@ -1,4 +1,4 @@
-import { describeTile } from '@/lib/today/tile';
+import { describeTile } from '@/lib/today/tileText';
 import { addBook } from '@/services/books/book.service';
 import { addItem } from '@/services/items/item.service';
 import { newEntryDraft, saveJourney, saveJourneyEntry } from '@/services/journeys/journey.service';
@@ -43,11 +43,11 @@ export function addList(app, name, memberNames) {
 }
 
 export function addPaperBook(app, name, totalPages, page = '') {
-  return addBook(app, { name, isAudio: false, totalPages: String(totalPages), page });
+  return addBook(app, { name, author: '', format: 'pages', totalPages: String(totalPages), page });
 }
 
 export const addAudiobook = (app, name) =>
-  addBook(app, { name, isAudio: true, totalPages: '', page: '' });
+  addBook(app, { name, author: '', format: 'audio', totalPages: '', page: '' });
 
 /** Returns the routine's id. */
 export function addRoutine(app, name, items) {

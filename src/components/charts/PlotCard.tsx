@@ -1,43 +1,33 @@
-import { cn } from 'heroui-native/utils';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { joinParts } from '@/lib/text/text';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { useIsCramped } from '../useIsCramped';
 
 export const PLOT_HEIGHT = 96;
+/** Above the plot, for the values. */
+export const HEADROOM = 18;
 
 export interface PlotWords {
   title: string;
   detail: string;
   figure: { label: string; value: string };
-  /** What the plot shows, for screen readers. */
-  summary: string;
   /** Spread evenly under the plot. */
   axisLabels: string[];
-  /** Puts the plot under the words, at the card's full width. */
-  isWide?: boolean;
 }
 
 interface PlotCardProps extends PlotWords {
+  /** What its dashed lines mean. */
+  legend: (string | undefined)[];
   renderPlot: (width: number) => ReactNode;
 }
 
-export function PlotCard({
-  title,
-  detail,
-  figure,
-  summary,
-  axisLabels,
-  isWide,
-  renderPlot,
-}: PlotCardProps) {
-  const isStacked = useIsCramped() || isWide;
+export function PlotCard({ title, detail, figure, axisLabels, legend, renderPlot }: PlotCardProps) {
   const [width, setWidth] = useState(0);
 
   return (
-    <Card className={cn(!isStacked && 'flex-row')}>
-      <View className={cn('justify-between gap-3', isStacked ? 'flex-row flex-wrap' : 'w-31')}>
+    <Card>
+      <View className="flex-row flex-wrap justify-between gap-3">
         <View>
           <Text role="heading" variant="heading">
             {title}
@@ -46,23 +36,15 @@ export function PlotCard({
             {detail}
           </Text>
         </View>
-        <View accessible>
+        <View accessible className="items-end">
           <Text variant="detail" tone="muted">
             {figure.label}
           </Text>
           <Text className="font-bold">{figure.value}</Text>
         </View>
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        className={cn('justify-end', !isStacked && 'flex-1')}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        <View className="pointer-events-none overflow-hidden" style={{ height: PLOT_HEIGHT + 16 }}>
-          {width > 0 && renderPlot(width)}
-        </View>
+      <View testID="plot" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View style={{ height: PLOT_HEIGHT + HEADROOM + 2 }}>{width > 0 && renderPlot(width)}</View>
         <View className="flex-row justify-between">
           {axisLabels.map((label, index) => (
             <Text key={index} variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
@@ -70,6 +52,11 @@ export function PlotCard({
             </Text>
           ))}
         </View>
+        {legend.some(Boolean) && (
+          <Text variant="caption" tone="muted" className="pt-1">
+            {joinParts(legend)}
+          </Text>
+        )}
       </View>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useThemeColor } from 'heroui-native/hooks';
-import { PLOT_HEIGHT } from './PlotCard';
+import { HEADROOM, PLOT_HEIGHT } from './PlotCard';
 
 /** The chart library's settings for a plot with a baseline, a dashed reference line and no grid. */
 export function usePlainPlot(max: number, reference?: number) {
@@ -8,7 +8,7 @@ export function usePlainPlot(max: number, reference?: number) {
     color: accent,
     height: PLOT_HEIGHT,
     maxValue: max,
-    yAxisExtraHeight: 8,
+    yAxisExtraHeight: HEADROOM,
     yAxisLabelWidth: 0,
     yAxisThickness: 0,
     xAxisColor: border,

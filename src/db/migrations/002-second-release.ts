@@ -12,6 +12,17 @@ DROP TABLE oldAlerts;
 
 ALTER TABLE photos ADD COLUMN fingerprint TEXT;
 
+ALTER TABLE groups ADD COLUMN color TEXT NOT NULL DEFAULT 'teal'
+  CHECK (color IN ('teal', 'rose', 'amber', 'green', 'blue', 'violet'));
+UPDATE groups SET color = CASE
+  WHEN name IN ('Medicine', 'Baby') THEN 'rose'
+  WHEN name IN ('Drinks', 'Pets') THEN 'amber'
+  WHEN name IN ('Food', 'Movement') THEN 'green'
+  WHEN name IN ('Home', 'Focus', 'Books') THEN 'blue'
+  WHEN name IN ('Self-care', 'Mood') THEN 'violet'
+  ELSE color END;
+
+ALTER TABLE items ADD COLUMN sortOrder INTEGER;
 ALTER TABLE items ADD COLUMN usualAmount REAL CHECK (usualAmount > 0);
 ALTER TABLE items ADD COLUMN asks TEXT CHECK (asks IN ('amount', 'scale'));
 ALTER TABLE items ADD COLUMN countsFrom TEXT CHECK (countsFrom IN ('start', 'end'));
@@ -43,6 +54,24 @@ CREATE TABLE formerSteps (
   sharing TEXT CHECK (sharing IN ('once', 'each')),
   leftAt INTEGER NOT NULL
 ) STRICT;
+
+ALTER TABLE books ADD COLUMN author TEXT;
+ALTER TABLE books ADD COLUMN isPercent INTEGER NOT NULL DEFAULT 0 CHECK (isPercent IN (0, 1));
+ALTER TABLE books ADD COLUMN finishBy INTEGER;
+ALTER TABLE books ADD COLUMN markedAs TEXT CHECK (markedAs IN ('finished', 'stopped'));
+ALTER TABLE books ADD COLUMN markedAt INTEGER CHECK ((markedAt IS NULL) = (markedAs IS NULL));
+CREATE TABLE earlierReads (
+  itemId TEXT NOT NULL REFERENCES books (itemId) ON DELETE CASCADE,
+  readNumber INTEGER NOT NULL,
+  totalPages INTEGER CHECK (totalPages > 0),
+  markedAs TEXT CHECK (markedAs IN ('finished', 'stopped')),
+  markedAt INTEGER CHECK ((markedAt IS NULL) = (markedAs IS NULL)),
+  PRIMARY KEY (itemId, readNumber)
+) STRICT;
+-- A book could be read again only from its last page, so that page was the total.
+INSERT INTO earlierReads (itemId, readNumber, totalPages)
+SELECT itemId, logs.readNumber, max(page) FROM logs JOIN books USING (itemId)
+WHERE logs.readNumber < books.readNumber GROUP BY itemId, logs.readNumber;
 
 ALTER TABLE reminders ADD COLUMN intervalUnit TEXT
   CHECK (intervalUnit IN ('minute', 'hour', 'day', 'week', 'month'));

@@ -1,5 +1,7 @@
 import { Refusal } from '@/lib/errors/refusal';
 import { toWholeNumber } from '@/lib/text/numbers';
+import type { Reading } from '@/types/book.types';
+import { formatPosition, pageLabel } from './bookText';
 
 export interface PageRange {
   min: number;
@@ -17,12 +19,16 @@ export function pageRange(
   return { min: (before ?? 0) + 1, max: after === null ? totalPages : after - 1 };
 }
 
-export function parsePage(text: string, range: PageRange): number {
+export function parsePage(text: string, range: PageRange, reading: Reading): number {
   const { min, max } = range;
-  const page = toWholeNumber(text);
-  if (min > max) throw new Refusal('No page is left to log at that time.', 'page');
+  const noun = pageLabel(reading).toLowerCase();
+  const page = toWholeNumber(reading.isPercent ? text.replace('%', '') : text);
+  if (min > max) throw new Refusal(`No ${noun} is left to log at that time.`, 'page');
   if (page === null || !isInRange(page, range)) {
-    const allowed = min === max ? `page ${min}` : `a page from ${min} to ${max}`;
+    const allowed =
+      min === max
+        ? formatPosition(min, reading)
+        : `a ${reading.isPercent ? 'whole ' : ''}${noun} from ${min} to ${max}`;
     throw new Refusal(`Enter ${allowed}.`, 'page');
   }
   return page;

@@ -20,7 +20,7 @@ const COLUMNS: Record<string, (entry: LogEntry) => Cell> = {
   end: (entry) => (entry.endAt === null ? null : formatLater(entry, entry.endAt)),
   running: (entry) => entry.state === 'running',
   amount: (entry) => entry.amount,
-  unit: (entry) => entry.unit,
+  unit: (entry) => entry.unit ?? entry.pageUnit,
   scale: (entry) => entry.scale,
   page: (entry) => entry.page,
   read: (entry) => entry.readNumber,

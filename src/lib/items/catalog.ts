@@ -1,4 +1,4 @@
-import type { CatalogEntry } from '@/types/item.types';
+import type { CatalogEntry, GroupLook } from '@/types/item.types';
 
 interface Details extends Partial<Pick<CatalogEntry, 'kind' | 'unit' | 'countsFrom'>> {
   /** Other words that people have for it. */
@@ -7,14 +7,13 @@ interface Details extends Partial<Pick<CatalogEntry, 'kind' | 'unit' | 'countsFr
 
 type Entry = [name: string, icon: string, details?: Details];
 
-function inGroup(groupName: string, groupIcon: string, entries: Entry[]): CatalogEntry[] {
-  const group = { name: groupName, icon: groupIcon };
+function inGroup(group: GroupLook, entries: Entry[]): CatalogEntry[] {
   return entries.map(([name, icon, details]) => ({ name, icon, kind: 'item', group, ...details }));
 }
 
 /** Everyday things, each with the icon and group that a new item takes from it. */
 export const CATALOG: CatalogEntry[] = [
-  ...inGroup('Drinks', 'coffee', [
+  ...inGroup({ name: 'Drinks', icon: 'coffee', color: 'amber' }, [
     ['Coffee', 'coffee', { words: 'espresso latte caffeine' }],
     ['Water', 'glass-water', { unit: 'ml' }],
     ['Tea', 'leaf'],
@@ -28,7 +27,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Wine', 'wine', { words: 'alcohol' }],
     ['Cocktail', 'martini', { words: 'alcohol' }],
   ]),
-  ...inGroup('Food', 'utensils', [
+  ...inGroup({ name: 'Food', icon: 'utensils', color: 'green' }, [
     ['Breakfast', 'egg-fried', { words: 'meal' }],
     ['Lunch', 'sandwich', { words: 'meal' }],
     ['Dinner', 'utensils', { words: 'meal supper' }],
@@ -43,7 +42,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Cooked a meal', 'cooking-pot'],
     ['Fasting', 'hourglass', { kind: 'duration' }],
   ]),
-  ...inGroup('Medicine', 'pill', [
+  ...inGroup({ name: 'Medicine', icon: 'pill', color: 'rose' }, [
     ['Ibuprofen', 'pill', { unit: 'mg', words: 'pills painkiller' }],
     ['Paracetamol', 'pill', { unit: 'mg', words: 'pills painkiller acetaminophen' }],
     ['Aspirin', 'pill', { unit: 'mg', words: 'pills painkiller' }],
@@ -66,7 +65,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Nasal spray', 'spray-can'],
     ['Ointment', 'tube-lotion'],
   ]),
-  ...inGroup('Health', 'heart-pulse', [
+  ...inGroup({ name: 'Health', icon: 'heart-pulse', color: 'teal' }, [
     ['Headache', 'brain'],
     ['Migraine', 'zap'],
     ['Pain', 'bandage'],
@@ -85,7 +84,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Dentist', 'toothbrush'],
     ['Therapy', 'armchair'],
   ]),
-  ...inGroup('Mood', 'face-slightly-smiling', [
+  ...inGroup({ name: 'Mood', icon: 'face-slightly-smiling', color: 'violet' }, [
     ['Happy', 'face-grinning'],
     ['Calm', 'face-slightly-smiling'],
     ['Grateful', 'heart'],
@@ -99,7 +98,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Brain fog', 'cloud'],
     ['Panic attack', 'siren'],
   ]),
-  ...inGroup('Movement', 'footprints', [
+  ...inGroup({ name: 'Movement', icon: 'footprints', color: 'green' }, [
     ['Walk', 'footprints'],
     ['Run', 'person-running', { words: 'jog exercise' }],
     ['Workout', 'dumbbell', { words: 'gym exercise training' }],
@@ -111,7 +110,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Physio exercises', 'biceps-flexed'],
     ['Went outside', 'trees'],
   ]),
-  ...inGroup('Self-care', 'sparkles', [
+  ...inGroup({ name: 'Self-care', icon: 'sparkles', color: 'violet' }, [
     ['Shower', 'shower-head'],
     ['Bath', 'bath'],
     ['Brush teeth', 'toothbrush'],
@@ -129,7 +128,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Meditation', 'hands-folded', { kind: 'duration' }],
     ['Journal', 'notebook-pen'],
   ]),
-  ...inGroup('Home', 'house', [
+  ...inGroup({ name: 'Home', icon: 'house', color: 'blue' }, [
     ['Laundry', 'washing-machine', { words: 'washing' }],
     ['Dishes', 'faucet'],
     ['Vacuum', 'robot-vacuum', { words: 'hoover' }],
@@ -152,7 +151,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Refuel', 'fuel', { words: 'petrol gas' }],
     ['Car wash', 'car'],
   ]),
-  ...inGroup('Baby', 'baby', [
+  ...inGroup({ name: 'Baby', icon: 'baby', color: 'rose' }, [
     ['Baby feed', 'baby', { unit: 'ml' }],
     ['Bottle', 'milk', { unit: 'ml', words: 'feed formula' }],
     ['Breastfeeding', 'heart', { kind: 'duration', countsFrom: 'start', words: 'nursing' }],
@@ -165,7 +164,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Solid food', 'soup'],
     ['Baby medicine', 'pipette', { unit: 'ml' }],
   ]),
-  ...inGroup('Pets', 'paw-print', [
+  ...inGroup({ name: 'Pets', icon: 'paw-print', color: 'amber' }, [
     ['Feed the dog', 'dog'],
     ['Walk the dog', 'paw-print'],
     ['Feed the cat', 'cat'],
@@ -176,7 +175,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Pet treat', 'bone'],
     ['Vet', 'stethoscope'],
   ]),
-  ...inGroup('Focus', 'target', [
+  ...inGroup({ name: 'Focus', icon: 'target', color: 'blue' }, [
     ['Focus session', 'target', { kind: 'duration' }],
     ['Work', 'briefcase', { kind: 'duration' }],
     ['Study', 'graduation-cap', { kind: 'duration' }],
@@ -186,7 +185,7 @@ export const CATALOG: CatalogEntry[] = [
     ['Music practice', 'guitar', { kind: 'duration' }],
     ['Language lesson', 'languages'],
   ]),
-  ...inGroup('Free time', 'users', [
+  ...inGroup({ name: 'Free time', icon: 'users', color: 'teal' }, [
     ['Called family', 'phone'],
     ['Saw friends', 'users'],
     ['Date night', 'heart'],

@@ -1,7 +1,7 @@
 import { joinParts } from '@/lib/text/text';
 import { formatAgo, formatGap } from '@/lib/time/elapsed';
-import type { Log, LogEntry } from '@/types/log.types';
-import { formatAmount } from './amountText';
+import type { Log, LogEntry, Totals } from '@/types/log.types';
+import { describeTotals, formatAmount } from './amountText';
 
 /** "+3h 40m since previous", or null for an item's first log. */
 export function describeGap({ at, previousAt }: Log): string | null {
@@ -19,8 +19,11 @@ export function describeNewLog(log: Log): string {
 }
 
 /** "Page 80 · +60". The first page of a read has nothing to count from. */
-function describePage(page: number, previousPage: number | null): string {
-  return joinParts([`Page ${page}`, previousPage !== null && `+${page - previousPage}`]);
+function describePage(page: number, { previousPage, pageUnit }: LogEntry): string {
+  return joinParts([
+    pageUnit ? `${page}%` : `Page ${page}`,
+    previousPage !== null && `+${page - previousPage}${pageUnit ?? ''}`,
+  ]);
 }
 
 export function describeMix({ mix, unit }: Pick<LogEntry, 'mix' | 'unit'>): string {
@@ -50,11 +53,21 @@ export function describeDetails(entry: LogEntry): string {
   return joinParts([
     entry.memberName,
     describeMix(entry),
-    entry.kind === 'book' && (page === null ? 'Listened' : describePage(page, entry.previousPage)),
+    entry.kind === 'book' && (page === null ? 'Listened' : describePage(page, entry)),
     entry.state === 'running' && 'Running',
     endAt !== null && `Lasted ${formatGap(entry.at, endAt)}`,
     amount !== null && (entry.unit ? `${amount} ${entry.unit}` : `Amount ${amount}`),
     scale !== null && `${scale}/10`,
     entry.placeName,
+  ]);
+}
+
+/** One item's logs of a day: "Bottle 6 · 540 ml" or "Migraine 2 · worst 8/10". */
+export function describeItemsDay(entries: LogEntry[], totals: Totals | undefined): string {
+  const scores = entries.flatMap(({ scale }) => scale ?? []);
+  return joinParts([
+    `${entries[0]?.itemName} ${entries.length}`,
+    totals && describeTotals(totals),
+    scores.length > 0 && `${scores.length > 1 ? 'worst ' : ''}${Math.max(...scores)}/10`,
   ]);
 }

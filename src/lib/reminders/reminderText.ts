@@ -12,7 +12,7 @@ export const PAUSES: Record<ReminderPause, string> = {
   off: 'Off',
   plan: 'Paused until Pro is back',
   hidden: 'Paused while the item is hidden',
-  finished: 'Stopped, as the book is finished',
+  finished: 'Ended with the book',
   running: 'Waiting while it runs',
   noItems: 'Stopped, as it has nothing left to log',
   sleepOff: 'Paused while Sleep is off in Settings',
@@ -27,6 +27,8 @@ export function summarizeReminders(reminders: ReminderFacts[], now: number) {
   return {
     hasReminder: reminders.some((reminder) => !pauseOf(reminder)),
     overdue: state?.kind === 'overdue' ? describeDue(state, now) : null,
+    dueAt: state && state.kind !== 'paused' ? state.at : null,
+    due: state ? describeDue(state, now) : null,
   };
 }
 

@@ -1,7 +1,7 @@
 import { formatLastLog } from '@/lib/items/itemText';
 import { joinParts } from '@/lib/text/text';
 import { formatClock } from '@/lib/time/dateText';
-import { describeCooldown } from '@/lib/today/tile';
+import { describeCooldown } from '@/lib/today/tileText';
 import type { Item } from '@/types/item.types';
 import type { PlannedStep, RoutineRun, RoutineStep } from './steps';
 

@@ -1,4 +1,7 @@
 import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { enUS } from 'date-fns/locale/en-US';
+import { setDefaultOptions } from 'date-fns/setDefaultOptions';
 import type { Day } from '@/types/time.types';
 import { dateOf, dayOf } from './day';
 import { livedDay, offsetAt, toLocal } from './lived';
@@ -34,10 +37,18 @@ export function formatHour(hour: number, uses24h: boolean): string {
   return formatClock(new Date(2000, 0, 1, hour).getTime(), uses24h);
 }
 
-/** "Mar 9", with the year when it is not this one. */
+/** Every date that is written from now on follows this order. */
+export function setDateOrder(isDayFirst: boolean): void {
+  setDefaultOptions({ locale: isDayFirst ? enGB : enUS });
+}
+
+/** "Mar 9" or "9 Mar", with the year when it is not this one. */
 export function formatDate(day: Day, today: Day): string {
   const date = dateOf(day);
-  return format(date, date.getFullYear() === dateOf(today).getFullYear() ? 'MMM d' : 'MMM d, yyyy');
+  const withYear = format(date, 'PP');
+  return date.getFullYear() === dateOf(today).getFullYear()
+    ? withYear.replace(/,? \d+$/, '')
+    : withYear;
 }
 
 /** "Today", "Yesterday" or "Tue, Mar 9". */

@@ -1,29 +1,35 @@
 import { selectLastTimeBefore, selectLogTimes } from '@/db/activity.queries';
-import { selectNeighbourPages, selectReading, selectReadNumberAfter } from '@/db/book.queries';
-import { finishedAt, paceOf } from '@/lib/books/pace';
+import { selectNeighbourPages, selectReadNumberAfter, selectReads } from '@/db/book.queries';
+import { hasPages, paceOf } from '@/lib/books/pace';
 import { pageRange, type PageRange } from '@/lib/books/pages';
-import { byLatestLog, sum } from '@/lib/collections';
+import { sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors/refusal';
 import { MAX_TOTAL_PAGES } from '@/lib/limits';
 import { daysUpTo } from '@/lib/time/day';
 import { latestTrueTime, toLocal } from '@/lib/time/lived';
 import { getItem } from '@/services/items/item.service';
-import { listItemStates } from '@/services/items/itemState.service';
-import { currentDay, dayLived, dayStartHour } from '@/services/time/day.service';
+import { currentDay, dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Reading } from '@/types/book.types';
-import type { ItemState } from '@/types/item.types';
+import type { Read, Reading } from '@/types/book.types';
 
 const DAYS_CHARTED = 14;
 
-/** By default the read under way. Null for anything but a paper book. */
+/** Every read of one book, or of all, oldest first. */
+export function listReads(app: AppRuntime, itemId: string | null = null): Read[] {
+  return selectReads(app.db, rangeOfDay(app, currentDay(app)).from, itemId);
+}
+
+/** By default the present read. Null for anything but a book with pages or percent. */
 export function findReading(
   app: AppRuntime,
   itemId: string,
   readNumber: number | null = null,
 ): Reading | null {
-  return selectReading(app.db, itemId, readNumber);
+  const read = listReads(app, itemId).findLast(
+    (read) => readNumber === null || read.readNumber === readNumber,
+  );
+  return hasPages(read) ? read : null;
 }
 
 export function getReading(
@@ -63,20 +69,18 @@ export function getReadingDetail(app: AppRuntime, itemId: string) {
     day: dayLived(app, localAt),
     pages: page !== null && previousPage !== null ? page - previousPage : 0,
   }));
-  const earlierNumbers = Array.from({ length: reading.readNumber - 1 }, (_, index) => index + 1);
 
   return {
     reading,
     pace: paceOf(reading, today, dayStartHour(app)),
     entries,
     pagesByDay: daysUpTo(
-      dayLived(app, finishedAt(reading) ?? toLocal(app.now())),
+      dayLived(app, reading.end?.localAt ?? toLocal(app.now())),
       DAYS_CHARTED,
     ).map((day) => ({
       day,
       count: sum(gains.filter((gain) => gain.day === day).map((gain) => gain.pages)),
     })),
-    earlierReads: earlierNumbers.flatMap((number) => findReading(app, itemId, number) ?? []),
   };
 }
 
@@ -86,20 +90,4 @@ export function getListening(app: AppRuntime, itemId: string) {
   const upTo = latestTrueTime(app.now());
   const days = selectLogTimes(app.db, 'localAt', itemId, upTo).map((time) => dayLived(app, time));
   return { lastAt: selectLastTimeBefore(app.db, itemId, upTo), days: new Set(days).size };
-}
-
-/** Books under way, soonest finish first, and finished ones, latest first. */
-export function getShelf(app: AppRuntime): { current: ItemState[]; finished: ItemState[] } {
-  const books = listItemStates(app).filter(({ item }) => item.kind === 'book');
-  const isFinished = ({ reading }: ItemState) => reading !== null && finishedAt(reading) !== null;
-
-  function daysLeft({ reading }: ItemState): number {
-    const pace = reading && paceOf(reading, currentDay(app), dayStartHour(app));
-    return pace ? pace.daysLeft : Number.MAX_VALUE;
-  }
-
-  return {
-    current: books.filter((book) => !isFinished(book)).sort((a, b) => daysLeft(a) - daysLeft(b)),
-    finished: books.filter(isFinished).sort(byLatestLog),
-  };
 }

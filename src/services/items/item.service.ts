@@ -15,12 +15,13 @@ import { search } from '@/lib/text/search';
 import { alphabet, findByName, parseName } from '@/lib/text/text';
 import { latestTrueTime } from '@/lib/time/lived';
 import { commit } from '@/services/commit';
-import { ensureGroup } from '@/services/groups/group.service';
+import { groupIdOf } from '@/services/groups/group.service';
 import { requireRoomFor } from '@/services/pro/plan.service';
 import { currentDay, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type {
   CatalogEntry,
+  GroupLook,
   Item,
   ItemActivity,
   ItemChanges,
@@ -72,6 +73,7 @@ export function addItem(app: AppRuntime, { kind = 'item', name, ...settings }: N
     maxLogs: null,
     maxAmount: null,
     beginsAt: null,
+    sortOrder: null,
     createdAt: app.now(),
     ...settings,
   };
@@ -81,9 +83,7 @@ export function addItem(app: AppRuntime, { kind = 'item', name, ...settings }: N
 }
 
 export function addCatalogItem(app: AppRuntime, { group, words, ...entry }: CatalogEntry): Item {
-  return commit(app, () =>
-    addItem(app, { ...entry, groupId: group && ensureGroup(app, group).id }),
-  );
+  return commit(app, () => addItem(app, { ...entry, groupId: groupIdOf(app, group) }));
 }
 
 export function changeItem(app: AppRuntime, id: string, changes: ItemChanges): void {
@@ -93,12 +93,17 @@ export function changeItem(app: AppRuntime, id: string, changes: ItemChanges): v
     // A hidden item is no step of any routine for as long as it is hidden.
     if (changes.hidden === true) keepAsFormerSteps(app.db, id, app.now());
     if (changes.hidden === false && item.hidden) restartSteps(app.db, id, app.now());
-    updateItem(app.db, id, { ...changes, name });
+    const isRegrouped = changes.groupId !== undefined && changes.groupId !== item.groupId;
+    updateItem(app.db, id, { ...changes, name, ...(isRegrouped && { sortOrder: null }) });
   });
 }
 
 export function changeItems(app: AppRuntime, ids: string[], changes: ItemChanges): void {
   commit(app, () => ids.forEach((id) => changeItem(app, id, changes)));
+}
+
+export function moveToGroup(app: AppRuntime, ids: string[], group: GroupLook | null): void {
+  commit(app, () => changeItems(app, ids, { groupId: groupIdOf(app, group) }));
 }
 
 /** Its logs, reminders and routine steps go with it. */

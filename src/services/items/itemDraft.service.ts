@@ -1,3 +1,4 @@
+import { hasPages } from '@/lib/books/pace';
 import {
   type AmountDraft,
   NO_AMOUNTS,
@@ -9,26 +10,29 @@ import { MAX_GOAL } from '@/lib/limits';
 import { parseWholeNumber } from '@/lib/text/numbers';
 import { tidy } from '@/lib/text/text';
 import { type IntervalDraft, parseOptionalInterval, toIntervalDraft } from '@/lib/time/interval';
-import { changeTotalPages } from '@/services/books/book.service';
-import { findReading } from '@/services/books/reading.service';
+import { changeAuthor, changeTotalPages } from '@/services/books/book.service';
+import { listReads } from '@/services/books/reading.service';
 import { commit } from '@/services/commit';
+import { findGroup, groupIdOf } from '@/services/groups/group.service';
 import { listMembers, type MemberDraft, setMembers } from '@/services/lists/list.service';
 import { logAsDone } from '@/services/logs/logging.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Item, ItemKind } from '@/types/item.types';
+import type { GroupLook, Item, ItemKind } from '@/types/item.types';
 import { addItem, changeItem, getItem } from './item.service';
 
 /** An item as its form holds it. A new one has no id. */
 export interface ItemDraft
-  extends AmountDraft, Pick<Item, 'kind' | 'name' | 'icon' | 'groupId' | 'countsFrom'> {
+  extends AmountDraft, Pick<Item, 'kind' | 'name' | 'icon' | 'countsFrom'> {
+  group: GroupLook | null;
   itemId: string | null;
   /** For a new item, the time of its first log. */
   lastDoneAt: number | null;
   goal: string;
   cooldown: IntervalDraft;
   members: MemberDraft[];
-  /** Null unless the item is a paper book. */
+  /** Null unless the item is a book in pages. */
   totalPages: string | null;
+  author: string;
 }
 
 export function newItemDraft(kind: ItemKind, name: string): ItemDraft {
@@ -37,13 +41,14 @@ export function newItemDraft(kind: ItemKind, name: string): ItemDraft {
     kind,
     name: tidy(name),
     icon: ITEM_KINDS[kind].icon,
-    groupId: null,
+    group: null,
     ...NO_AMOUNTS,
     countsFrom: kind === 'duration' ? 'end' : null,
     lastDoneAt: null,
     goal: '',
     cooldown: toIntervalDraft(null),
     totalPages: null,
+    author: '',
     members: [
       { memberId: null, name: '' },
       { memberId: null, name: '' },
@@ -54,28 +59,29 @@ export function newItemDraft(kind: ItemKind, name: string): ItemDraft {
 export function getItemDraft(app: AppRuntime, itemId: string): ItemDraft {
   const item = getItem(app, itemId);
   const { kind, name, icon, groupId, countsFrom, goalPerDay, cooldownMin } = item;
+  const read = listReads(app, itemId).at(-1);
   return {
     itemId,
     kind,
     name,
     icon,
-    groupId,
+    group: findGroup(app, groupId),
     ...toAmountDraft(item),
     countsFrom,
     lastDoneAt: null,
     goal: String(goalPerDay ?? ''),
     cooldown: toIntervalDraft(cooldownMin),
-    totalPages: findReading(app, itemId)?.totalPages.toString() ?? null,
+    totalPages: hasPages(read) && !read.isPercent ? String(read.totalPages) : null,
+    author: read?.author ?? '',
     members: listMembers(app, itemId).map((member) => ({ memberId: member.id, name: member.name })),
   };
 }
 
 export function saveItemDraft(app: AppRuntime, draft: ItemDraft): void {
-  const { itemId, kind, name, icon, groupId, countsFrom, goal, lastDoneAt } = draft;
+  const { itemId, kind, name, icon, group, countsFrom, goal, lastDoneAt } = draft;
   const fields = {
     name,
     icon,
-    groupId,
     countsFrom,
     ...parseAmountDraft(draft),
     goalPerDay: goal.trim() === '' ? null : parseWholeNumber(goal, 1, MAX_GOAL, 'goal'),
@@ -83,10 +89,12 @@ export function saveItemDraft(app: AppRuntime, draft: ItemDraft): void {
   };
 
   commit(app, () => {
-    if (itemId) changeItem(app, itemId, fields);
-    const id = itemId ?? addItem(app, { kind, ...fields }).id;
+    const groupId = groupIdOf(app, group);
+    if (itemId) changeItem(app, itemId, { ...fields, groupId });
+    const id = itemId ?? addItem(app, { kind, groupId, ...fields }).id;
     if (kind === 'list') setMembers(app, id, draft.members);
     if (draft.totalPages !== null) changeTotalPages(app, id, draft.totalPages);
+    if (kind === 'book') changeAuthor(app, id, draft.author);
     if (lastDoneAt !== null) logAsDone(app, getItem(app, id), lastDoneAt);
   });
 }

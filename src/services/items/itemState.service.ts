@@ -1,22 +1,24 @@
 import { selectRecentDoses } from '@/db/amount.queries';
-import { selectReadings } from '@/db/book.queries';
-import { finishedAt } from '@/lib/books/pace';
+import { selectPresentReads } from '@/db/book.queries';
+import { hasPages } from '@/lib/books/pace';
 import { latestTrueTime } from '@/lib/time/lived';
-import { currentDay, dayLived } from '@/services/time/day.service';
+import { currentDay, dayLived, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Dose, Item, ItemState } from '@/types/item.types';
 import type { Day } from '@/types/time.types';
 import { listActivity } from './item.service';
 
-/** Every item, each paper book with its read under way. */
 export function listItemStates(app: AppRuntime): ItemState[] {
-  const readings = new Map(selectReadings(app.db).map((reading) => [reading.itemId, reading]));
-  return listActivity(app).map((activity) =>
-    Object.assign(activity, {
-      reading: readings.get(activity.item.id) ?? null,
+  const todayFrom = rangeOfDay(app, currentDay(app)).from;
+  const reads = new Map(selectPresentReads(app.db, todayFrom).map((read) => [read.itemId, read]));
+  return listActivity(app).map((activity) => {
+    const read = reads.get(activity.item.id);
+    return Object.assign(activity, {
+      reading: hasPages(read) ? read : null,
+      end: read?.end ?? null,
       recent: recentDoses(app, activity.item),
-    }),
-  );
+    });
+  });
 }
 
 function recentDoses(app: AppRuntime, item: Item): Dose[] {
@@ -33,11 +35,10 @@ export function logsInOneTap({ item, reading }: ItemState): boolean {
   return item.kind === 'book' ? !reading : item.kind === 'item' || item.kind === 'duration';
 }
 
-/** A hidden item has no such day, and a book's is the day on which it ended. */
-export function lastDayOnToday(app: AppRuntime, { item, reading }: ItemState): Day {
+/** A hidden item has no such day. A book stays for the day of its last page, and goes at once when marked. */
+export function lastDayOnToday(app: AppRuntime, { item, end }: ItemState): Day {
   if (item.hidden) return -Infinity;
-  const endedAt = reading && finishedAt(reading);
-  return endedAt === null ? Infinity : dayLived(app, endedAt);
+  return end ? dayLived(app, end.localAt) - (end.isMarked ? 1 : 0) : Infinity;
 }
 
 export function isLeftOut(app: AppRuntime, itemId: string): boolean {

@@ -113,6 +113,8 @@ export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
 
 function parsePageOf(app: AppRuntime, { itemId, at, page }: LogDraft, saved?: Log): number | null {
   if (page === null) return null;
+  // With the page as it was, only the date can be out of order, and is refused as that.
+  if (saved && page === String(saved.page)) return saved.page;
   const reading = saved ? getReading(app, itemId, saved.readNumber) : getReadingAt(app, itemId, at);
-  return parsePage(page, allowedPages(app, reading, at, saved?.seq));
+  return parsePage(page, allowedPages(app, reading, at, saved?.seq), reading);
 }

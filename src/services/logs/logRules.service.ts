@@ -1,8 +1,9 @@
+import { isWithinOtherRead } from '@/db/book.queries';
 import { selectMembers } from '@/db/list.queries';
 import { selectOverlappingRun, selectRunningLog } from '@/db/log.queries';
+import { formatExtent, formatPosition } from '@/lib/books/bookText';
 import { isInRange } from '@/lib/books/pages';
 import { Refusal } from '@/lib/errors/refusal';
-import { countOf } from '@/lib/text/text';
 import { formatMoment } from '@/lib/time/dateText';
 import { allowedPages, findReading, getReading } from '@/services/books/reading.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -39,13 +40,20 @@ export function checkSavedLog(app: AppRuntime, item: Item, log: Log, mix: MixPar
   if (!memberIds.every(isMember)) throw new Refusal(`That isn’t in ${item.name}.`, 'memberId');
 }
 
-function checkPage(app: AppRuntime, { itemId, readNumber, at, seq }: Log, page: number): void {
-  const reading = getReading(app, itemId, readNumber);
-  if (page > reading.totalPages) {
-    throw new Refusal(`The book has ${countOf(reading.totalPages, 'page')}.`, 'page');
-  }
-  if (!isInRange(page, allowedPages(app, reading, at, seq))) {
-    throw new Refusal(`At that time, page ${page} would be out of order.`, 'at');
+function checkPage(app: AppRuntime, log: Log, page: number): void {
+  const reading = getReading(app, log.itemId, log.readNumber);
+  const { end, totalPages } = reading;
+  if (page > totalPages)
+    throw new Refusal(`The book has ${formatExtent(totalPages, reading)}.`, 'page');
+  if (isWithinOtherRead(app.db, log))
+    throw new Refusal('That time belongs to another read of this book.', 'at');
+  if (end?.isMarked && log.localAt > end.localAt)
+    throw new Refusal(`By then you had ${end.how} the book. Resume it first.`, 'at');
+  if (!isInRange(page, allowedPages(app, reading, log.at, log.seq))) {
+    throw new Refusal(
+      `At that time, ${formatPosition(page, reading)} would be out of order.`,
+      'at',
+    );
   }
 }
 

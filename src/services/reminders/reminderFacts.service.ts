@@ -1,6 +1,5 @@
 import { selectTimesIn } from '@/db/activity.queries';
 import { selectReminders } from '@/db/reminder.queries';
-import { finishedAt } from '@/lib/books/pace';
 import { byLatestLog, latest } from '@/lib/collections';
 import { allowedFrom } from '@/lib/logs/limit';
 import { PRO_REMINDERS } from '@/lib/pro/features';
@@ -45,7 +44,8 @@ export function withFacts(
 
   return reminders.flatMap((reminder) => {
     const own = states.get(reminder.itemId);
-    const owner = own?.item ?? groups.find(({ id }) => id === reminder.groupId);
+    const group = groups.find(({ id }) => id === (own?.item ?? reminder).groupId);
+    const owner = own?.item ?? group;
     if (!owner) return [];
     const watched = own ? [own] : resettingItems(reminder, items).sort(byLatestLog);
     const mindsGoal = reminder.restAtGoal || reminder.type === 'dailyAt';
@@ -53,6 +53,7 @@ export function withFacts(
     const facts: ReminderFacts = Object.assign(reminder, {
       name: owner.name,
       icon: owner.icon,
+      color: group?.color,
       pausedByPlan: reminder.type in PRO_REMINDERS && !isPro(app),
       obstacle: own ? obstacleOfItem(app, reminder, own) : obstacleOfGroup(reminder, watched),
       pausedUntil: app.settings.getState().remindersPausedUntil,
@@ -84,10 +85,10 @@ export function resettingItems<T extends ItemActivity>(
 function obstacleOfItem(
   app: AppRuntime,
   { type }: Reminder,
-  { item, reading, runningSince }: ItemState,
+  { item, end, runningSince }: ItemState,
 ): ReminderPause | null {
   if (item.hidden) return 'hidden';
-  if (reading && finishedAt(reading) !== null) return 'finished';
+  if (end) return 'finished';
   if (type === 'awake' && !app.settings.getState().healthEnabled) return 'sleepOff';
   return type === 'afterLast' && runningSince !== null ? 'running' : null;
 }

@@ -8,10 +8,11 @@ import { usesSlot } from '@/lib/pro/slots';
 import { decimalToText, parseDecimal } from '@/lib/text/numbers';
 import { findByName, nameKey, tidy } from '@/lib/text/text';
 import { commit } from '@/services/commit';
+import { findGroup, groupIdOf } from '@/services/groups/group.service';
 import { addCatalogItem, addItem, changeItem, getItem } from '@/services/items/item.service';
 import { listMembers } from '@/services/lists/list.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { CatalogEntry, Item, ListMember } from '@/types/item.types';
+import type { CatalogEntry, GroupLook, Item, ListMember } from '@/types/item.types';
 import { setSteps, type StepSettings } from './lineup.service';
 
 /** An entry of the catalog becomes an item when the routine is saved. */
@@ -20,7 +21,8 @@ export type StepDraft =
   | { source: 'catalog'; item: CatalogEntry; memberId: null; amount: string };
 
 /** A routine as its builder holds it. A new one has no id. */
-export interface RoutineDraft extends Pick<Item, 'name' | 'icon' | 'groupId'> {
+export interface RoutineDraft extends Pick<Item, 'name' | 'icon'> {
+  group: GroupLook | null;
   routineId: string | null;
   steps: StepDraft[];
 }
@@ -30,7 +32,7 @@ export function newRoutineDraft(name: string): RoutineDraft {
     routineId: null,
     name: tidy(name),
     icon: ITEM_KINDS.routine.icon,
-    groupId: null,
+    group: null,
     steps: [],
   };
 }
@@ -43,7 +45,7 @@ export function getRoutineDraft(app: AppRuntime, routineId: string): RoutineDraf
       return { source: 'own', item, memberId, amount: decimalToText(amount ?? item.usualAmount) };
     },
   );
-  return { routineId, name, icon, groupId, steps };
+  return { routineId, name, icon, group: findGroup(app, groupId), steps };
 }
 
 /** A list starts on its first member, unless another is given. */
@@ -84,10 +86,11 @@ export function starterSteps(app: AppRuntime, starter: RoutineStarter): StepDraf
 
 export function saveRoutineDraft(
   app: AppRuntime,
-  { routineId, steps, ...fields }: RoutineDraft,
+  { routineId, steps, group, ...look }: RoutineDraft,
 ): string {
   checkSteps(steps);
   return commit(app, () => {
+    const fields = { ...look, groupId: groupIdOf(app, group) };
     if (routineId) changeItem(app, routineId, fields);
     const id = routineId ?? addItem(app, { kind: 'routine', ...fields }).id;
 

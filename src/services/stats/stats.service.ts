@@ -1,18 +1,26 @@
-import { countLogsPerRange, selectLogTimes } from '@/db/activity.queries';
+import { selectFirstLived, selectLogTimes } from '@/db/activity.queries';
+import { selectMeasuredLogs } from '@/db/amount.queries';
+import { selectReminders } from '@/db/reminder.queries';
+import { type Measure, MEASURES } from '@/lib/stats/measures';
 import { averageGapMinutes, countByHour, streakDays } from '@/lib/stats/stats';
-import { daysUpTo, weekStart } from '@/lib/time/day';
+import { weekStart } from '@/lib/time/day';
+import { MINUTES_IN } from '@/lib/time/interval';
 import { latestTrueTime } from '@/lib/time/lived';
-import { currentDay, dayStartHour, rangeOfDay } from '@/services/time/day.service';
+import { currentDay, dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
+import type { Item } from '@/types/item.types';
+import type { Reminder } from '@/types/reminder.types';
 import type { Day } from '@/types/time.types';
 
 const DAYS_SHOWN = 14;
 const WEEKS_SHOWN = 12;
 
-export interface PeriodCount {
-  /** The period's first day. */
-  day: Day;
-  count: number;
+export interface Chart {
+  /** Each period's first day, and its value. */
+  periods: { day: Day; value: number }[];
+  total: number;
+  /** For a period, since the item's first log. */
+  average: number;
 }
 
 function timesOf(app: AppRuntime, column: 'at' | 'localAt', itemId: string): number[] {
@@ -28,23 +36,51 @@ export function getSummary(app: AppRuntime, itemId: string) {
   };
 }
 
-export function getCounts(app: AppRuntime, itemId: string) {
-  const today = currentDay(app);
-  const thisWeek = weekStart(today, app.status.getState().firstWeekday);
-  const weeks = Array.from({ length: WEEKS_SHOWN }, (_, back) => thisWeek - 7 * back).reverse();
+/** A streak means something only for what the user wants to do every day. */
+export function isDailyHabit(app: AppRuntime, item: Item): boolean {
+  const isDaily = ({ itemId, type, minutes }: Reminder) =>
+    itemId === item.id && (type === 'dailyAt' || minutes === MINUTES_IN.day);
+  return item.goalPerDay !== null || selectReminders(app.db).some(isDaily);
+}
 
-  function countPeriods(firstDays: Day[], length: number): PeriodCount[] {
-    const ranges = firstDays.map((day) => ({
-      from: rangeOfDay(app, day).from,
-      to: rangeOfDay(app, day + length).from,
-    }));
-    const counts = countLogsPerRange(app.db, ranges, itemId);
-    return firstDays.map((day, index) => ({ day, count: counts[index] ?? 0 }));
+export function getCountsByHour(app: AppRuntime, itemId: string): number[] {
+  return countByHour(timesOf(app, 'localAt', itemId));
+}
+
+/** Null before the first log. */
+export function getCharts(app: AppRuntime, item: Item, measure: Measure) {
+  const firstLog = selectFirstLived(app.db, item.id);
+  if (firstLog === null) return null;
+
+  const today = currentDay(app);
+  const firstDay = dayLived(app, firstLog);
+  const firstWeek = weekStart(today, app.status.getState().firstWeekday) - 7 * (WEEKS_SHOWN - 1);
+  const rangeOf = (day: Day, days: number) => ({
+    from: rangeOfDay(app, day).from,
+    to: rangeOfDay(app, day + days).from,
+  });
+  const logs = selectMeasuredLogs(
+    app.db,
+    item,
+    rangeOfDay(app, firstWeek - 1).from,
+    latestTrueTime(app.now()),
+  );
+  const { valueIn } = MEASURES[measure];
+
+  function chartOf(start: Day, count: number, days: number): Chart {
+    const starts = Array.from({ length: count }, (_, index) => start + index * days);
+    const total = valueIn(logs, rangeOf(start, count * days));
+    const daysLived = Math.max(1, today + 1 - Math.max(start, firstDay));
+    return {
+      periods: starts.map((day) => ({ day, value: valueIn(logs, rangeOf(day, days)) })),
+      total,
+      average: measure === 'score' ? total : total / Math.max(1, daysLived / days),
+    };
   }
 
   return {
-    byDay: countPeriods(daysUpTo(today, DAYS_SHOWN), 1),
-    byWeek: countPeriods(weeks, 7),
-    byHour: countByHour(timesOf(app, 'localAt', itemId)),
+    measures: (Object.keys(MEASURES) as Measure[]).filter((name) => logs.some(MEASURES[name].isIn)),
+    byDay: chartOf(today + 1 - DAYS_SHOWN, DAYS_SHOWN, 1),
+    byWeek: chartOf(firstWeek, WEEKS_SHOWN, 7),
   };
 }

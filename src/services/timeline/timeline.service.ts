@@ -1,4 +1,4 @@
-import { countLogsAfter, countLogsPerRange } from '@/db/activity.queries';
+import { countLogsAfter } from '@/db/activity.queries';
 import {
   hasNoteWith,
   selectEntries,
@@ -8,11 +8,8 @@ import {
 import { search } from '@/lib/text/search';
 import { fold } from '@/lib/text/text';
 import { latestTrueTime } from '@/lib/time/lived';
-import { daysOfMonth } from '@/lib/time/month';
-import { rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { LogCursor, LogEntry, LogFilter } from '@/types/log.types';
-import type { Day } from '@/types/time.types';
 
 export const PAGE_SIZE = 50;
 
@@ -23,9 +20,13 @@ export function listEntries(
   limit = PAGE_SIZE,
   after?: LogCursor,
 ): LogEntry[] {
-  const foldedText = fold(filter.text ?? '');
-  const match = foldedText === '' ? null : matchText(app, foldedText);
-  return selectEntries(app.db, { filter, match, after, limit });
+  const typed = new Set(
+    fold(filter.text ?? '')
+      .split(' ')
+      .filter(Boolean),
+  );
+  const words = [...typed].map((word) => matchText(app, word));
+  return selectEntries(app.db, { filter, words, after, limit });
 }
 
 export function findEntry(app: AppRuntime, logId: string): LogEntry | undefined {
@@ -38,19 +39,14 @@ function matchText(app: AppRuntime, foldedText: string): TextMatch {
   const matches = hasNoteWith(app.db, foldedText)
     ? named.filter(({ name }) => fold(name).includes(foldedText))
     : search(named, foldedText, ({ name }) => name);
+  const idsOf = (source: string) =>
+    matches.filter((match) => match.source === source).map(({ id }) => id);
   return {
     foldedText,
-    itemIds: matches.filter((match) => match.source === 'item').map(({ id }) => id),
-    memberIds: matches.filter((match) => match.source === 'member').map(({ id }) => id),
+    itemIds: idsOf('item'),
+    memberIds: idsOf('member'),
+    placeIds: idsOf('place'),
   };
-}
-
-/** The number of logs on each day of the month that `dayInMonth` is in. */
-export function getMonthCounts(app: AppRuntime, dayInMonth: Day): Map<Day, number> {
-  const days = daysOfMonth(dayInMonth);
-  const ranges = days.map((day) => rangeOfDay(app, day));
-  const counts = countLogsPerRange(app.db, ranges);
-  return new Map(days.map((day, index) => [day, counts[index] ?? 0]));
 }
 
 /** How many logs a wrong clock has stamped ahead. */

@@ -1,8 +1,9 @@
 import { selectLogsInRanges } from '@/db/activity.queries';
 import { rankByScore, scoringWindows } from '@/lib/today/nowScore';
+import { lastDayOnToday, listItemStates } from '@/services/items/itemState.service';
+import { currentDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { ItemActivity } from '@/types/item.types';
-import { getToday } from './today.service';
 
 const MAX_SUGGESTIONS = 3;
 
@@ -10,10 +11,12 @@ const MAX_SUGGESTIONS = 3;
  * What the user usually logs around now, best first: only things that have a tile and are not
  * running.
  */
-export function getSuggestions(app: AppRuntime): ItemActivity[] {
+export function getSuggestions(app: AppRuntime, items = listItemStates(app)): ItemActivity[] {
   const now = app.now();
-  const tiles = getToday(app).sections.flatMap((section) => section.tiles);
-  const candidates = tiles.filter((tile) => tile.runningSince === null);
+  const today = currentDay(app);
+  const candidates = items.filter(
+    (state) => state.runningSince === null && lastDayOnToday(app, state) >= today,
+  );
   const logs = selectLogsInRanges(app.db, scoringWindows(now));
   return rankByScore(candidates, logs, now).slice(0, MAX_SUGGESTIONS);
 }

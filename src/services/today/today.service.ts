@@ -1,11 +1,12 @@
-import { groupBy, latest } from '@/lib/collections';
+import { describeTarget } from '@/lib/books/bookText';
+import { groupBy } from '@/lib/collections';
 import { type Tile, toTile } from '@/lib/today/tile';
 import { listGroups } from '@/services/groups/group.service';
-import { lastDayOnToday, listItemStates } from '@/services/items/itemState.service';
+import { findItemState, lastDayOnToday, listItemStates } from '@/services/items/itemState.service';
 import { getTotals } from '@/services/logs/amount.service';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { getAllSteps, getPlan } from '@/services/routines/step.service';
-import { currentDay } from '@/services/time/day.service';
+import { currentDay, dayStartHour } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Group, Item, ItemState } from '@/types/item.types';
 import type { ReminderFacts } from '@/types/reminder.types';
@@ -20,8 +21,6 @@ export interface TodaySection {
   /** Null for the routines, and for the other items, that have no group. */
   group: Group | null;
   tiles: Tile[];
-  /** The latest log of any of the group's items. */
-  lastAt: number | null;
   reminders: ReminderFacts[];
 }
 
@@ -48,9 +47,14 @@ export function getToday(app: AppRuntime): Today {
   );
   const byGroup = groupBy(items, ({ item }) => item.groupId);
 
-  function tileOf(state: ItemState): Tile {
+  function tileOf(state: ItemState, group: Group | null): Tile {
     const { id } = state.item;
-    return toTile(state, steps.get(id) ?? [], reminders.get(id) ?? [], totals.get(id));
+    return toTile(state, steps.get(id) ?? [], {
+      reminders: reminders.get(id) ?? [],
+      totals: totals.get(id),
+      color: group?.color,
+      target: state.reading && describeTarget(state.reading, today, dayStartHour(app)),
+    });
   }
 
   function toSection(name: string, members: ItemState[], group: Group | null = null): TodaySection {
@@ -60,8 +64,7 @@ export function getToday(app: AppRuntime): Today {
       tiles: members
         .filter((member) => lastDayOnToday(app, member) >= today)
         .sort((a, b) => Number(isRoutine(b)) - Number(isRoutine(a)))
-        .map(tileOf),
-      lastAt: latest(members.map((member) => member.lastAt)),
+        .map((member) => tileOf(member, group)),
       reminders: (group && reminders.get(group.id)) ?? [],
     };
   }
@@ -82,4 +85,19 @@ export function getToday(app: AppRuntime): Today {
     ),
     hasItems: items.length > 0,
   };
+}
+
+/** What an item's tile shows, or would show if it were on Today. */
+export function findTile(app: AppRuntime, itemId: string): Tile | null {
+  const state = findItemState(app, itemId);
+  const reminders = listReminders(app).filter((reminder) => reminder.itemId === itemId);
+  return (
+    state &&
+    toTile(state, [], {
+      reminders,
+      totals: getTotals(app).get(itemId),
+      target: null,
+      color: undefined,
+    })
+  );
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { THEME_NAMES, themeInUse } from '@/lib/settings/themes';
+import { GROUP_COLOR_NAMES, GROUP_COLORS } from '@/lib/settings/groupColors';
+import { THEME_NAMES, themeInUse, THEMES } from '@/lib/settings/themes';
 import { readThemeColors } from '../../support/themeColors';
 
 const channels = (hex) => [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16) / 255);
@@ -27,6 +28,19 @@ describe.each(THEME_NAMES)('the %s theme', (theme) => {
       expect(Math.min(...grounds.map((ground) => contrast(color(name), ground)))).toBeGreaterThan(
         4.5,
       );
+    },
+  );
+
+  test.each(GROUP_COLOR_NAMES)(
+    'a %s group has a contrast of 4.5, as text and as a ground',
+    (name) => {
+      const own = channels(GROUP_COLORS[name][THEMES[theme].isDark ? 'dark' : 'light']);
+      const others = [
+        ...['background', 'surface', 'default', 'accent-foreground'].map(color),
+        tint(own, color('surface')),
+      ];
+
+      expect(Math.min(...others.map((other) => contrast(own, other)))).toBeGreaterThan(4.5);
     },
   );
 

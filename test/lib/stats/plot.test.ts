@@ -1,11 +1,15 @@
-import { spacingByTime } from '@/lib/stats/plot';
+import { scaleByTime, thinOut } from '@/lib/stats/plot';
 
-const pointsAt = (...times) => times.map((at) => ({ at, value: 1 }));
+test('points lie true to time', () => {
+  const marks = [0, 10, 40].map((at) => ({ at }));
 
-test('points are spaced true to time', () => {
-  expect(spacingByTime(pointsAt(0, 1, 10), 100)).toEqual([10, 90, 0]);
+  expect(marks.map(scaleByTime(marks, 0, 100))).toEqual([0, 25, 100]);
 });
 
-test('points of one moment stand together', () => {
-  expect(spacingByTime(pointsAt(5, 5), 100)).toEqual([0, 0]);
+test('a single point lies at the left edge', () => {
+  expect(scaleByTime([{ at: 5 }], 10, 100)({ at: 5 })).toBe(10);
+});
+
+test('thinning keeps both ends', () => {
+  expect(thinOut([1, 2, 3, 4, 5, 6, 7], 3)).toEqual([1, 4, 7]);
 });

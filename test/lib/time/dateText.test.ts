@@ -1,4 +1,11 @@
-import { formatClock, formatDay, formatMoment } from '@/lib/time/dateText';
+import { writesDayFirst } from '@/device/dateOrder';
+import {
+  formatClock,
+  formatDate,
+  formatDay,
+  formatMoment,
+  setDateOrder,
+} from '@/lib/time/dateText';
 import { dayOf } from '@/lib/time/day';
 import { at } from '../../support/time';
 
@@ -27,4 +34,17 @@ test.each([
   ['2027-03-08T14:05', 'Mar 8, 14:05'],
 ])('seen from Monday 2027-03-01, %s reads "%s"', (time, expected) => {
   expect(formatMoment(at(time), at('2027-03-01T08:00'), true)).toBe(expected);
+});
+
+test.each([
+  ['de-DE', '9 Mar'],
+  ['ar-EG', '9 Mar'],
+  ['ja-JP', 'Mar 9'],
+  ['en-US', 'Mar 9'],
+])('a phone in %s reads %s', (languageTag, expected) => {
+  const day = dayOf(at('2027-03-09T12:00'), 0);
+
+  setDateOrder(writesDayFirst(languageTag));
+
+  expect(formatDate(day, day)).toBe(expected);
 });

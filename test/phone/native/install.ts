@@ -19,7 +19,10 @@ const expoModules = {
   FolderBookmarks,
   StoreBilling,
   ExpoCrypto: { randomUUID },
-  ExpoLocalization: { getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }] },
+  ExpoLocalization: {
+    getLocales: () => [{ languageTag: 'en-US' }],
+    getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
+  },
   ExpoWidgets: {
     Widget: class {
       timeline = [];

@@ -1,5 +1,6 @@
 import { daysUpTo } from '@/lib/time/day';
-import { logPage, readAgain } from '@/services/books/book.service';
+import { logPage } from '@/services/books/book.service';
+import { readAgain } from '@/services/books/ending.service';
 import { addItem, changeItem } from '@/services/items/item.service';
 import { addPastRun, runRoutine } from '@/services/routines/routine.service';
 import {

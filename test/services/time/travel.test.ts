@@ -4,7 +4,7 @@ import { exportCsv } from '@/services/exports/export.service';
 import { addItem } from '@/services/items/item.service';
 import { wake } from '@/services/lifecycle/lifecycle.service';
 import { getLog } from '@/services/logs/logging.service';
-import { getCounts, getSummary } from '@/services/stats/stats.service';
+import { getCharts, getSummary } from '@/services/stats/stats.service';
 import { editLog, logAt, tileText } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';
 import { at } from '../../support/time';
@@ -58,7 +58,7 @@ test('logs at 23:00 in Berlin on three days are a streak of 3 on those dates in 
 
   travelTo('Asia/Tokyo');
 
-  const days = getCounts(app, pill.id).byDay.filter(({ count }) => count > 0);
+  const days = getCharts(app, pill, 'count').byDay.periods.filter(({ value }) => value > 0);
   expect(days.map(({ day }) => dateOf(day).getDate())).toEqual([1, 2, 3]);
   expect(getSummary(app, pill.id).streak).toBe(3);
 });

@@ -1,10 +1,12 @@
 import { ensureGroup } from '@/services/groups/group.service';
+import { getMonthCounts } from '@/services/history/history.service';
 import { addItem } from '@/services/items/item.service';
 import { logMix } from '@/services/lists/list.service';
 import { logItem } from '@/services/logs/logging.service';
+import { atPlace } from '@/services/places/place.service';
 import { currentDay } from '@/services/time/day.service';
-import { getMonthCounts, listEntries } from '@/services/timeline/timeline.service';
-import { addList, logAt } from '../../support/fixtures';
+import { listEntries } from '@/services/timeline/timeline.service';
+import { addList, addPlace, logAt } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';
 import { at } from '../../support/time';
 
@@ -88,4 +90,21 @@ test('a month counts each log on its local day', () => {
   const counts = [...getMonthCounts(app, currentDay(app)).values()];
 
   expect(counts.slice(0, 3)).toEqual([2, 1, 0]);
+});
+
+test.each([
+  ['headache wine', 1],
+  ['WINE  headache', 1],
+  ['office red', 1],
+  ['headache beer', 0],
+])('searching "%s" takes all its words, in any order, and finds %i', (text, count) => {
+  const app = createTestApp();
+  const headache = addItem(app, { name: 'Headache' });
+  logItem(app, headache.id, {
+    note: 'after red wine',
+    ...atPlace(app, addPlace(app, 'Office').id),
+  });
+  logItem(app, headache.id);
+
+  expect(listEntries(app, { text })).toHaveLength(count);
 });

@@ -1,4 +1,4 @@
-import { describeTile } from '@/lib/today/tile';
+import { describeTile } from '@/lib/today/tileText';
 import { addItem } from '@/services/items/item.service';
 import { getToday } from '@/services/today/today.service';
 import { logAt } from '../../support/fixtures';

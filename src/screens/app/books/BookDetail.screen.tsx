@@ -1,16 +1,19 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { IconButton } from '@/components/Button';
+import { Hint } from '@/components/Text';
 import { Page } from '@/layouts/Page.layout';
-import { finishedAt } from '@/lib/books/pace';
 import { RecentLogs } from '@/screens/app/items/components/RecentLogs';
 import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
 import { Deleted } from '@/screens/shared/components/Deleted';
-import { getReadingDetail } from '@/services/books/reading.service';
+import { ItemTint } from '@/screens/shared/components/ItemTint';
+import { getReadingDetail, listReads } from '@/services/books/reading.service';
 import { findItem } from '@/services/items/item.service';
 import { useRead } from '@/stores/useRead';
 import type { ScreenProps } from '@/types/navigation.types';
 import { BookCharts } from './components/BookCharts';
-import { BookEntries } from './components/BookEntries';
+import { EarlierReads } from './components/EarlierReads';
+import { EndedCard, EndRows } from './components/Ending';
+import { FinishByRow } from './components/FinishBy';
 import { ListeningCard } from './components/ListeningCard';
 import { PageCard } from './components/PageCard';
 import { ReadingCard } from './components/ReadingCard';
@@ -19,7 +22,8 @@ export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'
   const { itemId } = route.params;
   const book = useRead(findItem, itemId);
   const detail = useRead(getReadingDetail, itemId);
-  if (!book) return <Deleted />;
+  const [read, ...earlier] = [...useRead(listReads, itemId)].reverse();
+  if (!book || !read) return <Deleted />;
 
   return (
     <Page
@@ -32,13 +36,26 @@ export function BookDetailScreen({ route, navigation }: ScreenProps<'BookDetail'
         />
       }
     >
-      {detail ? <ReadingCard {...detail} /> : <ListeningCard book={book} />}
-      {detail && finishedAt(detail.reading) === null && (
-        <PageCard book={book} reading={detail.reading} />
-      )}
-      {detail && <BookCharts {...detail} />}
+      {read.author !== null && <Hint>by {read.author}</Hint>}
+      {read.end && <EndedCard read={read} />}
+      <ItemTint item={book}>
+        {detail ? (
+          <ReadingCard {...detail} />
+        ) : (
+          <ListeningCard book={book} hasEnded={read.end !== null} />
+        )}
+        {detail && !read.end && (
+          <>
+            <PageCard book={book} reading={detail.reading} />
+            <FinishByRow reading={detail.reading} />
+          </>
+        )}
+        {detail && <BookCharts {...detail} />}
+      </ItemTint>
       <RemindersSection itemId={itemId} groupId={null} />
-      {detail ? <BookEntries book={book} {...detail} /> : <RecentLogs item={book} />}
+      <RecentLogs item={book} />
+      <EarlierReads book={book} reads={earlier} />
+      {!read.end && <EndRows read={read} isReread={earlier.length > 0} />}
     </Page>
   );
 }

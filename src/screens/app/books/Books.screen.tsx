@@ -3,17 +3,18 @@ import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
-import { describeOutlook, formatPages } from '@/lib/books/bookText';
+import { describeEnd, describeOutlook, formatPages } from '@/lib/books/bookText';
+import { hasPages } from '@/lib/books/pace';
+import { countOf, joinParts } from '@/lib/text/text';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
-import { getShelf } from '@/services/books/reading.service';
+import { getShelf, type ShelvedRead } from '@/services/books/shelf.service';
 import { useSetting } from '@/stores/useApp';
 import { useAgo, useCurrentDay } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
-import type { ItemState } from '@/types/item.types';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function BooksScreen({ navigation }: ScreenProps<'Books'>) {
-  const { current, finished } = useRead(getShelf);
+  const { reading, stopped, years } = useRead(getShelf);
 
   return (
     <Page
@@ -22,17 +23,21 @@ export function BooksScreen({ navigation }: ScreenProps<'Books'>) {
         <Button label="Add a book" onPress={() => navigation.navigate('NewBook', { name: '' })} />
       }
     >
-      <RowGroup caption="Reading">
-        {current.map((book) => (
-          <BookRow key={book.item.id} book={book} />
-        ))}
-      </RowGroup>
-      <RowGroup caption="Finished">
-        {finished.map((book) => (
-          <BookRow key={book.item.id} book={book} />
-        ))}
-      </RowGroup>
-      {current.length + finished.length === 0 && (
+      <RowGroup caption="Reading">{reading.map(drawRow)}</RowGroup>
+      <RowGroup caption="Stopped">{stopped.map(drawRow)}</RowGroup>
+      {years.map(({ year, reads, pages }) => (
+        <RowGroup
+          key={year}
+          caption={joinParts([
+            String(year),
+            countOf(reads.length, 'book'),
+            pages > 0 && countOf(pages, 'page'),
+          ])}
+        >
+          {reads.map(drawRow)}
+        </RowGroup>
+      ))}
+      {reading.length + stopped.length + years.length === 0 && (
         <EmptyState
           icon="book-open"
           title="No books yet"
@@ -43,14 +48,29 @@ export function BooksScreen({ navigation }: ScreenProps<'Books'>) {
   );
 }
 
-function BookRow({ book: { item, reading, lastAt } }: { book: ItemState }) {
+const drawRow = (shelved: ShelvedRead) => (
+  <BookRow key={`${shelved.read.itemId}/${shelved.read.readNumber}`} {...shelved} />
+);
+
+function BookRow({ book: { item, lastAt }, read }: ShelvedRead) {
   const openItem = useOpenItem();
   const today = useCurrentDay();
   const startHour = useSetting('dayStartHour');
   const ago = useAgo(lastAt);
-  const detail = reading
-    ? `${formatPages(reading)} · ${describeOutlook(reading, today, startHour)}`
-    : `Audiobook · ${ago}`;
 
-  return <Row chip={item.icon} title={item.name} detail={detail} onPress={() => openItem(item)} />;
+  function describe(): string {
+    if (read.end) return describeEnd(read, today, startHour);
+    return hasPages(read)
+      ? `${formatPages(read)} · ${describeOutlook(read, today, startHour)}`
+      : `Audiobook · ${ago}`;
+  }
+
+  return (
+    <Row
+      chip={item.icon}
+      title={item.name}
+      detail={joinParts([read.author, describe()], '\n')}
+      onPress={() => openItem(item)}
+    />
+  );
 }

@@ -1,11 +1,11 @@
-import Headphones from 'lucide-react-native/icons/headphones';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { SwitchField } from '@/components/fields/SwitchField';
+import { ChoiceChips } from '@/components/fields/ChoiceChips';
+import { Field } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
-import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
+import { pageLabel } from '@/lib/books/bookText';
 import { useGoToToday } from '@/screens/shared/hooks/useGoToToday';
 import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
 import { useSubmit } from '@/screens/shared/hooks/useSubmit';
@@ -13,15 +13,27 @@ import { addBook, type BookDraft } from '@/services/books/book.service';
 import { useApp } from '@/stores/useApp';
 import type { ScreenProps } from '@/types/navigation.types';
 
+const FORMATS: Record<BookDraft['format'], string> = {
+  pages: 'Pages',
+  percent: 'Percent',
+  audio: 'Audiobook',
+};
+
 export function NewBookScreen({ route }: ScreenProps<'NewBook'>) {
   const app = useApp();
   const goToToday = useGoToToday();
   const form = useForm<BookDraft>({
-    defaultValues: { name: route.params.name, isAudio: false, totalPages: '', page: '' },
+    defaultValues: {
+      name: route.params.name,
+      author: '',
+      format: 'pages',
+      totalPages: '',
+      page: '',
+    },
   });
   const { control } = form;
   const { isDirty } = form.formState;
-  const isAudio = useWatch({ control, name: 'isAudio' });
+  const format = useWatch({ control, name: 'format' });
   const leave = useLeaveGuard(isDirty);
 
   const save = useSubmit(form, (draft) => {
@@ -33,33 +45,34 @@ export function NewBookScreen({ route }: ScreenProps<'NewBook'>) {
     <Page title="New book" footer={<Button label="Save" onPress={save} />}>
       <Card>
         <TextField control={control} name="name" label="Title" autoCapitalize="words" />
-        {!isAudio && (
-          <>
-            <TextField
-              control={control}
-              name="totalPages"
-              label="Total pages"
-              inputMode="numeric"
-            />
-            <TextField
-              control={control}
-              name="page"
-              label="Page you’re on"
-              hint="Leave it empty if you haven’t started."
-              inputMode="numeric"
-            />
-          </>
+        <TextField
+          control={control}
+          name="author"
+          label="Author"
+          placeholder="Optional"
+          autoCapitalize="words"
+        />
+      </Card>
+      <Card>
+        <Field
+          label="Counted in"
+          hint={format === 'audio' ? 'One tap logs “Listened”.' : undefined}
+        >
+          <ChoiceChips control={control} name="format" choices={FORMATS} />
+        </Field>
+        {format === 'pages' && (
+          <TextField control={control} name="totalPages" label="Total pages" inputMode="numeric" />
+        )}
+        {format !== 'audio' && (
+          <TextField
+            control={control}
+            name="page"
+            label={`${pageLabel({ isPercent: format === 'percent' })} you’re on`}
+            hint="Leave it empty if you haven’t started."
+            inputMode="numeric"
+          />
         )}
       </Card>
-      <RowGroup>
-        <SwitchField
-          control={control}
-          name="isAudio"
-          icon={Headphones}
-          title="Audiobook"
-          detail="Logs “Listened” in one tap"
-        />
-      </RowGroup>
     </Page>
   );
 }

@@ -1,65 +1,58 @@
-import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { Button, IconButton } from '@/components/Button';
+import { IconButton } from '@/components/Button';
 import { Page } from '@/layouts/Page.layout';
 import { useProGate } from '@/screens/app/pro/hooks/useProGate';
 import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
-import { useRoutineQuestions } from '@/screens/app/routines/hooks/useRoutineQuestions';
+import { RecentDaysChart } from '@/screens/app/stats/components/ItemCharts';
 import { SummaryCard } from '@/screens/app/stats/components/SummaryCard';
 import { Deleted } from '@/screens/shared/components/Deleted';
-import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
-import { useSubmit } from '@/screens/shared/hooks/useSubmit';
+import { ItemTint } from '@/screens/shared/components/ItemTint';
 import { findItem } from '@/services/items/item.service';
-import { getItemDraft, saveItemDraft } from '@/services/items/itemDraft.service';
-import { useApp } from '@/stores/useApp';
+import { isDailyHabit } from '@/services/stats/stats.service';
+import { useSetting } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';
 import type { ScreenProps } from '@/types/navigation.types';
 import { DeleteItemButton } from './components/DeleteItemButton';
-import { ItemFields } from './components/ItemFields';
+import { ItemHead } from './components/ItemHead';
+import { ItemSettings } from './components/ItemSettings';
 import { ItemSwitches } from './components/ItemSwitches';
-import { LogButtons } from './components/LogButtons';
 import { RecentLogs } from './components/RecentLogs';
 
-export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
-  const item = useRead(findItem, route.params.itemId);
-  return item ? <ItemPage item={item} /> : <Deleted />;
-}
-
-function ItemPage({ item }: { item: Item }) {
-  const app = useApp();
-  const navigation = useNavigation();
-  const { askMembers } = useRoutineQuestions();
+export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>) {
+  const { itemId } = route.params;
   const withPro = useProGate();
-  const [defaultValues] = useState(() => getItemDraft(app, item.id));
-  const form = useForm({ defaultValues });
-  const { control } = form;
-  const { isDirty } = form.formState;
-  useLeaveGuard(isDirty);
+  const item = useRead(findItem, itemId);
+  if (!item) return <Deleted />;
 
-  const openStats = () => withPro('stats', () => navigation.navigate('Stats', { itemId: item.id }));
-  const save = useSubmit(form, (draft) => {
-    saveItemDraft(app, draft);
-    form.reset(getItemDraft(app, item.id));
-    void askMembers(item.id);
-  });
+  const openStats = () => withPro('stats', () => navigation.navigate('Stats', { itemId }));
 
   return (
     <Page
       title={item.name}
       headerAction={<IconButton icon={ChartColumn} label="Stats" onPress={openStats} />}
-      footer={isDirty && <Button label="Save" onPress={save} />}
     >
-      <SummaryCard itemId={item.id}>
-        <LogButtons item={item} />
-      </SummaryCard>
-      <RemindersSection itemId={item.id} groupId={null} />
-      <ItemFields control={control} />
+      {item.kind !== 'book' && <Overview item={item} />}
+      <ItemSettings item={item} />
       <ItemSwitches item={item} />
-      <RecentLogs item={item} />
       <DeleteItemButton item={item} />
     </Page>
+  );
+}
+
+/** A book has these on a screen of its own. */
+function Overview({ item }: { item: Item }) {
+  const isPro = useSetting('isPro');
+  const isHabit = useRead(isDailyHabit, item);
+  return (
+    <>
+      <ItemTint item={item}>
+        <ItemHead item={item} />
+        <SummaryCard itemId={item.id} showsStreak={isHabit} />
+        {isPro && <RecentDaysChart item={item} />}
+      </ItemTint>
+      <RecentLogs item={item} />
+      <RemindersSection itemId={item.id} groupId={null} />
+    </>
   );
 }

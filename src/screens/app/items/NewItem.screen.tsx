@@ -9,7 +9,7 @@ import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import { newItemDraft, saveItemDraft } from '@/services/items/itemDraft.service';
 import { useApp } from '@/stores/useApp';
 import type { ScreenProps } from '@/types/navigation.types';
-import { ItemFields } from './components/ItemFields';
+import { NewItemFields } from './components/ItemFields';
 
 export function NewItemScreen({ route }: ScreenProps<'NewItem'>) {
   const { kind, name } = route.params;
@@ -31,7 +31,7 @@ export function NewItemScreen({ route }: ScreenProps<'NewItem'>) {
       title={`New ${ITEM_KINDS[kind].label.toLowerCase()}`}
       footer={<Button label="Save" onPress={save} />}
     >
-      <ItemFields control={control} />
+      <NewItemFields control={control} />
     </Page>
   );
 }

@@ -7,6 +7,7 @@ import { TextField } from '@/components/fields/TextField';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
+import { pageLabel } from '@/lib/books/bookText';
 import { amountLabel } from '@/lib/logs/amountText';
 import { PhotoField } from '@/screens/app/photos/components/PhotoField';
 import { PlaceField } from '@/screens/app/places/components/PlaceField';
@@ -15,6 +16,7 @@ import { useLeaveGuard } from '@/screens/shared/hooks/useLeaveGuard';
 import { useLogActions } from '@/screens/shared/hooks/useLogActions';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
 import { useSubmit } from '@/screens/shared/hooks/useSubmit';
+import { findReading } from '@/services/books/reading.service';
 import {
   findItemOf,
   getLogDraft,
@@ -46,7 +48,8 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
   const { control } = form;
   const { isDirty } = form.formState;
   const leave = useLeaveGuard(isDirty);
-  const { logId, page, unit } = defaultValues;
+  const { logId, unit } = defaultValues;
+  const reading = useRead(findReading, item.id);
 
   const save = useSubmit(form, (draft) => {
     saveLogDraft(app, draft);
@@ -66,7 +69,7 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
       <TimesCard control={control} isDuration={item.kind === 'duration'} />
       {item.kind === 'list' && <ListChoice control={control} />}
       <Card>
-        {page === null ? (
+        {reading === null ? (
           <TextField
             control={control}
             name="amount"
@@ -74,7 +77,7 @@ function LogEditor({ item, target }: { item: Item; target: LogTarget }) {
             inputMode="decimal"
           />
         ) : (
-          <TextField control={control} name="page" label="Page" inputMode="numeric" />
+          <TextField control={control} name="page" label={pageLabel(reading)} inputMode="numeric" />
         )}
         <TextField control={control} name="note" multiline label="Note" />
         <OptionalScale control={control} />

@@ -9,6 +9,7 @@ import { DeleteItemButton } from '@/screens/app/items/components/DeleteItemButto
 import { ItemSwitches } from '@/screens/app/items/components/ItemSwitches';
 import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
 import { Deleted } from '@/screens/shared/components/Deleted';
+import { ItemTint } from '@/screens/shared/components/ItemTint';
 import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { findItem } from '@/services/items/item.service';
 import { getSharing } from '@/services/routines/sharing.service';
@@ -37,8 +38,10 @@ export function RoutineScreen({ route, navigation }: ScreenProps<'Routine'>) {
         />
       }
     >
-      <TodaysSteps routine={routine} />
-      <FourWeeksCard routineId={routineId} />
+      <ItemTint item={routine}>
+        <TodaysSteps routine={routine} />
+        <FourWeeksCard routineId={routineId} />
+      </ItemTint>
       <RemindersSection itemId={routineId} groupId={null} />
       {shared.length > 0 && (
         <RowGroup>

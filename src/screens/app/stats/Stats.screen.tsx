@@ -6,11 +6,12 @@ import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
 import { ProOnly } from '@/screens/app/pro/components/ProOnly';
 import { ItemPickerSheet } from '@/screens/shared/components/ItemPicker.sheet';
+import { ItemTint } from '@/screens/shared/components/ItemTint';
 import { findItem } from '@/services/items/item.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import { useRead } from '@/stores/useRead';
 import type { ScreenProps } from '@/types/navigation.types';
-import { CountCharts } from './components/CountCharts';
+import { ItemCharts } from './components/ItemCharts';
 import { SummaryCard } from './components/SummaryCard';
 
 export function StatsScreen({ route, navigation }: ScreenProps<'Stats'>) {
@@ -32,8 +33,10 @@ export function StatsScreen({ route, navigation }: ScreenProps<'Stats'>) {
                 onPress={picker.open}
               />
             </RowGroup>
-            <SummaryCard itemId={item.id} />
-            <CountCharts itemId={item.id} />
+            <ItemTint item={item}>
+              <SummaryCard showsStreak itemId={item.id} />
+              <ItemCharts key={item.id} item={item} />
+            </ItemTint>
           </>
         ) : (
           <EmptyState

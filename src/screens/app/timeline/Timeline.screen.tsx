@@ -16,6 +16,7 @@ export function TimelineScreen() {
   const [filter, setFilter] = useState<LogFilter>({});
   // Typing stays ahead of a search through years of notes.
   const listFilter = useDeferredValue(filter);
+  const swiped = useState<string | null>(null);
   const measure = useMeasure();
   const MeasureButton = useIsCramped() ? IconButton : Chip;
 
@@ -33,6 +34,7 @@ export function TimelineScreen() {
         renderRow={(entry) => (
           <SwipeableLogRow
             entry={entry}
+            swiped={swiped}
             isSelected={measure.selected.some(({ id }) => id === entry.id)}
             onPress={() => measure.select(entry.id)}
           />

@@ -11,14 +11,17 @@ import { ItemRow } from './ItemRow';
 
 interface ItemPickerProps extends PropsWithChildren {
   title: string;
+  hasRoutines?: boolean;
   onPick: (item: Item) => void;
 }
 
 /** Offers every item that can have logs, which a routine cannot. */
-export function ItemPickerSheet({ title, onPick, children }: ItemPickerProps) {
+export function ItemPickerSheet({ title, hasRoutines, onPick, children }: ItemPickerProps) {
   const close = useCloseSheet();
   const [text, setText] = useState('');
-  const matches = useRead(searchItems, text);
+  const matches = useRead(searchItems, text).filter(
+    ({ item }) => hasRoutines || item.kind !== 'routine',
+  );
 
   function pick(item: Item) {
     close();

@@ -7,6 +7,7 @@ import type { ItemActivity } from '@/types/item.types';
 interface ItemRowProps {
   activity: ItemActivity;
   trailing?: ReactNode;
+  aside?: ReactNode;
   onPress: () => void;
 }
 

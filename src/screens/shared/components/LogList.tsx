@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PageList } from '@/components/PageList';
 import { Text } from '@/components/Text';
 import { formatDay } from '@/lib/time/dateText';
 import { livedDay } from '@/lib/time/lived';
@@ -24,14 +24,9 @@ export function LogList({ filter, header, empty, hasDayHeadings = true, renderRo
   const { entries, loadMore } = usePagedEntries(filter);
 
   return (
-    <FlashList
+    <PageList
       data={entries}
       keyExtractor={(entry) => entry.id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // Otherwise a new log would arrive out of sight, above the row that was first.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       onEndReached={loadMore}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useConfirm } from '@/components/overlays/confirm';
 import { useToasts } from '@/components/overlays/useToasts';
-import { getItem } from '@/services/items/item.service';
-import { getLog } from '@/services/logs/logging.service';
+import { formatMoment } from '@/lib/time/dateText';
 import { removeLogs } from '@/services/logs/removal.service';
+import { findEntry } from '@/services/timeline/timeline.service';
 import { useApp } from '@/stores/useApp';
 import { useAttempt } from './useAttempt';
 
@@ -15,17 +15,19 @@ export function useLogActions() {
   const attempt = useAttempt();
 
   async function remove(logId: string) {
+    const entry = findEntry(app, logId);
+    if (!entry) return;
+    const when = formatMoment(entry.at, app.now(), app.status.getState().uses24h, entry.offsetMin);
     const isSure = await confirm({
-      title: 'Delete this log?',
+      title: `Delete ${entry.itemName}, ${when}?`,
       message: 'Its note and photos go with it.',
       confirmLabel: 'Delete log',
     });
     if (!isSure) return;
     await attempt(() => {
-      const { name } = getItem(app, getLog(app, logId).itemId);
       const putBack = removeLogs(app, [logId]);
       const undo = { label: 'Undo', onPress: () => attempt(putBack) };
-      return toasts.show({ title: `Deleted a log of ${name}`, actions: [undo] });
+      return toasts.show({ title: `Deleted a log of ${entry.itemName}`, actions: [undo] });
     });
   }
 

@@ -7,6 +7,7 @@ export interface SheetParams {
   Pick: { listId: string };
   Mix: { listId: string };
   Page: { bookId: string; routineId?: string };
+  Finished: { bookId: string };
   Steps: { routineId: string };
   Sharing: { routineId: string };
   StepMember: { routineId: string; itemId: string };

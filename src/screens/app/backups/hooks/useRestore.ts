@@ -20,7 +20,7 @@ export function useRestore(onRestored?: () => void) {
   const uses24h = useStatus('uses24h');
 
   function ask({ createdAt, unreadablePhotos, ...counts }: BackupSummary) {
-    const date = `${format(createdAt, 'MMM d, yyyy')}, ${formatClock(createdAt, uses24h)}`;
+    const date = `${format(createdAt, 'PP')}, ${formatClock(createdAt, uses24h)}`;
     const isWhole = unreadablePhotos === 0;
     const sentences = [
       !isWhole && `${countOf(unreadablePhotos, 'photo is', 'photos are')} damaged or missing.`,

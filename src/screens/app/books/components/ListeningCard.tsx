@@ -7,7 +7,7 @@ import { useAgo } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';
 
-export function ListeningCard({ book }: { book: Item }) {
+export function ListeningCard({ book, hasEnded }: { book: Item; hasEnded: boolean }) {
   const { tap } = useItemActions();
   const { lastAt, days } = useRead(getListening, book.id);
 
@@ -15,7 +15,7 @@ export function ListeningCard({ book }: { book: Item }) {
     <Card>
       <Headline label="Last listened" value={useAgo(lastAt)} />
       <Headline label="Days listened" value={String(days)} />
-      <Button icon="headphones" label="Listened" onPress={() => tap(book)} />
+      {!hasEnded && <Button icon="headphones" label="Listened" onPress={() => tap(book)} />}
     </Card>
   );
 }

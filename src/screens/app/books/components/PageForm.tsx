@@ -3,20 +3,21 @@ import { Repeatable } from '@/components/BounceGuard';
 import { Button } from '@/components/Button';
 import { ActionChips } from '@/components/Chip';
 import { TextField } from '@/components/fields/TextField';
-import { describeOutlook } from '@/lib/books/bookText';
+import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
+import { describeOutlook, formatExtent, formatPosition, pageLabel } from '@/lib/books/bookText';
 import { currentPage } from '@/lib/books/pace';
 import { toWholeNumber } from '@/lib/text/numbers';
 import { countOf, joinParts } from '@/lib/text/text';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
-import { useLogActions } from '@/screens/shared/hooks/useLogActions';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import { logPage } from '@/services/books/book.service';
 import { getReading } from '@/services/books/reading.service';
 import { currentDay, dayStartHour } from '@/services/time/day.service';
-import { listEntries } from '@/services/timeline/timeline.service';
 import { useApp } from '@/stores/useApp';
 import type { Reading } from '@/types/book.types';
 import type { Item } from '@/types/item.types';
+import { FixPageSheet } from './FixPage.sheet';
 
 const STEPS = [5, 10, 20];
 
@@ -26,14 +27,14 @@ interface PageFormProps {
   reading: Reading;
   /** The routine whose run asks for the page. */
   routineId?: string;
-  /** Called when the page has been logged, or the user goes to fix the last one. */
-  onLeave?: () => void;
+  onLogged?: () => void;
 }
 
-export function PageForm({ form, book, reading, routineId, onLeave }: PageFormProps) {
+export function PageForm({ form, book, reading, routineId, onLogged }: PageFormProps) {
   const app = useApp();
   const announce = useAnnounceLogs();
-  const { edit } = useLogActions();
+  const openSheet = useOpenSheet();
+  const fixer = useSheet();
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'page' });
   const lastPage = currentPage(reading);
@@ -50,7 +51,7 @@ export function PageForm({ form, book, reading, routineId, onLeave }: PageFormPr
   function describeProgress() {
     const after = getReading(app, book.id);
     return joinParts([
-      lastPage > 0 && `+${countOf(currentPage(after) - lastPage, 'page')}`,
+      lastPage > 0 && `+${formatExtent(currentPage(after) - lastPage, reading)}`,
       describeOutlook(after, currentDay(app), dayStartHour(app)),
     ]);
   }
@@ -58,26 +59,23 @@ export function PageForm({ form, book, reading, routineId, onLeave }: PageFormPr
   const save = useSubmit(form, ({ page }) => {
     const log = logPage(app, book.id, page, routineId);
     form.reset();
-    onLeave?.();
-    const title = `${book.name}, page ${log.page}`;
-    announce([log], { title, name: title, describe: describeProgress });
+    onLogged?.();
+    const after = getReading(app, book.id);
+    const title = `${book.name}, ${formatPosition(currentPage(after), reading)}`;
+    const celebrate = () => openSheet('Finished', { bookId: book.id });
+    announce([log], {
+      title,
+      name: title,
+      describe: describeProgress,
+      askMore: after.end ? celebrate : undefined,
+    });
   });
-
-  function fixLastEntry() {
-    const [last] = listEntries(app, { itemId: book.id, readNumber: reading.readNumber }, 1);
-    onLeave?.();
-    if (last) edit(last.id);
-  }
 
   return (
     <>
       <TextField
-        label="Page reached"
-        hint={
-          lastPage > 0
-            ? `Last page: ${lastPage} of ${reading.totalPages}`
-            : `The book has ${countOf(reading.totalPages, 'page')}`
-        }
+        label={`${pageLabel(reading)} reached`}
+        hint={describeStart(reading)}
         inputMode="numeric"
 
         onSubmitEditing={save}
@@ -87,15 +85,25 @@ export function PageForm({ form, book, reading, routineId, onLeave }: PageFormPr
       {isBelowLast ? (
         <Button
           variant="secondary"
-          label={`Page ${lastPage} was a typo? Fix it`}
-          onPress={fixLastEntry}
+          label={`${reading.isPercent ? `${lastPage}%` : `Page ${lastPage}`} was a typo? Fix it`}
+          onPress={fixer.open}
         />
       ) : (
         <Repeatable>
           <ActionChips actions={steps} />
         </Repeatable>
       )}
-      <Button label="Log page" onPress={save} />
+      <Button label={`Log ${pageLabel(reading).toLowerCase()}`} onPress={save} />
+      <SheetModal {...fixer}>
+        <FixPageSheet reading={reading} />
+      </SheetModal>
     </>
   );
+}
+
+function describeStart({ latest, totalPages, isPercent }: Reading): string | undefined {
+  if (isPercent) return latest ? `Last: ${latest.page}%` : undefined;
+  return latest
+    ? `Last page: ${latest.page} of ${totalPages}`
+    : `The book has ${countOf(totalPages, 'page')}`;
 }

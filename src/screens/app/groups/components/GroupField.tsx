@@ -2,14 +2,13 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Field, type FieldOf } from '@/components/fields/Field';
 import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
-import { findGroup } from '@/services/groups/group.service';
-import { useRead } from '@/stores/useRead';
+import type { GroupLook } from '@/types/item.types';
 import { GroupPickerSheet } from './GroupPicker.sheet';
 
-export function GroupField<Draft extends FieldValues>(props: FieldOf<Draft, string | null>) {
+export function GroupField<Draft extends FieldValues>(props: FieldOf<Draft, GroupLook | null>) {
   const { value, onChange } = useController(props).field;
   const picker = useSheet();
-  const group = useRead(findGroup, value);
+  const group: GroupLook | null = value;
   const name = group?.name ?? 'No group';
 
   return (

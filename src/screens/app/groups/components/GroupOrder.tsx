@@ -4,42 +4,90 @@ import { Repeatable } from '@/components/BounceGuard';
 import { IconButton } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
+import { groupBy, moveBy } from '@/lib/collections';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { listGroups, moveGroup } from '@/services/groups/group.service';
+import {
+  listShownGroups,
+  listShownItems,
+  moveGroup,
+  orderItems,
+} from '@/services/today/order.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
+import type { Group } from '@/types/item.types';
 
-export function GroupOrder({ groupId }: { groupId: string }) {
+export function GroupOrder({ group }: { group: Group }) {
   const app = useApp();
-  const attempt = useAttempt();
-  const groups = useRead(listGroups);
-  const position = groups.findIndex(({ id }) => id === groupId) + 1;
-  const move = (places: number) => attempt(() => moveGroup(app, groupId, places));
+  const groups = useRead(listShownGroups);
+  const items = useRead(listShownItems, group.id);
+  const index = groups.findIndex(({ id }) => id === group.id);
 
+  // Routines come first on Today, so each kind moves among its own.
+  const kinds = [...groupBy(items, ({ kind }) => kind === 'routine').values()].filter(
+    (peers) => peers.length > 1,
+  );
   return (
-    <RowGroup>
-      <Row
-        title="Order on Today"
-        detail={`${position} of ${groups.length}`}
-        aside={
-          <Repeatable className="flex-row">
-            <IconButton
-              isPlain
-              icon={ArrowUp}
-              label="Move up"
-              isDisabled={position === 1}
-              onPress={() => move(-1)}
+    <RowGroup caption="Order on Today">
+      {index >= 0 && (
+        <Row
+          title="This group"
+          detail={`${index + 1} of ${groups.length}`}
+          aside={
+            <Arrows
+              name={group.name}
+              index={index}
+              count={groups.length}
+              onMove={(places) => moveGroup(app, group.id, places)}
             />
-            <IconButton
-              isPlain
-              icon={ArrowDown}
-              label="Move down"
-              isDisabled={position === groups.length}
-              onPress={() => move(1)}
-            />
-          </Repeatable>
-        }
-      />
+          }
+        />
+      )}
+      {kinds.flatMap((peers) =>
+        peers.map(({ id, icon, name }, place) => (
+          <Row
+            key={id}
+            icon={icon}
+            title={name}
+            aside={
+              <Arrows
+                name={name}
+                index={place}
+                count={peers.length}
+                onMove={(places) => orderItems(app, moveBy(peers, place, places))}
+              />
+            }
+          />
+        )),
+      )}
     </RowGroup>
+  );
+}
+
+interface ArrowsProps {
+  name: string;
+  index: number;
+  count: number;
+  onMove: (places: number) => void;
+}
+
+function Arrows({ name, index, count, onMove }: ArrowsProps) {
+  const attempt = useAttempt();
+  return (
+    <Repeatable className="flex-row">
+      <IconButton
+        isPlain
+        icon={ArrowUp}
+        label={`Move ${name} up`}
+        isDisabled={index === 0}
+        onPress={() => attempt(() => onMove(-1))}
+      />
+      <IconButton
+        isPlain
+        icon={ArrowDown}
+        label={`Move ${name} down`}
+        isDisabled={index === count - 1}
+        onPress={() => attempt(() => onMove(1))}
+      />
+    </Repeatable>
   );
 }

@@ -4,31 +4,34 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { NameField } from '@/components/fields/NameField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
+import { GROUP_COLOR_NAMES } from '@/lib/settings/groupColors';
+import { parseName } from '@/lib/text/text';
 import { useSubmit } from '@/screens/shared/hooks/useSubmit';
-import { ensureGroup, listGroups } from '@/services/groups/group.service';
-import { useApp } from '@/stores/useApp';
+import { listGroups } from '@/services/groups/group.service';
 import { useRead } from '@/stores/useRead';
+import type { GroupLook } from '@/types/item.types';
 
-export function GroupPickerSheet({ onPick }: { onPick: (groupId: string | null) => void }) {
-  const app = useApp();
+export function GroupPickerSheet({ onPick }: { onPick: (group: GroupLook | null) => void }) {
   const close = useCloseSheet();
   const groups = useRead(listGroups);
-  const form = useForm({ defaultValues: { name: '', icon: 'folder' } });
+  const color =
+    GROUP_COLOR_NAMES.find((name) => !groups.some((group) => group.color === name)) ?? 'teal';
+  const form = useForm<GroupLook>({ defaultValues: { name: '', icon: 'folder', color } });
   const { control } = form;
   const { isDirty } = form.formState;
 
-  function pick(groupId: string | null) {
+  function pick(group: GroupLook | null) {
     close();
-    onPick(groupId);
+    onPick(group);
   }
 
-  const create = useSubmit(form, (draft) => pick(ensureGroup(app, draft).id));
+  const create = useSubmit(form, (draft) => pick({ ...draft, name: parseName(draft.name) }));
 
   return (
     <Sheet title="Choose a group" hasChanges={isDirty}>
       <ChipRow>
-        {groups.map(({ id, name, icon }) => (
-          <Chip key={id} icon={icon} label={name} onPress={() => pick(id)} />
+        {groups.map((group) => (
+          <Chip key={group.id} icon={group.icon} label={group.name} onPress={() => pick(group)} />
         ))}
         <Chip label="No group" onPress={() => pick(null)} />
       </ChipRow>

@@ -40,7 +40,7 @@ export function DayBar({ day, today }: { day: Day; today: Day }) {
       </Text>
       <Chip icon={Plus} label="Add a log" onPress={picker.open} />
       <SheetModal {...picker}>
-        <ItemPickerSheet title="Add a log" onPick={addLog} />
+        <ItemPickerSheet hasRoutines title="Add a log" onPick={addLog} />
       </SheetModal>
     </View>
   );

@@ -1,20 +1,24 @@
 import { format } from 'date-fns/format';
 import { cn } from 'heroui-native/utils';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Text } from '@/components/Text';
 import { countOf } from '@/lib/text/text';
 import { dateOf } from '@/lib/time/day';
 import type { Day } from '@/types/time.types';
 
+const SHADES = ['', 'bg-accent/10', 'bg-accent/20', 'bg-accent/30', 'bg-accent/40'];
+
 interface DayCellProps {
   day: Day;
   today: Day;
   count: number;
+  /** The month's highest count. */
+  busiest: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function DayCell({ day, today, count, isSelected, onPress }: DayCellProps) {
+export function DayCell({ day, today, count, busiest, isSelected, onPress }: DayCellProps) {
   const date = dateOf(day);
   return (
     <Pressable
@@ -24,7 +28,8 @@ export function DayCell({ day, today, count, isSelected, onPress }: DayCellProps
       disabled={day > today}
       className={cn(
         'min-h-13 items-center rounded-2xl border-2 py-1 active:bg-default',
-        isSelected ? 'border-accent' : 'border-transparent',
+        SHADES[Math.ceil((count / (busiest || 1)) * (SHADES.length - 1))],
+        isSelected ? 'border-foreground' : 'border-surface',
       )}
       onPress={onPress}
     >
@@ -36,20 +41,9 @@ export function DayCell({ day, today, count, isSelected, onPress }: DayCellProps
         {date.getDate()}
       </Text>
       {count > 0 && (
-        <View
-          className={cn(
-            'min-w-6 items-center rounded-full px-1',
-            isSelected ? 'bg-accent' : 'bg-accent/10',
-          )}
-        >
-          <Text
-            variant="caption"
-            tone={isSelected ? 'accent-foreground' : 'accent'}
-            maxFontSizeMultiplier={1.3}
-          >
-            {count}
-          </Text>
-        </View>
+        <Text variant="caption" maxFontSizeMultiplier={1.3} className="font-bold">
+          {count}
+        </Text>
       )}
     </Pressable>
   );

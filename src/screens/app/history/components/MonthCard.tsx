@@ -8,22 +8,21 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { dateOf } from '@/lib/time/day';
 import { firstOfMonth, shiftByMonths, weeksOfMonth } from '@/lib/time/month';
-import { getMonthCounts } from '@/services/timeline/timeline.service';
 import { useStatus } from '@/stores/useApp';
-import { useRead } from '@/stores/useRead';
 import type { Day } from '@/types/time.types';
 import { DayCell } from './DayCell';
 
-interface MonthCardProps {
+export interface MonthCardProps {
+  counts: Map<Day, number>;
   selected: Day;
   today: Day;
   onSelect: (day: Day) => void;
 }
 
-export function MonthCard({ selected, today, onSelect }: MonthCardProps) {
+export function MonthCard({ counts, selected, today, onSelect }: MonthCardProps) {
   const month = firstOfMonth(selected);
   const isThisMonth = month === firstOfMonth(today);
-  const counts = useRead(getMonthCounts, month);
+  const busiest = Math.max(...counts.values());
   const weeks = weeksOfMonth(month, useStatus('firstWeekday'));
   const turn = (months: number) => onSelect(shiftByMonths(selected, months));
 
@@ -50,6 +49,7 @@ export function MonthCard({ selected, today, onSelect }: MonthCardProps) {
               day={day}
               today={today}
               count={counts.get(day) ?? 0}
+              busiest={busiest}
               isSelected={day === selected}
               onPress={() => onSelect(day)}
             />

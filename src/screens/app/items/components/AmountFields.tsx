@@ -1,22 +1,21 @@
-import { type Control, useWatch } from 'react-hook-form';
-import { Card } from '@/components/Card';
+import { useWatch } from 'react-hook-form';
 import { ChoiceChips } from '@/components/fields/ChoiceChips';
 import { Field } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
 import type { EachTap } from '@/lib/items/amountDraft';
-import type { ItemDraft } from '@/services/items/itemDraft.service';
+import type { ItemForm } from './ItemFields';
 
-const EACH_TAP: Record<EachTap, string> = {
+export const EACH_TAP: Record<EachTap, string> = {
   justLogs: 'Just logs',
   usualAmount: 'Logs a usual amount',
   amount: 'Asks how much',
   scale: 'Asks for 1 to 10',
 };
 
-export function AmountFields({ control }: { control: Control<ItemDraft> }) {
-  const [eachTap, unit, limit] = useWatch({ control, name: ['eachTap', 'unit', 'limit'] });
+export function AmountFields({ control }: ItemForm) {
+  const eachTap = useWatch({ control, name: 'eachTap' });
   return (
-    <Card>
+    <>
       <Field label="Each tap">
         <ChoiceChips control={control} name="eachTap" choices={EACH_TAP} />
       </Field>
@@ -30,6 +29,15 @@ export function AmountFields({ control }: { control: Control<ItemDraft> }) {
         placeholder="ml, mg, km"
         autoCapitalize="none"
       />
+      <LimitFields control={control} />
+    </>
+  );
+}
+
+function LimitFields({ control }: ItemForm) {
+  const [unit, limit] = useWatch({ control, name: ['unit', 'limit'] });
+  return (
+    <>
       <TextField
         control={control}
         name="limit"
@@ -45,6 +53,6 @@ export function AmountFields({ control }: { control: Control<ItemDraft> }) {
           choices={{ logs: `${limit} logs`, amount: `${limit} ${unit || 'in amount'}` }}
         />
       )}
-    </Card>
+    </>
   );
 }

@@ -8,11 +8,11 @@ import { describeStopping } from '@/lib/reminders/reminderText';
 import { countOf } from '@/lib/text/text';
 import { GroupPickerSheet } from '@/screens/app/groups/components/GroupPicker.sheet';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { changeItems, countItemLogs } from '@/services/items/item.service';
+import { changeItems, countItemLogs, moveToGroup } from '@/services/items/item.service';
 import { checkMergeable, mergeItems } from '@/services/items/merge.service';
 import { countRemindersOf } from '@/services/reminders/stopped.service';
 import { useApp } from '@/stores/useApp';
-import type { Item, ItemChanges } from '@/types/item.types';
+import type { Item } from '@/types/item.types';
 
 export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => void }) {
   const app = useApp();
@@ -22,6 +22,7 @@ export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => vo
   const confirm = useConfirm();
   const attempt = useAttempt();
   const ids = items.map((item) => item.id);
+  const count = countOf(items.length, 'item');
   const areHidden = items.every((item) => item.hidden);
 
   const run = (toast: ToastContent, action: () => void) =>
@@ -31,10 +32,11 @@ export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => vo
       toasts.show(toast);
     });
 
-  function change(verb: string, changes: ItemChanges) {
-    const stopping = changes.hidden && describeStopping(countRemindersOf(app, ids));
-    const toast = { title: `${countOf(items.length, 'item')} ${verb}`, mark: stopping || null };
-    return run(toast, () => changeItems(app, ids, changes));
+  function setHidden(hidden: boolean) {
+    const mark = hidden ? describeStopping(countRemindersOf(app, ids)) : null;
+    return run({ title: `${count} ${hidden ? 'hidden' : 'shown'}`, mark }, () =>
+      changeItems(app, ids, { hidden }),
+    );
   }
 
   async function mergeInto(target: Item) {
@@ -63,13 +65,15 @@ export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => vo
         <Button
           variant="secondary"
           label={areHidden ? 'Show' : 'Hide'}
-          onPress={() => change(areHidden ? 'shown' : 'hidden', { hidden: !areHidden })}
+          onPress={() => setHidden(!areHidden)}
         />
         <Button variant="secondary" label="Move to group" onPress={groupPicker.open} />
         <Button variant="secondary" label="Merge" onPress={() => attempt(chooseTarget)} />
       </ButtonRow>
       <SheetModal {...groupPicker}>
-        <GroupPickerSheet onPick={(groupId) => change('moved', { groupId })} />
+        <GroupPickerSheet
+          onPick={(group) => run({ title: `${count} moved` }, () => moveToGroup(app, ids, group))}
+        />
       </SheetModal>
       <SheetModal {...targetPicker}>
         <ChoiceSheet

@@ -6,7 +6,7 @@ import { listEntries } from '@/services/timeline/timeline.service';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';
 
-const SHOWN = 5;
+const SHOWN = 3;
 
 export function RecentLogs({ item }: { item: Item }) {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ export function RecentLogs({ item }: { item: Item }) {
   return (
     <Section caption="Recent logs">
       {entries.slice(0, SHOWN).map((entry) => (
-        <LogRow key={entry.id} entry={entry} />
+        <LogRow showsDate key={entry.id} entry={entry} />
       ))}
       {entries.length > SHOWN && (
         <Button

@@ -1,4 +1,3 @@
-import { finishedAt } from '@/lib/books/pace';
 import { describeLogged } from '@/lib/items/itemText';
 import { formatGap } from '@/lib/time/elapsed';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
@@ -6,7 +5,7 @@ import { useRunRoutine } from '@/screens/app/routines/hooks/useRunRoutine';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
 import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
-import { findReading } from '@/services/books/reading.service';
+import { findItemState } from '@/services/items/itemState.service';
 import { findRunningLog, resumeDuration, stopDuration } from '@/services/logs/duration.service';
 import { logItem } from '@/services/logs/logging.service';
 import { useApp } from '@/stores/useApp';
@@ -38,10 +37,9 @@ export function useItemActions() {
   }
 
   function tapBook(book: Item) {
-    const reading = findReading(app, book.id);
-    if (!reading) log(book);
-    else if (finishedAt(reading) === null) void openSheet('Page', { bookId: book.id });
-    else openItem(book);
+    const { reading, end } = findItemState(app, book.id) ?? {};
+    if (end) return openItem(book);
+    return reading ? openSheet('Page', { bookId: book.id }) : log(book);
   }
 
   function tap(item: Item) {
@@ -60,6 +58,7 @@ export function useItemActions() {
   }
 
   function hold(item: Item) {
+    if (!app.settings.getState().knowsHolding) app.settings.setState({ knowsHolding: true });
     if (item.kind === 'list') void openSheet('Mix', { listId: item.id });
     else if (item.kind === 'routine') routines.showSteps(item);
     else openItem(item);

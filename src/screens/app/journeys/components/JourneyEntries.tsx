@@ -20,18 +20,19 @@ export function JourneyEntries({ journeyId }: { journeyId: string }) {
     own.map(({ uri }) => ({ uri, name: `photo of ${formatWhen(at)}`, caption: formatWhen(at) })),
   );
 
+  const mean = average(entries.map(({ severity }) => severity));
+
   return (
     <>
       <LineCard
-        isWide
         title="Severity"
-        detail="The dashed line is the average"
+        detail="From 1 to 10"
         figure={{ label: 'Latest', value: `${last.severity}/10` }}
-        summary={`Severity went from ${first.severity} on ${formatWhen(first.at)} to ${last.severity} on ${formatWhen(last.at)}.`}
+        describe={({ at, value }) => ({ label: formatWhen(at), value: `${value}/10` })}
         axisLabels={[...new Set([first.at, last.at])].map(formatWhen)}
         points={entries.map(({ at, severity }) => ({ at, value: severity }))}
         max={10}
-        reference={average(entries.map(({ severity }) => severity))}
+        reference={{ label: `the average, ${mean.toFixed(1)}`, value: mean }}
       />
       <PhotoStrip photos={photos} />
       <RowGroup caption="Entries">

@@ -28,6 +28,7 @@ export function AddReminder() {
       <Button icon={Plus} label="Add a reminder" onPress={picker.open} />
       <SheetModal {...picker}>
         <ItemPickerSheet
+          hasRoutines
           title="Remind me of"
           onPick={({ id }) => setOwner({ itemId: id, groupId: null })}
         >

@@ -37,7 +37,7 @@ export function BuilderHead({ form }: { form: UseFormReturn<RoutineDraft> }) {
       )}
       <Card>
         <NameField control={control} name="name" iconName="icon" />
-        <GroupField control={control} name="groupId" />
+        <GroupField control={control} name="group" />
       </Card>
     </>
   );

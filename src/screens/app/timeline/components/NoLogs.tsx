@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { EmptyState, NothingFound } from '@/components/EmptyState';
+import { hasFilter } from '@/lib/logs/filter';
 import type { LogFilter } from '@/types/log.types';
 
 export function NoLogs({ filter, onClear }: { filter: LogFilter; onClear: () => void }) {
   const navigation = useNavigation();
-  if (Object.values(filter).some(Boolean)) return <NothingFound onClear={onClear} />;
+  if (hasFilter(filter)) return <NothingFound onClear={onClear} />;
 
   return (
     <EmptyState

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState } from 'react';
+import { type Dispatch, type SetStateAction, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconButton } from '@/components/Button';
@@ -12,15 +12,17 @@ interface SwipeableLogRowProps {
   entry: LogEntry;
   isSelected: boolean;
   onPress: () => void;
+  /** The log whose row is swiped open. */
+  swiped: [string | null, Dispatch<SetStateAction<string | null>>];
 }
 
-export function SwipeableLogRow({ entry, isSelected, onPress }: SwipeableLogRowProps) {
+export function SwipeableLogRow({ entry, isSelected, onPress, swiped }: SwipeableLogRowProps) {
   const { edit, remove } = useLogActions();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const [swipedId, setSwipedId] = swiped;
   const isSwiped = swipedId === entry.id;
 
-  // The list reuses a row for another log as it scrolls.
+  // Another row has opened, or the list has reused this one for another log.
   useEffect(() => {
     if (swipedId !== null && !isSwiped) swipeable.current?.close();
   }, [swipedId, isSwiped]);
@@ -35,7 +37,7 @@ export function SwipeableLogRow({ entry, isSelected, onPress }: SwipeableLogRowP
       ref={swipeable}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setSwipedId(entry.id)}
-      onSwipeableClose={() => setSwipedId(null)}
+      onSwipeableClose={() => setSwipedId((id) => (id === entry.id ? null : id))}
       renderRightActions={() => (
         <View className="w-32 flex-row items-center justify-evenly">
           {isSwiped && (

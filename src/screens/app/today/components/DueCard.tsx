@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon, IconChip } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { Tint } from '@/components/Tint';
 import { dueNow, stateOf } from '@/lib/reminders/reminderState';
 import { describeDue, describeState } from '@/lib/reminders/reminderText';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
@@ -38,9 +39,9 @@ export function DueCard({ sections }: { sections: TodaySection[] }) {
   if (rows.length === 0) return null;
 
   return (
-    <Card className="gap-2">
+    <Card className="gap-1 py-3">
       <View className="flex-row items-center justify-between">
-        <Text role="heading" variant="subtitle">
+        <Text role="heading" className="font-semibold">
           Due
         </Text>
         {due.length > MAX_SHOWN && (
@@ -73,7 +74,9 @@ function DueRow({ reminder, wasLogged }: { reminder: ReminderFacts; wasLogged: b
 
   return (
     <View className="min-h-12 flex-row flex-wrap items-center justify-end gap-2">
-      <IconChip icon={reminder.icon} />
+      <Tint color={reminder.color}>
+        <IconChip icon={reminder.icon} />
+      </Tint>
       <View className="min-w-20 flex-1">
         <Text variant="strong" numberOfLines={1}>
           {name}

@@ -1,28 +1,33 @@
 import { dequal } from 'dequal';
+import { cn } from 'heroui-native/utils';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { describeTile, type Tile } from '@/lib/today/tile';
+import { Tint } from '@/components/Tint';
+import type { Tile } from '@/lib/today/tile';
+import { describeTile } from '@/lib/today/tileText';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useStatus } from '@/stores/useApp';
 import { useClock } from '@/stores/useClock';
 import { RoutineFace } from './RoutineFace';
-import { TileFace } from './TileFace';
+import { RowFace, SuggestionFace, TileFace } from './TileFace';
+
+const FACES = { tile: TileFace, row: RowFace, routine: RoutineFace, suggestion: SuggestionFace };
 
 interface ItemTileProps {
   tile: Tile;
-  isSuggestion?: boolean;
+  face: keyof typeof FACES;
 }
 
 /**
  * Every read makes new objects, so tiles compare by content: a tap redraws only what it changed.
  */
-export const ItemTile = memo(function ItemTile({ tile, isSuggestion = false }: ItemTileProps) {
+export const ItemTile = memo(function ItemTile({ tile, face }: ItemTileProps) {
   const actions = useItemActions();
   const uses24h = useStatus('uses24h');
   const text = useClock((now) => describeTile(tile, now, uses24h));
-  const label = isSuggestion ? `${text.label}, suggested` : text.label;
-  const Face = tile.steps && !isSuggestion ? RoutineFace : TileFace;
+  const label = face === 'suggestion' ? `${text.label}, suggested` : text.label;
+  const Face = FACES[face];
   const hold = () => actions.hold(tile.item);
   const holding = Gesture.LongPress().runOnJS(true).onStart(hold).withTestId(label);
 
@@ -38,7 +43,13 @@ export const ItemTile = memo(function ItemTile({ tile, isSuggestion = false }: I
         // With a handler here, the end of a hold is not also a tap.
         onLongPress={() => {}}
       >
-        {({ pressed }) => <Face tile={tile} text={text} isPressed={pressed} />}
+        {({ pressed }) => (
+          <Tint color={tile.color}>
+            <View className={cn('grow rounded-3xl', pressed ? 'bg-default' : 'bg-surface')}>
+              <Face tile={tile} text={text} />
+            </View>
+          </Tint>
+        )}
       </Pressable>
     </GestureDetector>
   );

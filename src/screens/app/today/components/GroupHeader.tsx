@@ -1,38 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { Grid } from '@/components/Grid';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { latest } from '@/lib/collections';
 import { summarizeReminders } from '@/lib/reminders/reminderText';
 import { joinParts } from '@/lib/text/text';
 import { formatElapsed } from '@/lib/time/elapsed';
-import type { Tile } from '@/lib/today/tile';
 import type { TodaySection } from '@/services/today/today.service';
 import { useClock } from '@/stores/useClock';
-import { ItemTile } from './ItemTile';
 
-export function GroupSection({ section }: { section: TodaySection }) {
-  const draw = (tile: Tile) => <ItemTile key={tile.item.id} tile={tile} />;
-  return (
-    <View className="-mt-2">
-      <GroupHeader section={section} />
-      <View className="gap-3">
-        {section.tiles.filter(({ steps }) => steps).map(draw)}
-        <Grid>{section.tiles.filter(({ steps }) => !steps).map(draw)}</Grid>
-      </View>
-    </View>
-  );
-}
-
-function GroupHeader({ section: { name, group, lastAt, reminders } }: { section: TodaySection }) {
+export function GroupHeader({ section: { name, group, reminders } }: { section: TodaySection }) {
   const navigation = useNavigation();
-  const { silence, hasReminder, overdue } = useClock((now) => ({
-    silence: lastAt === null ? null : `silent ${formatElapsed(lastAt, now)}`,
-    ...summarizeReminders(reminders, now),
-  }));
+  const lastAt = latest(reminders.map((reminder) => reminder.lastAt));
+  const { hasReminder, overdue } = useClock((now) => summarizeReminders(reminders, now));
+  const silence = useClock((now) =>
+    hasReminder && lastAt !== null ? `silent ${formatElapsed(lastAt, now)}` : null,
+  );
 
   return (
     <Pressable
@@ -41,7 +27,8 @@ function GroupHeader({ section: { name, group, lastAt, reminders } }: { section:
         [`Group ${name}`, silence, overdue ?? (hasReminder && 'reminder set')],
         ', ',
       )}
-      className="min-h-11 flex-row items-center gap-1.5 px-2 active:opacity-60"
+      hitSlop={{ top: 10 }}
+      className="min-h-8.5 flex-row items-center gap-1.5 px-2 active:opacity-60"
       onPress={() =>
         group ? navigation.navigate('Group', { groupId: group.id }) : navigation.navigate('MyItems')
       }

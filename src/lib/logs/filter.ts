@@ -1,0 +1,3 @@
+import type { LogFilter } from '@/types/log.types';
+
+export const hasFilter = (filter: LogFilter) => Object.values(filter).some(Boolean);
