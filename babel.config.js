@@ -1,5 +1,18 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // The map's page carries Leaflet inside it, so these two files are imported as text.
-  plugins: [['inline-import', { extensions: ['/leaflet.js', '/leaflet.css'] }]],
+  // These are imported as text: Leaflet for the map's page, and two themes for the widgets.
+  plugins: [
+    [
+      'inline-import',
+      {
+        extensions: [
+          '/leaflet.js',
+          '/leaflet.css',
+          '/leaflet.markercluster.js',
+          'themes/light.css',
+          'themes/dark.css',
+        ],
+      },
+    ],
+  ],
 };

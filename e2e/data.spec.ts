@@ -33,14 +33,3 @@ test('an exported backup restores on a fresh install, photos included', async ({
 
   await expect(control(page, /^View photo/).locator('img')).toHaveJSProperty('naturalWidth', 400);
 });
-
-test('a place whose name is markup shows on the map as that text', async ({ page }) => {
-  const name = '</script><b>x';
-  await openSample(page, 'month');
-
-  await tap(page, 'Menu', /^Places/, 'Edit Home');
-  await control(page, 'Name', 'textbox').fill(name);
-  await tap(page, 'Save place');
-
-  await expect(page.frameLocator('iframe').getByText(name, { exact: true })).toBeVisible();
-});

@@ -8,29 +8,14 @@ import {
   requestWidgetUpdate,
   TextWidget,
 } from 'react-native-android-widget';
+import { type ThemeColors, WIDGET_COLORS } from '@/lib/settings/themeColors';
 import type { WidgetEntry, Widgets } from '@/types/widget.types';
 
 const LOG_ACTION = 'LOG';
 
-// A widget is drawn outside the app, where the themes' CSS cannot reach.
-const LIGHT = {
-  surface: '#ffffff',
-  chip: '#e9e9ec',
-  text: '#18181b',
-  muted: '#5f5f69',
-  accent: '#0a6b62',
-} as const;
-const DARK = {
-  surface: '#18181b',
-  chip: '#27272a',
-  text: '#fcfcfc',
-  muted: '#a6a6af',
-  accent: '#34d3bd',
-} as const;
-
 interface PartProps {
   entry: WidgetEntry;
-  colors: typeof LIGHT | typeof DARK;
+  colors: ThemeColors;
 }
 
 export const widgets: Widgets = {
@@ -38,8 +23,8 @@ export const widgets: Widgets = {
     requestWidgetUpdate({
       widgetName: 'Today',
       renderWidget: () => ({
-        light: <TodayWidget entry={entry} colors={LIGHT} />,
-        dark: <TodayWidget entry={entry} colors={DARK} />,
+        light: <TodayWidget entry={entry} colors={WIDGET_COLORS.light} />,
+        dark: <TodayWidget entry={entry} colors={WIDGET_COLORS.dark} />,
       }),
     }),
   queuedPresses: async () => [],
@@ -95,7 +80,7 @@ function LatestLogs({ entry, colors }: PartProps) {
           text={`${when}  ${name}`}
           maxLines={1}
           truncate="END"
-          style={{ fontSize: 14, color: colors.text }}
+          style={{ fontSize: 14, color: colors.foreground }}
         />
       ))}
     </FlexWidget>
@@ -118,7 +103,7 @@ function Buttons({ entry, colors }: PartProps) {
             justifyContent: 'center',
             paddingHorizontal: 8,
             borderRadius: 22,
-            backgroundColor: colors.chip,
+            backgroundColor: colors.default,
           }}
         >
           <TextWidget

@@ -10,22 +10,23 @@ import {
   tint,
 } from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
+import { WIDGET_COLORS } from '@/lib/settings/themeColors';
 import type { WidgetEntry, WidgetPress, Widgets } from '@/types/widget.types';
 
-type Props = WidgetEntry & { presses: WidgetPress[] };
+type Props = WidgetEntry & { presses: WidgetPress[]; colors: typeof WIDGET_COLORS };
 
 // This function runs in the widget's own process, from its source text. It can use its arguments
 // and the SwiftUI imports, and nothing else: no constant of ours, and no React Compiler.
 function TodayWidget(props: Props, environment: WidgetEnvironment) {
   'widget';
-  const isDark = environment.colorScheme === 'dark';
-  const accent = isDark ? '#34d3bd' : '#0a6b62';
-  const small = [font({ size: 13 }), foregroundStyle(isDark ? '#a6a6af' : '#5f5f69')];
-
-  const ground = containerBackground(isDark ? '#18181b' : '#ffffff', 'widget');
-
   // The gallery's placeholder, and a widget added before the app has run, get no props.
-  if (!props.buttons) return <Text modifiers={[ground, foregroundStyle(accent)]}>Open Awhile</Text>;
+  if (!props.colors)
+    return <Text modifiers={[containerBackground('clear', 'widget')]}>Open Awhile</Text>;
+
+  const colors = props.colors[environment.colorScheme === 'dark' ? 'dark' : 'light'];
+  const accent = colors.accent;
+  const small = [font({ size: 13 }), foregroundStyle(colors.muted)];
+  const ground = containerBackground(colors.surface, 'widget');
 
   return (
     <VStack alignment="leading" spacing={6} modifiers={[ground, tint(accent), lineLimit(1)]}>
@@ -38,7 +39,10 @@ function TodayWidget(props: Props, environment: WidgetEnvironment) {
         </VStack>
         <VStack alignment="leading" spacing={2}>
           {props.latest.map((log, index) => (
-            <Text key={index} modifiers={[font({ size: 14 })]}>{`${log.when}  ${log.name}`}</Text>
+            <HStack key={index} spacing={6}>
+              <Text modifiers={[font({ size: 14 })]}>{log.name}</Text>
+              <Text modifiers={small} date={new Date(log.at)} dateStyle="relative" />
+            </HStack>
           ))}
         </VStack>
         <Spacer />
@@ -78,7 +82,10 @@ const widget = createWidget('Today', TodayWidget);
 export const widgets: Widgets = {
   show: async (timeline) =>
     widget.updateTimeline(
-      timeline.map((entry) => ({ date: new Date(entry.from), props: { ...entry, presses: [] } })),
+      timeline.map((entry) => ({
+        date: new Date(entry.from),
+        props: { ...entry, presses: [], colors: WIDGET_COLORS },
+      })),
     ),
   queuedPresses: async () => (await widget.getTimeline()).flatMap(({ props }) => props.presses),
   onWake: () => {},

@@ -4,7 +4,7 @@ export interface WidgetEntry {
   /** Such as "logs on Mon". It names the day, because Android may redraw half an hour late. */
   countLabel: string;
   count: number;
-  latest: { name: string; when: string }[];
+  latest: { name: string; at: number; when: string }[];
   sleep?: { wokeAt: number; awakeSince: string; slept: string };
   buttons: { itemId: string; name: string }[];
   /** False when a button only opens the app. */

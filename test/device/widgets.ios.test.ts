@@ -2,6 +2,7 @@ import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { createWidget } from 'expo-widgets';
 import { runInNewContext } from 'node:vm';
 import { widgets } from '@/device/widgets';
+import { WIDGET_COLORS } from '@/lib/settings/themeColors';
 import { WIDGET_ENTRY } from '../support/widgetEntry';
 
 jest.mock('expo-widgets', () => {
@@ -34,12 +35,15 @@ function draw(props) {
 }
 
 test('the widget draws the count, the latest logs and sleep', () => {
-  const texts = draw({ ...WIDGET_ENTRY, presses: [] }).filter(({ type }) => type === 'Text');
+  const texts = draw({ ...WIDGET_ENTRY, colors: WIDGET_COLORS, presses: [] }).filter(
+    ({ type }) => type === 'Text',
+  );
 
   expect(texts.map(({ children, dateStyle }) => children ?? dateStyle)).toEqual([
     '4',
     'logs on Mon',
-    '11:00  Coffee',
+    'Coffee',
+    'relative',
     'Slept 7h 30m · Awake',
     'relative',
   ]);
@@ -64,7 +68,7 @@ test('a press on a later entry of the timeline is queued for the app', async () 
 });
 
 test('without Super Fast Log, a button only opens the app', () => {
-  const parts = draw({ ...WIDGET_ENTRY, presses: [], buttonsLog: false });
+  const parts = draw({ ...WIDGET_ENTRY, colors: WIDGET_COLORS, presses: [], buttonsLog: false });
 
   expect(parts.filter(({ label }) => label)).toEqual([
     { type: 'Link', label: 'Coffee', destination: 'awhile://' },

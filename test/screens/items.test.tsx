@@ -96,6 +96,21 @@ test('a new list is created with its members, and logs nothing', async () => {
   expect(countRows(app, 'listMembers')).toBe(1);
 });
 
+test('a group made in a form that is discarded is not kept', async () => {
+  const app = createTestApp();
+  await openApp(app);
+  await press('Quick Log');
+  await press('New list');
+  await press('Group, No group');
+  await fill('New group', 'Treats');
+  await press('Create group');
+
+  await press('Back');
+  await press('Discard');
+
+  expect(countRows(app, 'groups')).toBe(0);
+});
+
 test('a sixth member opens the paywall on the free plan', async () => {
   const app = createTestApp();
   addList(app, 'Letters', [...'abcde']);
@@ -123,8 +138,8 @@ describe('My items', () => {
 
     await press('Hide');
 
-    expect(text('no logs yet · Hidden')).toBeOnTheScreen();
-    expect(text('4h 0m ago · Hidden')).toBeOnTheScreen();
+    expect(text('Drinks · no logs yet · Hidden')).toBeOnTheScreen();
+    expect(text('Drinks · 4h 0m ago · Hidden')).toBeOnTheScreen();
   });
 
   test('moves many items to a new group', async () => {

@@ -59,6 +59,26 @@ describe('"Also ask where"', () => {
     expect(placeNames(app)).toEqual(['Home']);
   });
 
+  test('asks "Is it Gym?" on a rough fix, and the toast names the place', async () => {
+    const app = await tapCoffee((fresh) => addPlace(fresh, 'Gym'));
+    app.device.locator.fix.accuracyM = 120;
+
+    await press('Log here');
+    await press('Is it Gym?');
+
+    expect([text('Logged Coffee'), text('Gym')]).not.toContain(null);
+  });
+
+  test('still offers Undo when a place is picked after "Log here" failed', async () => {
+    const app = await tapCoffee((fresh) => addPlace(fresh, 'Home'));
+    app.device.locator.getFix = () => Promise.reject(new Error('No signal'));
+    await press('Log here');
+
+    await press('Home');
+
+    expect(button('Undo')).toBeOnTheScreen();
+  });
+
   test('offers a new place anywhere else', async () => {
     const app = await tapCoffee();
 
@@ -70,10 +90,10 @@ describe('"Also ask where"', () => {
     expect(placeNames(app)).toEqual(['Bakery']);
   });
 
-  test('hides "Log here" when location is denied', async () => {
+  test('says why there is no "Log here" when location is denied', async () => {
     await tapCoffee((fresh) => (fresh.device.locator.isAllowed = false));
 
-    expect(button('Log here')).toBeNull();
+    expect(text(/needs location/)).toBeOnTheScreen();
   });
 
   test('asks once for a routine, and places only the steps that ask', async () => {

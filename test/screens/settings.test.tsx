@@ -1,4 +1,5 @@
 import { Uniwind } from 'uniwind';
+import { searchSettings } from '@/screens/app/settings/settingsList';
 import { addItem } from '@/services/items/item.service';
 import {
   fill,
@@ -82,7 +83,6 @@ describe('the paywall', () => {
     await openFromMenu('Stats');
 
     await press('Get Pro for $14.99 a year');
-    await press(/^Stats/);
 
     expect(heading('Stats')).toBeOnTheScreen();
   });
@@ -117,4 +117,14 @@ describe('the paywall', () => {
 
     expect(text(/waiting for approval/)).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['restore purchase', 'Plan'],
+  ['cancel subscription', 'Plan'],
+  ['notification settings', 'Notifications'],
+  ['forest', 'Theme'],
+  ['bckp', 'Back up now'],
+])('searching for "%s" finds %s first', (query, title) => {
+  expect(searchSettings(query)[0].title).toBe(title);
 });

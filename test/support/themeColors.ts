@@ -1,9 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { colorsIn } from '@/lib/settings/themeColors';
 
-/** The plain colours in a theme's CSS file, by name. */
-export function readThemeColors(theme) {
-  const css = readFileSync(`src/assets/themes/${theme}.css`, 'utf8');
-  return Object.fromEntries(
-    [...css.matchAll(/--([\w-]+): (#\w+);/g)].map((match) => match.slice(1)),
-  );
-}
+export const readThemeColors = (theme) =>
+  colorsIn(readFileSync(`src/assets/themes/${theme}.css`, 'utf8'));

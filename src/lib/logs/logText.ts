@@ -9,11 +9,12 @@ export function describeGap({ at, previousAt }: Log): string | null {
 }
 
 /** For the toast: "400 mg · +3h 40m since previous". */
-export function describeNewLog(log: Log): string {
+export function describeNewLog(log: LogEntry): string {
   const { amount, unit, scale } = log;
   return joinParts([
     amount !== null && formatAmount(amount, unit),
     scale !== null && `${scale}/10`,
+    log.placeName,
     describeGap(log),
   ]);
 }

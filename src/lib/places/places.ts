@@ -13,13 +13,13 @@ function metresBetween(a: Coordinates, b: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine(b.lat - a.lat) + east));
 }
 
-/**
- * The nearest pinned place whose radius holds the fix. A fix coarser than the radius proves
- * nothing.
- */
-export function placeAt(fix: Fix, places: Place[]): Place | undefined {
-  return places
-    .filter(({ pinned, radiusM }) => pinned && fix.accuracyM <= radiusM)
-    .filter((place) => metresBetween(fix, place) <= place.radiusM)
-    .sort((a, b) => metresBetween(fix, a) - metresBetween(fix, b))[0];
+/** The nearest pinned place that the fix may be at. A fix coarser than its radius proves nothing. */
+export function placeNear(fix: Fix, places: Place[]): { place?: Place; isSure: boolean } {
+  const possible = places
+    .filter((place) => place.pinned && metresBetween(fix, place) <= place.radiusM + fix.accuracyM)
+    .sort((a, b) => metresBetween(fix, a) - metresBetween(fix, b));
+  const sure = possible.find(
+    (place) => Math.max(fix.accuracyM, metresBetween(fix, place)) <= place.radiusM,
+  );
+  return { place: sure ?? possible[0], isSure: sure !== undefined };
 }

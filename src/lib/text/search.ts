@@ -39,10 +39,11 @@ function countTypos(query: string, text: string): number {
   return total;
 }
 
-/** Two edits would turn a very short word into any other. */
+/** Two edits would turn a very short word into any other. Four letters with no vowel are no word, but a longer one's. */
 function allowedEdits(typed: string): number {
   if (typed.length <= 2) return 0;
-  return typed.length <= 4 ? 1 : 2;
+  const isShorthand = /^[b-df-hj-np-tv-xz]{4}$/.test(typed);
+  return typed.length <= 4 && !isShorthand ? 1 : 2;
 }
 
 /** The edit distance from `typed` to the closest prefix of `word`. A swap is one edit. */

@@ -8,10 +8,12 @@ import {
   updateJourney,
   updateJourneyEntry,
 } from '@/db/journey.queries';
+import { Refusal } from '@/lib/errors/refusal';
 import { MAX_CHECK_IN_HOURS } from '@/lib/limits';
 import { checkNotInFuture } from '@/lib/logs/logTimes';
 import { parseWholeNumber } from '@/lib/text/numbers';
 import { parseName, parseNote } from '@/lib/text/text';
+import { dayOf } from '@/lib/time/day';
 import { commit } from '@/services/commit';
 import { commitWithPhotos, listPhotos } from '@/services/photos/photo.service';
 import { requirePro } from '@/services/pro/plan.service';
@@ -45,6 +47,8 @@ export function saveJourney(
 ): string {
   requirePro(app, 'journeys');
   checkNotInFuture({ startedAt }, app.now());
+  if (journeyId)
+    checkStartsFirst(startedAt, selectJourneyEntries(app.db, journeyId)[0]?.at, 'startedAt');
   const id = journeyId ?? app.device.newId();
   const fields = {
     startedAt,
@@ -90,6 +94,11 @@ export function newEntryDraft(app: AppRuntime, journeyId: string): EntryDraft {
 export function saveJourneyEntry(app: AppRuntime, { entryId, photos, ...draft }: EntryDraft): void {
   requirePro(app, 'journeys');
   checkNotInFuture({ at: draft.at }, app.now());
+  checkStartsFirst(
+    listJourneys(app).find(({ id }) => id === draft.journeyId)?.startedAt,
+    draft.at,
+    'at',
+  );
   const entry = { ...draft, id: entryId ?? app.device.newId(), note: parseNote(draft.note) };
 
   commitWithPhotos(app, photos, () => {
@@ -101,4 +110,14 @@ export function saveJourneyEntry(app: AppRuntime, { entryId, photos, ...draft }:
 
 export function removeJourneyEntry(app: AppRuntime, id: string): void {
   commit(app, () => deleteJourneyEntry(app.db, id));
+}
+
+function checkStartsFirst(
+  startedAt: number | undefined,
+  entryAt: number | undefined,
+  field: string,
+): void {
+  if (startedAt !== undefined && entryAt !== undefined && dayOf(entryAt, 0) < dayOf(startedAt, 0)) {
+    throw new Refusal('An entry can’t be from before its journey’s start.', field);
+  }
 }

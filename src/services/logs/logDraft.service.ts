@@ -17,6 +17,7 @@ import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
 import type { Log, LogDetails, LogTarget } from '@/types/log.types';
 import type { PhotoDraft } from '@/types/photo.types';
+import type { Coordinates } from '@/types/place.types';
 import { changeLog, getLog, logItem, unitFor } from './logging.service';
 
 /** A log as the editor holds it. One that is being added has no id. */
@@ -37,6 +38,8 @@ export interface LogDraft {
   scale: number | null;
   note: string;
   placeId: string | null;
+  /** The position that a log keeps when its place is deleted. */
+  spot: Coordinates | null;
   photos: PhotoDraft[];
 }
 
@@ -62,6 +65,7 @@ export function newLogDraft(app: AppRuntime, itemId: string, at: number): LogDra
     scale: null,
     note: '',
     placeId: null,
+    spot: null,
     photos: [],
   };
 }
@@ -84,6 +88,10 @@ export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
     scale: log.scale,
     note: log.note ?? '',
     placeId: log.placeId,
+    spot:
+      log.placeId === null && log.lat !== null && log.lng !== null
+        ? { lat: log.lat, lng: log.lng }
+        : null,
     photos: listPhotos(app, { kind: 'log', id: logId }),
   };
 }
@@ -91,6 +99,7 @@ export function getLogDraft(app: AppRuntime, logId: string): LogDraft {
 export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
   const { logId, itemId, endAt } = draft;
   const saved = logId ? getLog(app, logId) : undefined;
+  const keepsPosition = draft.placeId === saved?.placeId && (draft.placeId ?? draft.spot) !== null;
   const changes: LogDetails = {
     at: draft.at,
     offsetMin: draft.awayOffsetMin ?? offsetAt(draft.at),
@@ -102,7 +111,7 @@ export function saveLogDraft(app: AppRuntime, draft: LogDraft): void {
     amount: parseDecimal(draft.amount, 'amount'),
     scale: draft.scale,
     note: parseNote(draft.note),
-    ...(draft.placeId !== saved?.placeId && atPlace(app, draft.placeId)),
+    ...(!keepsPosition && atPlace(app, draft.placeId)),
   };
 
   commitWithPhotos(app, draft.photos, () => {

@@ -1,9 +1,9 @@
 import { withTimeout } from '@/lib/async/timeout';
 import { Refusal } from '@/lib/errors/refusal';
-import { MAP_OFFLINE, MAP_TIMEOUT_MS, placeAt } from '@/lib/places/places';
+import { MAP_OFFLINE, MAP_TIMEOUT_MS, placeNear } from '@/lib/places/places';
 import { tidy } from '@/lib/text/text';
 import type { AppRuntime } from '@/types/app.types';
-import type { Fix, FoundAddress, Place } from '@/types/place.types';
+import type { Fix, FoundAddress } from '@/types/place.types';
 import { listPlaces } from './place.service';
 
 const FIX_TIMEOUT_MS = 10_000;
@@ -14,14 +14,16 @@ const SEARCH_OBSTACLES = {
   noGeocoder: 'This phone can’t search addresses. Drop a pin instead.',
 };
 
+export type Here = { fix: Fix } & ReturnType<typeof placeNear>;
+
 /** For "Log here": where the phone is, and the pinned place there if there is one. */
-export async function findHere(app: AppRuntime): Promise<{ fix: Fix; place?: Place } | 'denied'> {
+export async function findHere(app: AppRuntime): Promise<Here | 'denied' | 'notFound'> {
   const { locator } = app.device;
   if (!(await locator.requestAccess())) return 'denied';
 
   const fix = await withTimeout(FIX_TIMEOUT_MS, locator.getFix()).catch(() => null);
-  if (!fix) throw new Refusal('Your location couldn’t be found. Pick a place instead.');
-  return { fix, place: placeAt(fix, listPlaces(app)) };
+  if (!fix) return 'notFound';
+  return { fix, ...placeNear(fix, listPlaces(app)) };
 }
 
 export async function searchAddress(app: AppRuntime, text: string): Promise<FoundAddress[]> {

@@ -6,11 +6,12 @@ import {
   selectSpots,
   updatePlace,
 } from '@/db/place.queries';
+import { Refusal } from '@/lib/errors/refusal';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '@/lib/limits';
 import type { MapPin } from '@/lib/places/mapPage';
 import { DEFAULT_RADIUS_M } from '@/lib/places/places';
 import { parseWholeNumber } from '@/lib/text/numbers';
-import { parseName } from '@/lib/text/text';
+import { findByName, parseName } from '@/lib/text/text';
 import { commit } from '@/services/commit';
 import { changeLog } from '@/services/logs/logging.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -49,6 +50,16 @@ export function savePlace(app: AppRuntime, { placeId, radius, ...draft }: PlaceD
     name: parseName(draft.name),
     radiusM: parseWholeNumber(radius, MIN_RADIUS_M, MAX_RADIUS_M, 'radius'),
   };
+  const twin = findByName(
+    listPlaces(app).filter(({ id }) => id !== placeId),
+    place.name,
+  );
+  if (twin && place.name !== findPlace(app, placeId)?.name) {
+    throw new Refusal(
+      `You already have a place called “${twin.name}”. Pick that, or use another name.`,
+      'name',
+    );
+  }
   commit(app, () => (placeId ? updatePlace(app.db, place) : insertPlace(app.db, place)));
   return place;
 }

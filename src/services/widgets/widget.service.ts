@@ -47,6 +47,7 @@ export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEnt
       countLabel: `${count === 1 ? 'log' : 'logs'} on ${format(dateOf(day), 'EEE')}`,
       latest: latest.map(({ itemName, at, localAt, offsetMin }) => ({
         name: itemName,
+        at,
         when:
           dayLived(app, localAt) === day
             ? formatClock(at, uses24h, offsetMin)

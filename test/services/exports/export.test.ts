@@ -93,7 +93,7 @@ describe('the AI export', () => {
 
   test('has a line for each log of the period, under its day', async () => {
     expect(await exportWeek()).toMatch(
-      /\n## 2027-03-04 Thu\n- 08:00 "Coffee" · Home · "Strong # Heading"$/,
+      /\n## 2027-03-04 Thu\n- 08:00 “Coffee” · “Home”\n {2}\| Strong\n {2}\| # Heading$/,
     );
   });
 

@@ -1,3 +1,4 @@
+import { updateMember } from '@/db/list.queries';
 import { ProRequired } from '@/lib/errors/refusal';
 import { describeDetails } from '@/lib/logs/logText';
 import { addItem, findItem } from '@/services/items/item.service';
@@ -6,7 +7,7 @@ import { listMembers, logMix, setMembers } from '@/services/lists/list.service';
 import { logItem } from '@/services/logs/logging.service';
 import { getSteps } from '@/services/routines/step.service';
 import { listEntries } from '@/services/timeline/timeline.service';
-import { addList, addMorning } from '../../support/fixtures';
+import { addList, addMorning, logAt } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';
 
 test('the target takes the logs and keeps its own settings, and the source is deleted', () => {
@@ -116,4 +117,27 @@ test('merged logs keep their own units', () => {
   mergeItems(app, water.id, [tap.id]);
 
   expect(listEntries(app).map(describeDetails)).toEqual(['2 cups', '250 ml']);
+});
+
+test('moved logs follow the target’s cooldown', () => {
+  const app = createTestApp({ now: '2027-03-01T18:00' });
+  const coffee = addItem(app, { name: 'Coffee', cooldownMin: 120 });
+  const espresso = addItem(app, { name: 'Espresso', cooldownMin: 720 });
+  logAt(app, coffee, '2027-03-01T08:00');
+  logAt(app, espresso, '2027-03-01T17:00');
+
+  mergeItems(app, coffee.id, [espresso.id]);
+
+  expect(listEntries(app)[0].early).toBe(false);
+});
+
+test('a mix of two members with one name merges into one part', () => {
+  const app = createTestApp();
+  const fruit = addList(app, 'Fruit', ['Apple', 'Pear']);
+  logMix(app, fruit.id, { [fruit.ids.Apple]: '1', [fruit.ids.Pear]: '2' });
+  updateMember(app.db, fruit.ids.Pear, { name: 'Apple' });
+
+  mergeItems(app, addList(app, 'Snack', ['Apple']).id, [fruit.id]);
+
+  expect(listEntries(app).map(describeDetails)).toEqual(['Apple × 3']);
 });

@@ -8,7 +8,7 @@ import {
 import { addEntry, addJourney, newPhoto } from '../../support/fixtures';
 import { firedAt, nextAlert, runUntil } from '../../support/reminders';
 import { createTestApp } from '../../support/testApp';
-import { at } from '../../support/time';
+import { at, DAY } from '../../support/time';
 
 async function startJourney() {
   const app = createTestApp({ now: '2027-03-01T08:00', plan: 'pro' });
@@ -84,4 +84,12 @@ test('deleting a journey deletes its photos’ files', async () => {
   await app.settled();
 
   expect(app.device.files.list('photos')).toEqual([]);
+});
+
+test('an entry from before the start is refused', async () => {
+  const { app, rash } = await startJourney();
+
+  expect(() => addEntry(app, rash, { at: app.now() - 365 * DAY })).toThrow(
+    'before its journey’s start',
+  );
 });

@@ -1,10 +1,10 @@
 import { addItem } from '@/services/items/item.service';
-import { logItem } from '@/services/logs/logging.service';
+import { getLog, logItem } from '@/services/logs/logging.service';
 import { findHere, searchAddress } from '@/services/places/locate.service';
 import { atPlace, getLogPins, listPlaceVisits, removePlace } from '@/services/places/place.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import { HOME } from '../../fakes/locator';
-import { addPlace } from '../../support/fixtures';
+import { addPlace, editLog } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';
 
 const metresNorth = (metres) => ({ lat: HOME.lat + metres / 111_195 });
@@ -40,12 +40,12 @@ describe('"Log here"', () => {
     expect((await findHere(app)).place).toMatchObject({ name: 'Home' });
   });
 
-  test('matches no place on a fix that is coarser than its radius', async () => {
+  test('is not sure of a place on a fix that is coarser than its radius', async () => {
     const app = createTestApp();
     addPlace(app, 'Home', { radiusM: 100 });
     app.device.locator.fix.accuracyM = 101;
 
-    expect((await findHere(app)).place).toBeUndefined();
+    expect(await findHere(app)).toMatchObject({ place: { name: 'Home' }, isSure: false });
   });
 
   test('says so when location is denied', async () => {
@@ -60,20 +60,20 @@ describe('"Log here"', () => {
     const { locator } = app.device;
     locator.getFix = () => new Promise((resolve) => setTimeout(resolve, 9900, locator.fix));
 
-    const outcome = findHere(app).catch((error) => error.message);
+    const outcome = findHere(app);
     await jest.advanceTimersByTimeAsync(9900);
 
-    expect(await outcome).toEqual({ fix: locator.fix });
+    expect(await outcome).toMatchObject({ fix: locator.fix });
   });
 
   test('gives up after 10 seconds', async () => {
     const app = createTestApp();
     app.device.locator.getFix = never;
 
-    const outcome = findHere(app).catch((error) => error.message);
+    const outcome = findHere(app);
     await jest.advanceTimersByTimeAsync(10_000);
 
-    expect(await outcome).toMatch('couldn’t be found');
+    expect(await outcome).toBe('notFound');
   });
 });
 
@@ -116,4 +116,25 @@ test('the logs of a deleted place stay, under a pin of their own', () => {
   removePlace(app, home.id);
 
   expect(listEntries(app, getLogPins(app)[0].filter)).toHaveLength(2);
+});
+
+test('a second place of the same name is pointed out', () => {
+  const app = createTestApp();
+  addPlace(app, 'Gym');
+
+  expect(() => addPlace(app, ' gym')).toThrow('already have a place called “Gym”');
+});
+
+test.each([
+  [{ note: 'Legs' }, HOME.lat],
+  [{ spot: null }, null],
+])('after its place is deleted, a log edited with %j has the latitude %s', (changes, lat) => {
+  const app = createTestApp();
+  const gym = addPlace(app, 'Gym');
+  const log = logItem(app, addItem(app, { name: 'Workout' }).id, atPlace(app, gym.id));
+  removePlace(app, gym.id);
+
+  editLog(app, log, changes);
+
+  expect(getLog(app, log.id).lat).toBe(lat);
 });

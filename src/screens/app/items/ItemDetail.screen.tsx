@@ -1,12 +1,12 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { IconButton } from '@/components/Button';
 import { Page } from '@/layouts/Page.layout';
-import { useProGate } from '@/screens/app/pro/hooks/useProGate';
 import { RemindersSection } from '@/screens/app/reminders/components/RemindersSection';
 import { RecentDaysChart } from '@/screens/app/stats/components/ItemCharts';
 import { SummaryCard } from '@/screens/app/stats/components/SummaryCard';
 import { Deleted } from '@/screens/shared/components/Deleted';
 import { ItemTint } from '@/screens/shared/components/ItemTint';
+import { useProGate } from '@/screens/shared/hooks/useProGate';
 import { findItem } from '@/services/items/item.service';
 import { isDailyHabit } from '@/services/stats/stats.service';
 import { useSetting } from '@/stores/useApp';

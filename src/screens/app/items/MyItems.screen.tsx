@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
 import { toggle } from '@/lib/collections';
 import { describeItem } from '@/lib/items/itemText';
+import { joinParts } from '@/lib/text/text';
 import { useOpenItem } from '@/screens/shared/hooks/useOpenItem';
 import { listGroups } from '@/services/groups/group.service';
 import { searchItems } from '@/services/items/item.service';
@@ -40,7 +41,10 @@ export function MyItemsScreen() {
             key={activity.item.id}
             chip={activity.item.icon}
             title={activity.item.name}
-            detail={describeItem(activity, now)}
+            detail={joinParts([
+              groups.find(({ id }) => id === activity.item.groupId)?.name,
+              describeItem(activity, now),
+            ])}
             value={ids.includes(activity.item.id)}
             onChange={() => setIds(toggle(ids, activity.item.id))}
             aside={

@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { SheetModal } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup, Section } from '@/components/Section';
-import { Hint } from '@/components/Text';
 import { Page } from '@/layouts/Page.layout';
 import { countOf, joinParts } from '@/lib/text/text';
 import {
@@ -37,11 +36,11 @@ export function PlacesScreen() {
       <Section>
         <PinMap
           className="h-64"
+          hint="Tap the map to drop a pin."
           pins={pinned.map((place) => ({ ...place, label: place.name }))}
           onPinPress={edit}
           onDrop={create}
         />
-        <Hint>Tap the map to drop a pin.</Hint>
       </Section>
       <RowGroup caption="Pinned">{pinned.map(toRow)}</RowGroup>
       <RowGroup caption="Not pinned">{places.filter((place) => !place.pinned).map(toRow)}</RowGroup>

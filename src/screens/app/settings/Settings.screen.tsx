@@ -3,19 +3,14 @@ import { NothingFound } from '@/components/EmptyState';
 import { SearchField } from '@/components/fields/SearchField';
 import { RowGroup } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
-import { search } from '@/lib/text/search';
 import { TransferProgress } from '@/screens/app/backups/components/TransferProgress';
 import { useStatus } from '@/stores/useApp';
-import { SETTINGS } from './settingsList';
+import { searchSettings, SETTINGS } from './settingsList';
 
 export function SettingsScreen() {
   const [text, setText] = useState('');
   const transfer = useStatus('transfer');
-  const matches = search(
-    Object.values(SETTINGS).flat(),
-    text,
-    ({ title, keywords }) => `${title} ${keywords}`,
-  );
+  const matches = searchSettings(text);
 
   return (
     <Page title="Settings" footer={transfer && <TransferProgress {...transfer} />}>

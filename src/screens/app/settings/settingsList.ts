@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import { THEME_NAMES } from '@/lib/settings/themes';
+import { search } from '@/lib/text/search';
 import { ErrorLogRow, PrivacyRow } from './components/AboutRows';
 import { BackupFolderRow, BackUpRow, EarlierBackupsRow, RestoreRow } from './components/BackupRows';
 import { ExportBackupRow, ExportCsvRow, ExportForAiRow } from './components/ExportRows';
@@ -16,14 +18,26 @@ interface Setting extends SettingProps {
 /** Every setting, under its caption. */
 export const SETTINGS: Record<string, Setting[]> = {
   General: [
-    { title: 'Plan', keywords: 'pro free slots subscription purchase upgrade', Row: PlanRow },
+    {
+      title: 'Plan',
+      keywords: 'pro free slots upgrade manage cancel subscription restore purchases',
+      Row: PlanRow,
+    },
     { title: 'My day starts at', keywords: 'midnight late bedtime hour', Row: DayStartRow },
-    { title: 'Notifications', keywords: 'reminders alerts permission', Row: NotificationsRow },
+    {
+      title: 'Notifications',
+      keywords: 'notification settings reminders alerts permission',
+      Row: NotificationsRow,
+    },
     { title: 'Sleep', keywords: 'health awake', Row: SleepRow },
     { title: 'Super Fast Log', keywords: 'widget button quick', Row: SuperFastLogRow },
   ],
   Look: [
-    { title: 'Theme', keywords: 'look appearance colors light dark mode', Row: ThemeRow },
+    {
+      title: 'Theme',
+      keywords: `look appearance colors colours dark mode ${THEME_NAMES.join(' ')}`,
+      Row: ThemeRow,
+    },
     { title: 'Follow my phone', keywords: 'theme system automatic dark mode', Row: FollowPhoneRow },
   ],
   Backups: [
@@ -46,3 +60,11 @@ export const SETTINGS: Record<string, Setting[]> = {
     { title: 'Error log', keywords: 'problem bug report support', Row: ErrorLogRow },
   ],
 };
+
+export function searchSettings(text: string): Setting[] {
+  return search(
+    Object.values(SETTINGS).flat(),
+    text,
+    ({ title, keywords }) => `${title} ${keywords}`,
+  );
+}

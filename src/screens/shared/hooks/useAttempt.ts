@@ -3,7 +3,7 @@ import { explainFailure } from '@/lib/errors/failure';
 import { ProRequired, Refusal } from '@/lib/errors/refusal';
 import { recordError } from '@/services/errors/errorLog.service';
 import { useApp } from '@/stores/useApp';
-import { useOpenSheet } from './useOpenSheet';
+import { useProGate } from './useProGate';
 
 interface AttemptOptions {
   /** What to say has failed, for anything but saving. */
@@ -18,10 +18,9 @@ interface AttemptOptions {
 export function useAttempt() {
   const app = useApp();
   const toasts = useToasts();
-  const openSheet = useOpenSheet();
+  const withPro = useProGate();
 
   function report(error: unknown, { failure = 'That wasn’t saved', onRefusal }: AttemptOptions) {
-    if (error instanceof ProRequired) return openSheet('Paywall', { feature: error.feature });
     if (error instanceof Refusal) {
       return onRefusal ? onRefusal(error) : toasts.show({ isError: true, title: error.message });
     }
@@ -29,11 +28,15 @@ export function useAttempt() {
     return toasts.show({ isError: true, title: failure, detail: explainFailure(error) });
   }
 
-  return async function attempt(action: () => unknown, options: AttemptOptions = {}) {
+  return async function attempt(
+    action: () => unknown,
+    options: AttemptOptions = {},
+  ): Promise<void> {
     try {
       await action();
     } catch (error) {
-      void report(error, options);
+      if (error instanceof ProRequired) void withPro(error.feature, () => attempt(action, options));
+      else void report(error, options);
     }
   };
 }

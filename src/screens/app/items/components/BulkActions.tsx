@@ -4,6 +4,7 @@ import { useConfirm } from '@/components/overlays/confirm';
 import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import type { ToastContent } from '@/components/overlays/ToastCard';
 import { useToasts } from '@/components/overlays/useToasts';
+import { Text } from '@/components/Text';
 import { describeStopping } from '@/lib/reminders/reminderText';
 import { countOf } from '@/lib/text/text';
 import { GroupPickerSheet } from '@/screens/app/groups/components/GroupPicker.sheet';
@@ -61,6 +62,12 @@ export function BulkActions({ items, onDone }: { items: Item[]; onDone: () => vo
 
   return (
     <>
+      <Text
+        role="status"
+        variant="strong"
+        numberOfLines={1}
+        className="px-2"
+      >{`${items.length} selected: ${items.map(({ name }) => name).join(', ')}`}</Text>
       <ButtonRow>
         <Button
           variant="secondary"

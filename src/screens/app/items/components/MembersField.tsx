@@ -6,7 +6,7 @@ import { Button, IconButton } from '@/components/Button';
 import { Field } from '@/components/fields/Field';
 import { Input } from '@/components/fields/Input';
 import { FREE_LIST_MEMBERS } from '@/lib/pro/slots';
-import { useProGate } from '@/screens/app/pro/hooks/useProGate';
+import { useProGate } from '@/screens/shared/hooks/useProGate';
 import type { ItemDraft } from '@/services/items/itemDraft.service';
 import { listRenamedMembers } from '@/services/lists/list.service';
 import { useRead } from '@/stores/useRead';

@@ -5,9 +5,9 @@ import { Button } from '@/components/Button';
 import { Hint } from '@/components/Text';
 import { DEFAULT_RADIUS_M } from '@/lib/places/places';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { findHere } from '@/services/places/locate.service';
+import { findHere, type Here } from '@/services/places/locate.service';
 import { useApp } from '@/stores/useApp';
-import type { Coordinates, Fix, Place } from '@/types/place.types';
+import type { Coordinates, Place } from '@/types/place.types';
 
 interface LogHereButtonProps {
   onFound: (place: Place) => void;
@@ -17,15 +17,14 @@ interface LogHereButtonProps {
 export function LogHereButton({ onFound, onNew }: LogHereButtonProps) {
   const app = useApp();
   const attempt = useAttempt();
-  const [isDenied, setIsDenied] = useState(false);
   const [isLocating, setIsLocating] = useState(false);
-  const [unmatched, setUnmatched] = useState<Fix | null>(null);
+  const [here, setHere] = useState<Awaited<ReturnType<typeof findHere>>>();
   // A fix that arrives after the picker has closed must not overrule what the user did.
   const isWanted = useRef(true);
 
   useEffect(() => {
     isWanted.current = true;
-    void app.device.locator.isDenied().then(setIsDenied);
+    void app.device.locator.isDenied().then((isDenied) => isDenied && setHere('denied'));
     return () => void (isWanted.current = false);
   }, [app]);
 
@@ -33,35 +32,52 @@ export function LogHereButton({ onFound, onNew }: LogHereButtonProps) {
     setIsLocating(true);
     await attempt(
       async () => {
-        const here = await findHere(app);
-        if (here === 'denied') setIsDenied(true);
-        else if (!here.place) setUnmatched(here.fix);
-        else if (isWanted.current) onFound(here.place);
+        const found = await findHere(app);
+        if (typeof found === 'string' || !found.place || !found.isSure) setHere(found);
+        else if (isWanted.current) onFound(found.place);
       },
       { failure: 'Your location couldn’t be found' },
     );
     setIsLocating(false);
   }
 
-  if (isDenied) return null;
-  if (!unmatched) {
+  const idleLabel = here ? 'Try again' : 'Log here';
+  if (here === 'denied')
     return (
+      <Hint>“Log here” needs location, which is off for Awhile in your phone’s settings.</Hint>
+    );
+  return (
+    <>
+      {here === 'notFound' && <Hint>Your location couldn’t be found. Pick a place instead.</Hint>}
+      {typeof here === 'object' && <Unsure here={here} onFound={onFound} onNew={onNew} />}
       <Button
+        variant={here ? 'secondary' : 'primary'}
         icon={LocateFixed}
-        label={isLocating ? 'Finding you…' : 'Log here'}
+        label={isLocating ? 'Finding you…' : idleLabel}
         isDisabled={isLocating}
         onPress={locate}
       />
-    );
-  }
+    </>
+  );
+}
+
+function Unsure({ here: { fix, place }, onFound, onNew }: LogHereButtonProps & { here: Here }) {
   return (
     <>
       <Hint>
-        {unmatched.accuracyM > DEFAULT_RADIUS_M
+        {place || fix.accuracyM > DEFAULT_RADIUS_M
           ? 'Your phone gave only a rough position.'
           : 'You aren’t at a pinned place.'}
       </Hint>
-      <Button icon={Plus} label="New place here" onPress={() => onNew(unmatched)} />
+      {place && (
+        <Button icon="map-pin" label={`Is it ${place.name}?`} onPress={() => onFound(place)} />
+      )}
+      <Button
+        variant={place ? 'secondary' : 'primary'}
+        icon={Plus}
+        label="New place here"
+        onPress={() => onNew(fix)}
+      />
     </>
   );
 }

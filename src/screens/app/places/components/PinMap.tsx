@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Hint, Text } from '@/components/Text';
 import { MAP_PAGE, type MapEvent, type MapPin } from '@/lib/places/mapPage';
 import { MAP_OFFLINE } from '@/lib/places/places';
 import { useApp } from '@/stores/useApp';
@@ -16,6 +16,8 @@ import { useMapAvailability } from '../hooks/useMapAvailability';
 interface PinMapProps<Pin extends MapPin> {
   pins: Pin[];
   className: string;
+  /** Shown under the map, while there is one. */
+  hint?: string;
   onPinPress?: (pin: Pin) => void;
   onDrop?: (coordinates: Coordinates) => void;
 }
@@ -23,6 +25,7 @@ interface PinMapProps<Pin extends MapPin> {
 export function PinMap<Pin extends MapPin>({
   pins,
   className,
+  hint,
   onPinPress,
   onDrop,
 }: PinMapProps<Pin>) {
@@ -38,20 +41,25 @@ export function PinMap<Pin extends MapPin>({
   }
 
   return (
-    <View className={cn('justify-center overflow-hidden rounded-3xl bg-default', className)}>
-      {state === 'unavailable' ? (
-        <View className="items-center gap-1 p-4">
-          <Icon icon={WifiOff} size={36} tone="muted" strokeWidth={1.5} />
-          <Text variant="heading" className="text-center">
-            {MAP_OFFLINE}
-          </Text>
-          <Button variant="ghost" label="Try again" onPress={() => setState('loading')} />
-        </View>
-      ) : (
-        <LiveMap pins={pins} onEvent={handle} />
-      )}
-      {state === 'loading' && <ActivityIndicator color={accent} className="absolute self-center" />}
-    </View>
+    <>
+      <View className={cn('justify-center overflow-hidden rounded-3xl bg-default', className)}>
+        {state === 'unavailable' ? (
+          <View className="items-center gap-1 p-4">
+            <Icon icon={WifiOff} size={36} tone="muted" strokeWidth={1.5} />
+            <Text variant="heading" className="text-center">
+              {MAP_OFFLINE}
+            </Text>
+            <Button variant="ghost" label="Try again" onPress={() => setState('loading')} />
+          </View>
+        ) : (
+          <LiveMap pins={pins} onEvent={handle} />
+        )}
+        {state === 'loading' && (
+          <ActivityIndicator color={accent} className="absolute self-center" />
+        )}
+      </View>
+      {hint !== undefined && state !== 'unavailable' && <Hint>{hint}</Hint>}
+    </>
   );
 }
 

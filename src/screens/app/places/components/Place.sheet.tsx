@@ -59,12 +59,8 @@ function PlaceForm({ place, onSaved }: { place: PlaceDraft } & Pick<PlaceSheetPr
   }
 
   return (
-    <Sheet
-      title={placeId ? 'Edit place' : 'New place'}
-      detail="Tap the map to move the pin"
-      hasChanges={isDirty}
-    >
-      <PinMap className="h-48" pins={[pin]} onDrop={movePin} />
+    <Sheet title={placeId ? 'Edit place' : 'New place'} hasChanges={isDirty}>
+      <PinMap className="h-48" hint="Tap the map to move the pin." pins={[pin]} onDrop={movePin} />
       <TextField control={control} name="name" label="Name" />
       <TextField control={control} name="radius" label="Radius in meters" inputMode="numeric" />
       <RowGroup>

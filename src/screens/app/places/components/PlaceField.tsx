@@ -13,6 +13,14 @@ export function PlaceField({ control }: { control: Control<LogDraft> }) {
   const { value, onChange } = useController({ control, name: 'placeId' }).field;
   const picker = useSheet();
   const place = useRead(findPlace, value);
+  const spot = useController({ control, name: 'spot' }).field;
+  const position =
+    spot.value && `A deleted place, at ${spot.value.lat.toFixed(4)}, ${spot.value.lng.toFixed(4)}`;
+
+  function remove() {
+    onChange(null);
+    spot.onChange(null);
+  }
 
   return (
     <>
@@ -20,15 +28,10 @@ export function PlaceField({ control }: { control: Control<LogDraft> }) {
         <Row
           icon="map-pin"
           title="Place"
-          detail={place?.name ?? 'None'}
+          detail={place?.name ?? position ?? 'None'}
           aside={
-            place && (
-              <IconButton
-                isPlain
-                icon={X}
-                label="Remove the place"
-                onPress={() => onChange(null)}
-              />
+            (place ?? spot.value) && (
+              <IconButton isPlain icon={X} label="Remove the place" onPress={remove} />
             )
           }
           onPress={picker.open}

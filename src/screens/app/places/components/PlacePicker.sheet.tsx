@@ -49,9 +49,10 @@ export function PlacePickerSheet({
         onPress={map.open}
       />
       <SheetModal hasMap {...map}>
-        <Sheet title="Drop a pin" detail="Tap the map where the place is">
+        <Sheet title="Drop a pin">
           <PinMap
             className="h-96"
+            hint="Tap the map where the place is."
             pins={pinned.map((place) => ({ ...place, label: place.name }))}
             onPinPress={pick}
             onDrop={setSpot}

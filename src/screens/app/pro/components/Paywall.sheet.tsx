@@ -1,15 +1,32 @@
-import Check from 'lucide-react-native/icons/check';
+import Bell from 'lucide-react-native/icons/bell';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { IconChip } from '@/components/Icon';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { useToasts } from '@/components/overlays/useToasts';
 import { Text } from '@/components/Text';
-import { PRO_FEATURES } from '@/lib/pro/features';
+import { PRO_REASONS } from '@/lib/pro/features';
 import type { SheetParams } from '@/screens/shared/hooks/useOpenSheet';
 import { useCheckout } from '../hooks/useCheckout';
 import { LegalLinks } from './LegalLinks';
+
+const BENEFITS = [
+  {
+    icon: LayoutGrid,
+    title: 'Room for everything',
+    detail: 'Unlimited items, and lists of any length',
+  },
+  {
+    icon: ChartColumn,
+    title: 'See your patterns',
+    detail: 'Stats, a map of your logs, and journeys',
+  },
+  { icon: Bell, title: 'More reminders', detail: 'Daily, by time awake, and in your own words' },
+  { icon: 'zap', title: 'Your way', detail: 'Super Fast Log, exports and three more themes' },
+];
 
 export function PaywallSheet({ feature }: SheetParams['Paywall']) {
   const close = useCloseSheet();
@@ -20,17 +37,22 @@ export function PaywallSheet({ feature }: SheetParams['Paywall']) {
   });
 
   return (
-    <Sheet
-      title="Awhile Pro"
-      detail={feature ? PRO_FEATURES[feature].reason : 'Room for everything, and just as private.'}
-    >
-      <View className="gap-2 rounded-3xl border border-accent/30 bg-accent/5 p-4">
-        {Object.entries(PRO_FEATURES).map(([name, { benefit }]) => (
-          <View key={name} className="flex-row items-center gap-2.5">
-            <Icon icon={Check} size={16} tone="accent" strokeWidth={3} />
-            <Text variant={name === feature ? 'strong' : 'detail'} className="flex-1">
-              {benefit}
-            </Text>
+    <Sheet title="Awhile Pro">
+      {feature && (
+        <Text variant="label" className="px-1">
+          {PRO_REASONS[feature]}
+        </Text>
+      )}
+      <View className="gap-3 px-1">
+        {BENEFITS.map(({ icon, title, detail }) => (
+          <View key={title} accessible className="flex-row items-center gap-3">
+            <IconChip icon={icon} />
+            <View className="flex-1">
+              <Text variant="strong">{title}</Text>
+              <Text variant="detail" tone="muted">
+                {detail}
+              </Text>
+            </View>
           </View>
         ))}
       </View>

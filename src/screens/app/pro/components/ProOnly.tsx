@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import type { IconSource } from '@/components/Icon';
-import { PRO_FEATURES, type ProFeature } from '@/lib/pro/features';
+import { PRO_REASONS, type ProFeature } from '@/lib/pro/features';
 import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { useSetting } from '@/stores/useApp';
 
@@ -19,7 +19,7 @@ export function ProOnly({ feature, icon, children }: ProOnlyProps) {
     <EmptyState
       icon={icon}
       title="Comes with Pro"
-      message={`${PRO_FEATURES[feature].reason} Everything you have logged is kept.`}
+      message={`${PRO_REASONS[feature]} Everything you have logged is kept.`}
       action={{ label: 'See what Pro adds', onPress: () => openSheet('Paywall', { feature }) }}
     />
   );

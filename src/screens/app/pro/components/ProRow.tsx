@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Badge } from '@/components/Badge';
 import { Row, type RowContent } from '@/components/Row';
 import type { ProFeature } from '@/lib/pro/features';
-import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
+import { useProGate } from '@/screens/shared/hooks/useProGate';
 import { useSetting } from '@/stores/useApp';
 
 /** A row that shows a lock and opens the paywall on the free plan. */
@@ -11,13 +11,13 @@ export function ProRow({
   onPress,
   ...content
 }: RowContent & { feature: ProFeature; onPress?: () => void }) {
-  const openSheet = useOpenSheet();
+  const withPro = useProGate();
   if (useSetting('isPro')) return <Row {...content} onPress={onPress} />;
   return (
     <Row
       {...content}
       trailing={<Badge icon={Lock} tone="accent" label="Pro" />}
-      onPress={() => openSheet('Paywall', { feature })}
+      onPress={() => withPro(feature, () => onPress?.())}
     />
   );
 }

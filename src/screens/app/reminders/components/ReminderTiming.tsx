@@ -6,8 +6,8 @@ import { IntervalField } from '@/components/fields/IntervalField';
 import { PRO_REMINDERS } from '@/lib/pro/features';
 import type { ReminderDraft } from '@/lib/reminders/reminderDraft';
 import { MINUTES_IN, toIntervalDraft } from '@/lib/time/interval';
-import { useProGate } from '@/screens/app/pro/hooks/useProGate';
 import { TimeOfDayField } from '@/screens/shared/components/TimeOfDayField';
+import { useProGate } from '@/screens/shared/hooks/useProGate';
 import { useSetting } from '@/stores/useApp';
 
 const ITEM_TYPES = [

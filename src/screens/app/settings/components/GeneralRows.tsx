@@ -16,19 +16,36 @@ import { useApp, useSetting, useStatus } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 import type { SettingProps } from './settingProps';
 
+const STORES = {
+  ios: { name: 'the App Store', url: 'https://apps.apple.com/account/subscriptions' },
+  android: { name: 'Google Play', url: 'https://play.google.com/store/account/subscriptions' },
+};
+
 export function PlanRow({ title }: SettingProps) {
-  const store = useApp().device.platform === 'ios' ? 'the App Store' : 'Google Play';
+  const { platform, openLink } = useApp().device;
+  const store = STORES[platform];
   const openSheet = useOpenSheet();
   const used = useRead(countUsedSlots);
 
   if (useSetting('isPro')) {
-    return <Row icon={Gem} title={title} detail={`Pro · Manage it in ${store}`} />;
+    return (
+      <Row
+        icon={Gem}
+        title={title}
+        detail={`Pro · Manage it in ${store.name}`}
+        onPress={() => openLink(store.url)}
+      />
+    );
   }
   return (
     <Row
       icon={Gem}
       title={title}
-      detail={`Free · ${used} of ${FREE_SLOTS} slots`}
+      detail={
+        used > FREE_SLOTS
+          ? `Free · Your ${used} items still log. New ones need Pro.`
+          : `Free · ${used} of ${FREE_SLOTS} slots`
+      }
       onPress={() => openSheet('Paywall', {})}
     />
   );

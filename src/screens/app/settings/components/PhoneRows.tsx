@@ -45,7 +45,14 @@ export function SuperFastLogRow({ title }: SettingProps) {
   const isOn = useSetting('superFastLog');
   const row = { icon: 'zap', title, detail: FAST_LOG_DETAILS[app.device.platform] };
 
-  if (!useSetting('isPro')) return <ProRow feature="superFastLog" {...row} />;
+  if (!useSetting('isPro'))
+    return (
+      <ProRow
+        feature="superFastLog"
+        {...row}
+        onPress={() => attempt(() => setSuperFastLog(app, true))}
+      />
+    );
   return (
     <SwitchRow
       {...row}
