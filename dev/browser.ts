@@ -46,6 +46,11 @@ async function startPreview() {
     restart: async () => location.reload(),
     haptic: () => {},
     scheduler: createBrowserScheduler(options.get('notifications') === 'denied'),
+    lock: {
+      isSetUp: async () => true,
+      verify: async () => window.confirm('Unlock Awhile'),
+      hideInSwitcher: async () => {},
+    },
     billing: createDevBilling(localStorage),
     files,
     backupFolder: await openBrowserBackupFolder(files, platform),

@@ -9,6 +9,7 @@ import { FontGate } from '@/components/FontGate';
 import { Overlays } from '@/components/overlays/Overlays';
 import { isDamage } from '@/lib/errors/failure';
 import { Navigation } from '@/navigation/Navigation';
+import { LockGate } from '@/screens/startup/LockGate';
 import { StartErrorScreen } from '@/screens/startup/StartError.screen';
 import { offerRecovery } from '@/services/backups/recovery.service';
 import { recordError } from '@/services/errors/errorLog.service';
@@ -22,22 +23,28 @@ export function App({ app }: { app: AppRuntime }) {
   }
 
   return (
-    <Providers>
-      <ErrorBoundary FallbackComponent={StartErrorScreen} onError={report}>
-        <AppContext value={app}>
-          <ReportErrorContext value={report}>
-            <Navigation />
-          </ReportErrorContext>
-        </AppContext>
-      </ErrorBoundary>
-    </Providers>
+    <AppContext value={app}>
+      <Providers>
+        <LockGate>
+          <Overlays>
+            <ErrorBoundary FallbackComponent={StartErrorScreen} onError={report}>
+              <ReportErrorContext value={report}>
+                <Navigation />
+              </ReportErrorContext>
+            </ErrorBoundary>
+          </Overlays>
+        </LockGate>
+      </Providers>
+    </AppContext>
   );
 }
 
 export function BrokenApp({ error }: { error: unknown }) {
   return (
     <Providers>
-      <StartErrorScreen error={error} />
+      <Overlays>
+        <StartErrorScreen error={error} />
+      </Overlays>
     </Providers>
   );
 }
@@ -48,9 +55,7 @@ function Providers({ children }: PropsWithChildren) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <BounceGuard>
-            <Overlays>
-              <FontGate>{children}</FontGate>
-            </Overlays>
+            <FontGate>{children}</FontGate>
           </BounceGuard>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -31,6 +31,7 @@ export function createRuntime(device: Device): AppRuntime {
       failedFollowUps: [],
       openFailure,
       isRecoveryOffered: false,
+      coveredSince: settings.getState().lock === 'on' ? 0 : null,
       transfer: null,
       screenRequest: null,
     })),

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Database } from '@/types/database.types';
 import type { Dose, Item } from '@/types/item.types';
-import type { MeasuredLog, Totals } from '@/types/log.types';
+import type { Log, MeasuredLog, Totals } from '@/types/log.types';
 import type { LocalRange, LocalTime } from '@/types/time.types';
 import { getNumbers } from './sql';
 
@@ -86,4 +86,8 @@ export function selectMeasuredLogs(
     from,
     upTo,
   );
+}
+
+export function selectTimesAndAmounts(db: Database, itemId: string): Pick<Log, 'at' | 'amount'>[] {
+  return db.getAllSync('SELECT at, amount FROM logs WHERE itemId = ?', itemId);
 }

@@ -15,6 +15,7 @@ import { writesDayFirst } from './dateOrder';
 import { PhoneDatePicker } from './DatePicker';
 import { deleteCachedPictures, deleteFile, phoneFiles } from './files';
 import { phoneAddressSearch, phoneLocator } from './location';
+import { phoneLock } from './lock';
 import { network } from './network';
 import { createPictures } from './pictures';
 import { createNotificationScheduler } from './scheduler';
@@ -39,6 +40,7 @@ export function createPhoneDevice(): Device {
     restart: () => reloadAppAsync(),
     haptic: () => void impactAsync(ImpactFeedbackStyle.Medium),
     scheduler: createNotificationScheduler(),
+    lock: phoneLock,
     billing: storeBilling,
     files: phoneFiles,
     backupFolder: createBackupFolder(preferences),

@@ -13,3 +13,4 @@ export const MAX_RADIUS_M = 50_000;
 export const MAX_CHECK_IN_HOURS = 90 * 24;
 /** 60 months, for a cooldown or a reminder. */
 export const MAX_MINUTES = 60 * 30 * 24 * 60;
+export const MAX_IMPORT_MB = 50;

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { RestoreCover } from '@/screens/app/backups/components/RestoreCover';
+import { TransferCover } from '@/screens/app/backups/components/TransferCover';
 import { useLifecycle } from '@/screens/startup/useLifecycle';
 import { BurstContext, createBurstStore } from '@/stores/burst.store';
 import { AppSheets } from './AppSheets';
@@ -21,9 +21,9 @@ export function Navigation() {
       {Platform.OS === 'android' && <StatusBar style={statusBarStyle} />}
       <BurstContext value={burst}>
         <AppSheets>
-          <RestoreCover>
+          <TransferCover>
             <RootStack statusBarStyle={statusBarStyle} />
-          </RestoreCover>
+          </TransferCover>
         </AppSheets>
       </BurstContext>
     </NavigationContainer>

@@ -5,6 +5,7 @@ import { BookDetailScreen } from '@/screens/app/books/BookDetail.screen';
 import { BooksScreen } from '@/screens/app/books/Books.screen';
 import { NewBookScreen } from '@/screens/app/books/NewBook.screen';
 import { GroupScreen } from '@/screens/app/groups/Group.screen';
+import { ImportScreen } from '@/screens/app/imports/Import.screen';
 import { ItemDetailScreen } from '@/screens/app/items/ItemDetail.screen';
 import { MyItemsScreen } from '@/screens/app/items/MyItems.screen';
 import { NewItemScreen } from '@/screens/app/items/NewItem.screen';
@@ -77,6 +78,7 @@ export function RootStack({ statusBarStyle }: { statusBarStyle: 'light' | 'dark'
           <Stack.Screen name="Journey" component={JourneyScreen} />
           <Stack.Screen name="JourneyEntry" component={JourneyEntryScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </>
       )}

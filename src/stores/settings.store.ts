@@ -15,6 +15,8 @@ const DEFAULT_SETTINGS: Settings = {
   hasAskedForFolder: false,
   hasOfferedLateDay: false,
   knowsHolding: false,
+  lock: 'off',
+  hidesNames: false,
   isDataMissing: false,
   remindersPausedUntil: null,
   knownStops: [],

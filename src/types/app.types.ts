@@ -23,6 +23,8 @@ export interface Status extends CalendarStyle {
   openFailure: string | null;
   /** Set while the user is offered a way back from a database that opens, but is damaged. */
   isRecoveryOffered: boolean;
+  /** While this is set, the app shows nothing. It is when the app was left, or 0 once it has to ask. */
+  coveredSince: number | null;
   transfer: Transfer | null;
   /** Waits here until the screens are up. */
   screenRequest: ScreenRequest | null;

@@ -25,7 +25,7 @@ export interface BackupCounts {
 
 /** A backup, restore or export under way. */
 export interface Transfer {
-  kind: 'backup' | 'restore' | 'export';
+  kind: 'backup' | 'restore' | 'export' | 'import';
   label: string;
   fraction: number;
 }

@@ -3,6 +3,7 @@ import type { BackupFolder } from './backup.types';
 import type { Billing } from './billing.types';
 import type { Databases } from './database.types';
 import type { Files } from './files.types';
+import type { PhoneLock } from './lock.types';
 import type { Pictures } from './photo.types';
 import type { AddressSearch, Locator, Network, WebPageProps } from './place.types';
 import type { ReminderScheduler } from './scheduler.types';
@@ -43,6 +44,7 @@ export interface Device extends Databases {
   haptic(): void;
   scheduler: ReminderScheduler;
   billing: Billing;
+  lock: PhoneLock;
   files: Files;
   backupFolder: BackupFolder;
   pictures: Pictures;

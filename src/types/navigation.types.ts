@@ -36,6 +36,7 @@ export type StackParams = {
   JourneyEntry: { journeyId: string; entryId?: string | null };
   Settings: undefined;
   Privacy: undefined;
+  Import: undefined;
   Menu: undefined;
 };
 

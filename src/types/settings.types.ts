@@ -24,6 +24,9 @@ export interface Settings extends Preferences {
   hasAskedForFolder: boolean;
   hasOfferedLateDay: boolean;
   knowsHolding: boolean;
+  /** These belong to this phone, so no backup changes them. `lapsed` is off, until the user knows. */
+  lock: 'on' | 'off' | 'lapsed';
+  hidesNames: boolean;
   /** Set from when a database is found empty until the user restores or starts afresh. */
   isDataMissing: boolean;
   /** The start of the day on which "Pause all" ends. It stays set, as later alerts follow from it. */

@@ -20,14 +20,16 @@ test('Android gets only the permissions that the app uses', () => {
     'READ_EXTERNAL_STORAGE',
     'READ_SLEEP',
     'SCHEDULE_EXACT_ALARM',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 
-test('no library can bring back the microphone or the overlay', () => {
+test('no library can bring back the photo library, the microphone or the overlay', () => {
   expect(permissions((entry) => entry['tools:node'] === 'remove')).toEqual(
-    expect.arrayContaining(['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']),
+    expect.arrayContaining(['READ_MEDIA_IMAGES', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']),
   );
 });
 
@@ -51,6 +53,7 @@ test('iOS has a text for only the permissions that the app uses', () => {
   // that code. LocalNetwork is the development client's, which takes it out of release builds.
   expect(asked.sort()).toEqual([
     'Camera',
+    'FaceID',
     'HealthShare',
     'HealthUpdate',
     'LocalNetwork',

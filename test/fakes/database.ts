@@ -56,26 +56,28 @@ function wrapSqlJs(sqlite: () => SqlJsDatabase): Database {
     }
   }
 
+  // sql.js cannot be asked whether a transaction is open.
+  function execSync(sql: string): void {
+    sqlite().exec(sql);
+    if (['BEGIN', 'COMMIT', 'ROLLBACK'].includes(sql)) isInTransaction = sql === 'BEGIN';
+  }
+
   return {
     getAllSync,
     getFirstSync: <T>(sql: string, ...params: SqlValue[]) =>
       getAllSync<T>(sql, ...params)[0] ?? null,
     getFirstAsync: async <T>(sql: string) => getAllSync<T>(sql)[0] ?? null,
-    execSync: (sql) => void sqlite().exec(sql),
+    execSync,
     runSync: (sql, ...params) => void sqlite().run(sql, bindable(params)),
     closeSync: () => sqlite().close(),
     isInTransactionSync: () => isInTransaction,
     withTransactionSync(task) {
-      sqlite().exec('BEGIN');
-      isInTransaction = true;
+      execSync('BEGIN');
       try {
         task();
-        sqlite().exec('COMMIT');
-      } catch (error) {
-        sqlite().exec('ROLLBACK');
-        throw error;
+        execSync('COMMIT');
       } finally {
-        isInTransaction = false;
+        if (isInTransaction) execSync('ROLLBACK');
       }
     },
   };

@@ -9,6 +9,7 @@ import { createFakeBilling } from './billing';
 import { createFakeClock } from './clock';
 import { createFakeFiles } from './files';
 import { createFakeLocator } from './locator';
+import { createFakeLock } from './lock';
 import { createFakeNetwork } from './network';
 import { createFakeScheduler } from './scheduler';
 import { createFakeSleep } from './sleep';
@@ -37,6 +38,7 @@ export function createFakeDevice(databases: Databases, now: number, platform: De
     restart: async () => {},
     haptic: () => {},
     scheduler: createFakeScheduler(clock),
+    lock: createFakeLock(),
     billing: createFakeBilling('free'),
     files,
     backupFolder: createFakeBackupFolder(files, platform),

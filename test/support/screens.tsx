@@ -85,13 +85,20 @@ export async function wait(app, ms) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
 }
 
+function tellAppState(state) {
+  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state));
+}
+
 export async function returnToApp() {
-  await act(async () => {
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'));
-  });
+  await act(async () => tellAppState('active'));
   await settle();
 }
 
 export const button = (name) => screen.queryByRole('button', { name });
 export const heading = (name) => screen.queryByRole('heading', { name });
 export const text = (content) => screen.queryAllByText(content)[0] ?? null;
+
+export async function leaveApp(app, forMs) {
+  await act(async () => tellAppState('background'));
+  app.advance(forMs);
+}

@@ -1,4 +1,4 @@
-import type { ProFeature } from '@/lib/pro/features';
+import { PRO_REASONS, type ProFeature } from '@/lib/pro/features';
 
 /** A request that breaks a rule. The message is written for the user. */
 export class Refusal extends Error {
@@ -18,5 +18,17 @@ export class ProRequired extends Error {
   constructor(feature: ProFeature) {
     super(`Awhile Pro is needed for: ${feature}`);
     this.feature = feature;
+  }
+}
+
+/** Why an action was refused, or null if it went through. */
+export function causeOfRefusal(action: () => void): string | null {
+  try {
+    action();
+    return null;
+  } catch (error) {
+    if (error instanceof ProRequired) return PRO_REASONS[error.feature];
+    if (error instanceof Refusal) return error.message;
+    throw error;
   }
 }

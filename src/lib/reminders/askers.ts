@@ -37,16 +37,33 @@ export interface AlertInput {
   pausedUntil: number | null;
   isPro: boolean;
   isFastLog: boolean;
+  hidesNames: boolean;
   uses24h: boolean;
 }
 
-export function listAskers(input: AlertInput): Asker[] {
+export function listAskers(named: AlertInput): Asker[] {
+  const input = named.hidesNames ? withoutNames(named) : named;
   const journeys = input.journeys.filter(({ status }) => input.isPro && status === 'active');
   return [
     ...input.reminders.flatMap((reminder) => reminderAsker(reminder, input) ?? []),
     ...input.running.map((log) => stillRunningAsker(log, input)),
     ...journeys.map((journey) => checkInAsker(journey, input)),
   ];
+}
+
+function withoutNames(input: AlertInput): AlertInput {
+  const someSteps = { all: 'some steps', left: 'some steps', dayEndsAt: 0 };
+  return {
+    ...input,
+    reminders: input.reminders.map((reminder) => ({
+      ...reminder,
+      name: 'Reminder',
+      text: null,
+      steps: reminder.steps && someSteps,
+    })),
+    running: input.running.map((log) => ({ ...log, name: 'It' })),
+    journeys: input.journeys.map((journey) => ({ ...journey, title: 'Check-in' })),
+  };
 }
 
 /** With its date, since an alert can lie in the tray for days: "Mon, Mar 1 at 09:00". */

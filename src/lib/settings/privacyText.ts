@@ -8,7 +8,10 @@ const TOPICS = {
   Maps: 'A map fetches its pictures from OpenStreetMap, which sees your internet address and the area on screen. Your pins and their names are not sent.',
   'Address search':
     'The text you submit goes to your phone’s own address search, run by Apple or Google. Your position is read only when you tap “Log here”, and Awhile sends it nowhere.',
-  Widgets: 'A widget shows item names, times and sleep, never notes or places.',
+  Widgets:
+    'A widget shows item names, times and sleep, never notes or places. Hide names, in Settings, gives widgets and alerts neutral text.',
+  'The lock':
+    'Lock Awhile uses your phone’s own biometrics or passcode, and learns nothing about them. It keeps the app shut, but encrypts neither your data nor its backups.',
   Pro: 'The app store handles the purchase, and is asked for your plan when you open Awhile. It learns nothing about your logs.',
   Exports: 'An export, or the error log, goes only where you send it.',
 };

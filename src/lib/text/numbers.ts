@@ -2,7 +2,7 @@ import { Refusal } from '@/lib/errors/refusal';
 import { MAX_AMOUNT } from '@/lib/limits';
 
 /** "1,250" is over a thousand in some countries and a little over one in others. So is "1.250". */
-const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+export const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** The zero of each script whose keypad has digits of its own. Its other digits follow it. */
 const ZEROS = [...'٠۰०০੦૦୦௦౦೦൦๐໐༠၀០０'].map((zero) => zero.charCodeAt(0));
@@ -14,7 +14,7 @@ function toWesternDigit(character: string): string {
 }
 
 /** In Western digits, trimmed, and with thousands that are set apart by spaces closed up. */
-function compact(text: string): string {
+export function compact(text: string): string {
   const western = [...text].map(toWesternDigit).join('');
   const trimmed = western.replace('٫', '.').replaceAll('٬', ' ').trim();
   return /^\d{1,3}(\s\d{3})+([.,]\d+)?$/.test(trimmed) ? trimmed.replace(/\s/g, '') : trimmed;

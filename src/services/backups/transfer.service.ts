@@ -9,7 +9,7 @@ const SLICE_MS = 5;
 /** Starts a stage of the job under this label. */
 export type Stage = (label: string) => Progress;
 
-/** Runs a backup, restore or export. Only one runs at a time, since they share the scratch folder. */
+/** Runs a backup, restore, export or import. Only one runs at a time, since they share the scratch folder. */
 export async function runTransfer<T>(
   app: AppRuntime,
   kind: Transfer['kind'],
@@ -58,7 +58,8 @@ export const REPLACING = 'Restoring';
 
 /** For a press outside the app: saves it as soon as there is a database to save it in. */
 export async function whenWritable<T>(app: AppRuntime, write: () => T): Promise<T> {
-  if (app.status.getState().transfer?.label === REPLACING) await transferEnd(app);
+  const isReplacing = app.status.getState().transfer?.label === REPLACING;
+  if (isReplacing || app.db.isInTransactionSync()) await transferEnd(app);
   if (!hasOwnData(app)) throw new Error('The data is not open.');
   return write();
 }

@@ -16,7 +16,8 @@ const FOLLOW_UPS: [FollowUp, (app: AppRuntime) => Promise<void> | void][] = [
  * failure loses nothing: Today reports it, and the next change tries again.
  */
 export async function runFollowUps(app: AppRuntime): Promise<void> {
-  if (!hasOwnData(app)) return;
+  // An import asks for them again when its transaction has ended.
+  if (!hasOwnData(app) || app.db.isInTransactionSync()) return;
   const failedFollowUps: FollowUp[] = [];
   await Promise.all(
     FOLLOW_UPS.map(async ([name, run]) => {

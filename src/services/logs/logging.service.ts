@@ -8,7 +8,7 @@ import { commit } from '@/services/commit';
 import { getItem } from '@/services/items/item.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
-import type { Log, LogDetails, LogRecord, MixPart } from '@/types/log.types';
+import type { Log, LogChanges, LogDetails, LogRecord, MixPart } from '@/types/log.types';
 import { checkNewLog, checkNoOverlap, checkSavedLog } from './logRules.service';
 
 export function getLog(app: AppRuntime, id: string): Log {
@@ -18,11 +18,15 @@ export function getLog(app: AppRuntime, id: string): Log {
 }
 
 /** Every log is made here, whatever was pressed. Logging a duration without an end starts it. */
-export function logItem(app: AppRuntime, itemId: string, details: LogDetails = {}): Log {
+export function logItem(
+  app: AppRuntime,
+  itemId: string,
+  details: LogDetails & Pick<LogChanges, 'unit'> = {},
+): Log {
   const item = getItem(app, itemId);
   const id = app.device.newId();
   const now = app.now();
-  const { at = now, endAt = null, page = null, mix, ...columns } = details;
+  const { at = now, endAt = null, page = null, unit = item.unit, mix, ...columns } = details;
   const { amount = mix?.length ? null : item.usualAmount, offsetMin = offsetAt(at) } = details;
   checkNotInFuture({ at, endAt }, now);
   checkEndsAfterStart({ at, endAt });
@@ -36,7 +40,7 @@ export function logItem(app: AppRuntime, itemId: string, details: LogDetails = {
       at,
       offsetMin,
       amount,
-      unit: amount !== null || mix?.length ? item.unit : null,
+      unit: amount !== null || mix?.length ? unit : null,
       endAt,
       state: stateFor(item, endAt),
       page,

@@ -32,6 +32,7 @@ export function getAlerts(app: AppRuntime): Alerts {
       })),
       journeys: listJourneys(app),
       pausedUntil: app.settings.getState().remindersPausedUntil,
+      hidesNames: app.settings.getState().hidesNames,
       isPro: isPro(app),
       isFastLog: isFastLogOn(app),
       uses24h: app.status.getState().uses24h,

@@ -27,13 +27,14 @@ const DAYS_AHEAD = 7;
  */
 export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEntry[]] {
   const { uses24h, lastSleep } = app.status.getState();
+  const { hidesNames } = app.settings.getState();
   const now = app.now();
   const today = currentDay(app);
   const [todayCount = 0] = countLogsPerRange(app.db, [rangeOfDay(app, today)]);
   const latest = listEntries(app, { upTo: latestTrueTime(now) }, LATEST_SHOWN);
   // In name order, so that a press does not shuffle the buttons.
   const buttons = getSuggestions(app)
-    .filter(({ item }) => item.kind === 'item')
+    .filter(({ item }) => item.kind === 'item' && !hidesNames)
     .map(({ item }) => ({ itemId: item.id, name: item.name }))
     .sort((a, b) => alphabet.compare(a.name, b.name));
 
@@ -46,7 +47,7 @@ export function buildWidgetTimeline(app: AppRuntime): [WidgetEntry, ...WidgetEnt
       count,
       countLabel: `${count === 1 ? 'log' : 'logs'} on ${format(dateOf(day), 'EEE')}`,
       latest: latest.map(({ itemName, at, localAt, offsetMin }) => ({
-        name: itemName,
+        name: hidesNames ? 'A log' : itemName,
         at,
         when:
           dayLived(app, localAt) === day

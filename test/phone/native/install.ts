@@ -18,6 +18,12 @@ const expoModules = {
   FileSystem,
   FolderBookmarks,
   StoreBilling,
+  ExpoLocalAuthentication: {},
+  ExpoScreenCapture: {
+    preventScreenCapture() {},
+    allowScreenCapture() {},
+    disableAppSwitcherProtection() {},
+  },
   ExpoCrypto: { randomUUID },
   ExpoLocalization: {
     getLocales: () => [{ languageTag: 'en-US' }],

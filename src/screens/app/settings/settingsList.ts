@@ -3,10 +3,11 @@ import { THEME_NAMES } from '@/lib/settings/themes';
 import { search } from '@/lib/text/search';
 import { ErrorLogRow, PrivacyRow } from './components/AboutRows';
 import { BackupFolderRow, BackUpRow, EarlierBackupsRow, RestoreRow } from './components/BackupRows';
-import { ExportBackupRow, ExportCsvRow, ExportForAiRow } from './components/ExportRows';
+import { ExportBackupRow, ExportCsvRow, ExportForAiRow, ImportRow } from './components/ExportRows';
 import { DayStartRow, NotificationsRow, PlanRow } from './components/GeneralRows';
 import { FollowPhoneRow, ThemeRow } from './components/LookRows';
 import { SleepRow, SuperFastLogRow } from './components/PhoneRows';
+import { HideNamesRow, LockRow } from './components/PrivacyRows';
 import type { SettingProps } from './components/settingProps';
 
 interface Setting extends SettingProps {
@@ -32,6 +33,10 @@ export const SETTINGS: Record<string, Setting[]> = {
     { title: 'Sleep', keywords: 'health awake', Row: SleepRow },
     { title: 'Super Fast Log', keywords: 'widget button quick', Row: SuperFastLogRow },
   ],
+  'Other eyes': [
+    { title: 'Lock Awhile', keywords: 'privacy face id fingerprint passcode pin', Row: LockRow },
+    { title: 'Hide names', keywords: 'privacy discreet lock screen', Row: HideNamesRow },
+  ],
   Look: [
     {
       title: 'Theme',
@@ -47,10 +52,11 @@ export const SETTINGS: Record<string, Setting[]> = {
       keywords: 'backups daily files download icloud',
       Row: BackupFolderRow,
     },
-    { title: 'Restore', keywords: 'backups import reinstall', Row: RestoreRow },
+    { title: 'Restore', keywords: 'backups reinstall', Row: RestoreRow },
     { title: 'Earlier backups', keywords: 'restore undo safety copy', Row: EarlierBackupsRow },
   ],
-  Exports: [
+  'Import and export': [
+    { title: 'Import', keywords: 'csv spreadsheet loop daylio tracker counter', Row: ImportRow },
     { title: 'Export backup', keywords: 'share file zip copy', Row: ExportBackupRow },
     { title: 'Export CSV', keywords: 'share spreadsheet excel', Row: ExportCsvRow },
     { title: 'Export for AI', keywords: 'share markdown text', Row: ExportForAiRow },

@@ -18,6 +18,7 @@ import { FollowUpBanner } from './components/FollowUpBanner';
 import { GroupHeader } from './components/GroupHeader';
 import { HoldHint } from './components/HoldHint';
 import { ItemTile } from './components/ItemTile';
+import { LockLapsedBanner } from './components/LockLapsedBanner';
 import { NoTiles } from './components/NoTiles';
 import { NowCard } from './components/NowCard';
 import { RunningDock } from './components/RunningDock';
@@ -54,6 +55,7 @@ export function TodayScreen() {
           }
           ListHeaderComponent={
             <View className="gap-3 pt-3 pb-1">
+              <LockLapsedBanner />
               <BlockedBanner />
               <FollowUpBanner />
               <StoppedBanner />

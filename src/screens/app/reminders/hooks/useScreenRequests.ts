@@ -13,7 +13,7 @@ import { getLog } from '@/services/logs/logging.service';
 import { useApp, useStatus } from '@/stores/useApp';
 import type { ScreenRequest } from '@/types/reminder.types';
 
-/** Carries out what a press on an alert asked for, also when that press started the app. */
+/** Carries out what a press on an alert asked for, once the app has started and is unlocked. */
 export function useScreenRequests(): void {
   const app = useApp();
   const navigation = useNavigation();
@@ -25,6 +25,7 @@ export function useScreenRequests(): void {
   const openItem = useOpenItem();
   const { tap } = useItemActions();
   const waiting = useStatus('screenRequest');
+  const isUnlocked = useStatus('coveredSince') === null;
 
   function carryOut(request: ScreenRequest) {
     switch (request.kind) {
@@ -50,6 +51,6 @@ export function useScreenRequests(): void {
     if (await closeSheets()) await attempt(() => carryOut(request));
   });
   useEffect(() => {
-    if (waiting) onRequest(waiting);
-  }, [waiting]);
+    if (waiting && isUnlocked) onRequest(waiting);
+  }, [waiting, isUnlocked]);
 }

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Share from 'lucide-react-native/icons/share';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { ChoiceSheet } from '@/components/overlays/Choice.sheet';
@@ -16,6 +18,18 @@ const PERIODS = [
   ...[7, 30, 90, 365].map((days) => ({ value: days, title: `Last ${days} days` })),
   { value: null, title: 'Everything' },
 ];
+
+export function ImportRow({ title }: SettingProps) {
+  const navigation = useNavigation();
+  return (
+    <Row
+      icon={FileUp}
+      title={title}
+      detail="From another app or a spreadsheet"
+      onPress={() => navigation.navigate('Import')}
+    />
+  );
+}
 
 export function ExportBackupRow({ title }: SettingProps) {
   const app = useApp();

@@ -4,25 +4,28 @@ import { Card } from '@/components/Card';
 import { useStatus } from '@/stores/useApp';
 import { TransferProgress } from './TransferProgress';
 
-/** Covers the app during a restore, since anything saved meanwhile would be replaced. */
-export function RestoreCover({ children }: PropsWithChildren) {
+/** Covers the app during a restore or an import, when nothing else may be saved. */
+export function TransferCover({ children }: PropsWithChildren) {
   const transfer = useStatus('transfer');
-  const isRestoring = transfer?.kind === 'restore';
+  const isCovered = transfer?.kind === 'restore' || transfer?.kind === 'import';
 
   useEffect(() => {
-    if (!isRestoring) return;
+    if (!isCovered) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
     return () => subscription.remove();
-  }, [isRestoring]);
+  }, [isCovered]);
 
   return (
     <>
-      <View aria-hidden={isRestoring} collapsable={false} className="flex-1">
+      <View aria-hidden={isCovered} collapsable={false} className="flex-1">
         {children}
       </View>
-      {isRestoring && (
+      {isCovered && (
         <View className="absolute inset-0 justify-center bg-background p-4">
-          <Card title="Restoring a backup" detail="Keep Awhile open until it is done.">
+          <Card
+            title={transfer.kind === 'restore' ? 'Restoring a backup' : 'Importing'}
+            detail="Keep Awhile open until it is done."
+          >
             <TransferProgress {...transfer} />
           </Card>
         </View>
