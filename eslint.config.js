@@ -75,4 +75,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // These load code on first use, which in React Native takes `require`.
+    files: ['src/start.ts', 'src/navigation/screens.ts', '**/PinMap.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

@@ -14,6 +14,7 @@ export async function openBrowserDatabases() {
   let isSavePlanned = false;
 
   function save() {
+    if (db.isInTransactionSync()) return void setTimeout(save, 20);
     isSavePlanned = false;
     void set(KEY, databases.exportBytes());
   }

@@ -116,3 +116,10 @@ export function isWithinOtherRead(db: Database, { itemId, readNumber, at }: Log)
      UNION ALL SELECT 1 FROM logs WHERE itemId = ?1 AND readNumber > ?2 AND at < ?3 LIMIT 1`;
   return getNumber(db, sql, itemId, readNumber, at) !== null;
 }
+
+/** Oldest first. */
+export function selectPageMarks(db: Database, { itemId, readNumber }: Read): PageMark[] {
+  const sql =
+    'SELECT page, at, localAt FROM logs WHERE itemId = ? AND readNumber = ? ORDER BY at, seq';
+  return db.getAllSync(sql, itemId, readNumber);
+}

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Database, SqlValue } from '@/types/database.types';
 import type { Log, LogCursor, LogEntry, LogFilter } from '@/types/log.types';
 import { LOG_COLUMNS, type LogRow, toLog } from './log.queries';
-import { getNumber, JSON_LIST } from './sql';
+import { getNumber, getNumbers, JSON_LIST } from './sql';
 
 /** One word of a search, as what it matches. A log has to match any one part. */
 export interface TextMatch {
@@ -13,7 +13,7 @@ export interface TextMatch {
 }
 
 type Condition = [sql: string, ...params: SqlValue[]];
-type EntryRow = LogRow & Omit<LogEntry, keyof Log | 'mix'> & { mix: string | null };
+type EntryRow = LogRow & Omit<LogEntry, keyof Log | 'mix'> & { mixJson: string | null };
 
 const NEWEST_FIRST = 'ORDER BY logs.at DESC, logs.seq DESC';
 
@@ -36,12 +36,12 @@ const SELECT_ENTRIES = `
         json_object('memberId', member.id, 'name', member.name, 'amount', mixParts.amount)
         ORDER BY member.sortOrder)
       FROM mixParts JOIN listMembers AS member ON member.id = mixParts.memberId
-      WHERE logId = logs.id), NULL) AS mix
+      WHERE logId = logs.id), NULL) AS mixJson
   FROM logs
   JOIN items ON items.id = logs.itemId
   LEFT JOIN listMembers ON listMembers.id = logs.memberId`;
 
-function filterConditions(filter: LogFilter): Condition[] {
+function filterConditions(filter: LogFilter, cursor: LogCursor | undefined): Condition[] {
   const { ids, itemId, readNumber, groupId, placeId, spot, range, after, upTo } = filter;
   const all: Condition[] = [];
   if (ids) all.push([`id IN ${JSON_LIST}`, JSON.stringify(ids)]);
@@ -53,7 +53,9 @@ function filterConditions(filter: LogFilter): Condition[] {
   if (range) {
     // Only the index on `at` gives the order, so it finds them: no zone is a day from UTC. The plus
     // keeps SQLite from using the index on `localAt`.
-    all.push(['at BETWEEN ? AND ?', range.from - millisecondsInDay, range.to + millisecondsInDay]);
+    // It seeks by only one upper bound, so that has to take in the cursor.
+    const latest = Math.min(range.to + millisecondsInDay, cursor?.at ?? Infinity);
+    all.push(['at BETWEEN ? AND ?', range.from - millisecondsInDay, latest]);
     all.push(['+localAt >= ? AND +localAt < ?', range.from, range.to]);
   }
   if (after !== undefined) all.push(['at > ?', after]);
@@ -86,29 +88,42 @@ interface PageQuery {
   limit: number;
 }
 
-/**
- * One page, newest first. Each way of matching the first word is a query of its own, so each can
- * use its index.
- */
-export function selectEntries(
+/** Newest first. Each way of matching the first word is a query of its own, so each can use its index. */
+export function selectSeqs(
   db: Database,
   { filter, words: [first, ...others], after, limit }: PageQuery,
-): LogEntry[] {
-  const shared = [...filterConditions(filter), ...others.map(matchConditions).map(anyOf)];
+): number[] {
+  const shared = [...filterConditions(filter, after), ...others.map(matchConditions).map(anyOf)];
   if (after) shared.unshift(['(at, seq) < (?, ?)', after.at, after.seq]);
   const ways: Condition[] = first ? matchConditions(first) : [['TRUE']];
   const alternatives = ways.map((way) => [...shared, way]);
 
   const candidates = alternatives.map((conditions) => {
     const where = conditions.map(([sql]) => sql).join(' AND ');
-    return `SELECT * FROM (SELECT seq FROM logs WHERE ${where} ${NEWEST_FIRST} LIMIT ${limit})`;
+    return `SELECT * FROM (SELECT seq, at FROM logs WHERE ${where} ${NEWEST_FIRST} LIMIT ?)`;
   });
-  const rows = db.getAllSync<EntryRow>(
-    `${SELECT_ENTRIES} WHERE logs.seq IN (${candidates.join(' UNION ALL ')})
-     ${NEWEST_FIRST} LIMIT ${limit}`,
-    ...alternatives.flat().flatMap(([, ...params]) => params),
+
+  return getNumbers(
+    db,
+    `SELECT seq AS value FROM (${candidates.join(' UNION ')}) AS logs ${NEWEST_FIRST} LIMIT ?`,
+    ...alternatives.flatMap((conditions) => [
+      ...conditions.flatMap(([, ...params]) => params),
+      limit,
+    ]),
+    limit,
   );
-  return rows.map((row) => toLog({ ...row, mix: JSON.parse(row.mix ?? '[]') as LogEntry['mix'] }));
+}
+
+/** Newest first. */
+export function selectEntries(db: Database, seqs: number[]): LogEntry[] {
+  const rows = db.getAllSync<EntryRow>(
+    `${SELECT_ENTRIES} WHERE logs.seq IN ${JSON_LIST} ${NEWEST_FIRST}`,
+    JSON.stringify(seqs),
+  );
+  return rows.map((row) => {
+    const mix = row.mixJson === null ? [] : (JSON.parse(row.mixJson) as LogEntry['mix']);
+    return Object.assign(toLog(row), { mix });
+  });
 }
 
 export function hasNoteWith(db: Database, foldedText: string): boolean {

@@ -11,6 +11,7 @@ import { WhereSheet } from '@/screens/app/places/components/Where.sheet';
 import { PaywallSheet } from '@/screens/app/pro/components/Paywall.sheet';
 import { GroupLogSheet } from '@/screens/app/reminders/components/GroupLog.sheet';
 import { LaterSheet } from '@/screens/app/reminders/components/Later.sheet';
+import { ReminderSheet } from '@/screens/app/reminders/components/Reminder.sheet';
 import { RunSheet } from '@/screens/app/routines/components/Run.sheet';
 import { SharingSheet } from '@/screens/app/routines/components/Sharing.sheet';
 import { StepMemberSheet } from '@/screens/app/routines/components/StepMember.sheet';
@@ -64,6 +65,7 @@ export function AppSheets({ children }: PropsWithChildren) {
         {sheet('Earlier', MoveSheet)}
         {sheet('Ask', AskSheet)}
         {sheet('Where', WhereSheet)}
+        {sheet('Reminder', ReminderSheet)}
         {sheet('Later', LaterSheet)}
         {sheet('GroupLog', GroupLogSheet)}
       </SheetHost>

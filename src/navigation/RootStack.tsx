@@ -1,34 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
-import { RecoveryScreen } from '@/screens/app/backups/Recovery.screen';
-import { BookDetailScreen } from '@/screens/app/books/BookDetail.screen';
-import { BooksScreen } from '@/screens/app/books/Books.screen';
-import { NewBookScreen } from '@/screens/app/books/NewBook.screen';
-import { GroupScreen } from '@/screens/app/groups/Group.screen';
-import { ImportScreen } from '@/screens/app/imports/Import.screen';
-import { ItemDetailScreen } from '@/screens/app/items/ItemDetail.screen';
-import { MyItemsScreen } from '@/screens/app/items/MyItems.screen';
-import { NewItemScreen } from '@/screens/app/items/NewItem.screen';
-import { JourneyScreen } from '@/screens/app/journeys/Journey.screen';
-import { JourneyEntryScreen } from '@/screens/app/journeys/JourneyEntry.screen';
-import { JourneysScreen } from '@/screens/app/journeys/Journeys.screen';
-import { LogEditorScreen } from '@/screens/app/logs/LogEditor.screen';
-import { MenuScreen } from '@/screens/app/menu/Menu.screen';
-import { PhotoScreen } from '@/screens/app/photos/Photo.screen';
-import { PlacesScreen } from '@/screens/app/places/Places.screen';
-import { QuickLogScreen } from '@/screens/app/quickLog/QuickLog.screen';
-import { RemindersScreen } from '@/screens/app/reminders/Reminders.screen';
-import { RoutineScreen } from '@/screens/app/routines/Routine.screen';
-import { RoutineBuilderScreen } from '@/screens/app/routines/RoutineBuilder.screen';
-import { PrivacyScreen } from '@/screens/app/settings/Privacy.screen';
-import { SettingsScreen } from '@/screens/app/settings/Settings.screen';
-import { StatsScreen } from '@/screens/app/stats/Stats.screen';
-import { LogsScreen } from '@/screens/app/timeline/Logs.screen';
-import { AllowRemindersScreen } from '@/screens/onboarding/AllowReminders.screen';
-import { PickLookScreen } from '@/screens/onboarding/PickLook.screen';
 import { ScreenBoundary } from '@/screens/shared/components/ScreenBoundary';
 import { useSetting, useStatus } from '@/stores/useApp';
 import type { StackParams } from '@/types/navigation.types';
+import { screens } from './screens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -49,43 +24,43 @@ export function RootStack({ statusBarStyle }: { statusBarStyle: 'light' | 'dark'
       screenOptions={{ headerShown: false, animation, statusBarStyle }}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
-      {needsRecovery && <Stack.Screen name="Recovery" component={RecoveryScreen} />}
+      {needsRecovery && <Stack.Screen name="Recovery" getComponent={screens.Recovery} />}
       {!needsRecovery && isOnboarded && (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen
             name="QuickLog"
-            component={QuickLogScreen}
+            getComponent={screens.QuickLog}
             options={{ animation: 'none' }}
           />
-          <Stack.Screen name="LogEditor" component={LogEditorScreen} getId={bySubject} />
-          <Stack.Screen name="Photo" component={PhotoScreen} />
-          <Stack.Screen name="Logs" component={LogsScreen} />
-          <Stack.Screen name="Menu" component={MenuScreen} />
-          <Stack.Screen name="MyItems" component={MyItemsScreen} />
-          <Stack.Screen name="NewItem" component={NewItemScreen} />
-          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} getId={bySubject} />
-          <Stack.Screen name="Group" component={GroupScreen} getId={bySubject} />
-          <Stack.Screen name="Books" component={BooksScreen} />
-          <Stack.Screen name="NewBook" component={NewBookScreen} />
-          <Stack.Screen name="BookDetail" component={BookDetailScreen} />
-          <Stack.Screen name="Stats" component={StatsScreen} />
-          <Stack.Screen name="Routine" component={RoutineScreen} />
-          <Stack.Screen name="RoutineBuilder" component={RoutineBuilderScreen} />
-          <Stack.Screen name="Reminders" component={RemindersScreen} />
-          <Stack.Screen name="Places" component={PlacesScreen} />
-          <Stack.Screen name="Journeys" component={JourneysScreen} />
-          <Stack.Screen name="Journey" component={JourneyScreen} />
-          <Stack.Screen name="JourneyEntry" component={JourneyEntryScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Import" component={ImportScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="LogEditor" getComponent={screens.LogEditor} getId={bySubject} />
+          <Stack.Screen name="Photo" getComponent={screens.Photo} />
+          <Stack.Screen name="Logs" getComponent={screens.Logs} />
+          <Stack.Screen name="Menu" getComponent={screens.Menu} />
+          <Stack.Screen name="MyItems" getComponent={screens.MyItems} />
+          <Stack.Screen name="NewItem" getComponent={screens.NewItem} />
+          <Stack.Screen name="ItemDetail" getComponent={screens.ItemDetail} getId={bySubject} />
+          <Stack.Screen name="Group" getComponent={screens.Group} getId={bySubject} />
+          <Stack.Screen name="Books" getComponent={screens.Books} />
+          <Stack.Screen name="NewBook" getComponent={screens.NewBook} />
+          <Stack.Screen name="BookDetail" getComponent={screens.BookDetail} />
+          <Stack.Screen name="Stats" getComponent={screens.Stats} />
+          <Stack.Screen name="Routine" getComponent={screens.Routine} />
+          <Stack.Screen name="RoutineBuilder" getComponent={screens.RoutineBuilder} />
+          <Stack.Screen name="Reminders" getComponent={screens.Reminders} />
+          <Stack.Screen name="Places" getComponent={screens.Places} />
+          <Stack.Screen name="Journeys" getComponent={screens.Journeys} />
+          <Stack.Screen name="Journey" getComponent={screens.Journey} />
+          <Stack.Screen name="JourneyEntry" getComponent={screens.JourneyEntry} />
+          <Stack.Screen name="Settings" getComponent={screens.Settings} />
+          <Stack.Screen name="Import" getComponent={screens.Import} />
+          <Stack.Screen name="Privacy" getComponent={screens.Privacy} />
         </>
       )}
       {!needsRecovery && !isOnboarded && (
         <>
-          <Stack.Screen name="PickLook" component={PickLookScreen} />
-          <Stack.Screen name="AllowReminders" component={AllowRemindersScreen} />
+          <Stack.Screen name="PickLook" getComponent={screens.PickLook} />
+          <Stack.Screen name="AllowReminders" getComponent={screens.AllowReminders} />
         </>
       )}
     </Stack.Navigator>

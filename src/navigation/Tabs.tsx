@@ -1,14 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HistoryScreen } from '@/screens/app/history/History.screen';
-import { MapScreen } from '@/screens/app/places/Map.screen';
 import { useScreenRequests } from '@/screens/app/reminders/hooks/useScreenRequests';
-import { TimelineScreen } from '@/screens/app/timeline/Timeline.screen';
 import { TodayScreen } from '@/screens/app/today/Today.screen';
 import { ScreenBoundary } from '@/screens/shared/components/ScreenBoundary';
 import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { useSetting } from '@/stores/useApp';
 import type { TabParams } from '@/types/navigation.types';
+import { screens } from './screens';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -29,11 +27,11 @@ export function Tabs() {
       )}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Timeline" component={TimelineScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Timeline" getComponent={screens.Timeline} />
+      <Tab.Screen name="History" getComponent={screens.History} />
       <Tab.Screen
         name="Map"
-        component={MapScreen}
+        getComponent={screens.Map}
         listeners={{ tabPress: () => !isPro && openSheet('Paywall', { feature: 'map' }) }}
       />
     </Tab.Navigator>

@@ -1,5 +1,6 @@
 import { claimPress, isPressClaimed } from '@/db/press.queries';
 import type { AppRuntime } from '@/types/app.types';
+import { forgetSharedReads } from './sharedReads';
 
 /** Makes the screens in view read again, at the present time. */
 export function refreshScreens(app: AppRuntime): void {
@@ -9,6 +10,7 @@ export function refreshScreens(app: AppRuntime): void {
 
 /** Call it after the records, the settings or the last sleep have changed. */
 export function markChanged(app: AppRuntime): void {
+  forgetSharedReads(app);
   refreshScreens(app);
   app.requestFollowUps();
 }

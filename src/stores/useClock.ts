@@ -5,14 +5,15 @@ import { formatMoment } from '@/lib/time/dateText';
 import { dayOf, dayStart } from '@/lib/time/day';
 import type { Day } from '@/types/time.types';
 import { useApp, useSetting, useStatus } from './useApp';
+import { useInView } from './useInView';
 
 /** Something worked out from the time. The component redraws only when the result changes. */
 export function useClock<T>(select: (now: number) => T): T {
-  return useStore(useApp().clock, useShallow(select));
+  return useStore(useInView(useApp().clock), useShallow(select));
 }
 
 export function useNow(): number {
-  return useStore(useApp().clock);
+  return useStore(useInView(useApp().clock));
 }
 
 export function useAgo(at: number | null): string {

@@ -1,28 +1,12 @@
-import { NavigationContext } from '@react-navigation/native';
 import { dequal } from 'dequal';
-import { use, useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 import type { AppRuntime } from '@/types/app.types';
 import { useApp } from './useApp';
+import { useInView } from './useInView';
 
-/** The app's revision, held still while the screen is out of view. Sheets are always in view. */
 export function useRevision(): number {
-  const latest = useApp().revision;
-  const screen = use(NavigationContext);
-  const [revision, setRevision] = useState(latest.getState);
-
-  useLayoutEffect(() => {
-    const catchUp = () => {
-      if (screen?.isFocused() ?? true) setRevision(latest.getState());
-    };
-    const stopOnChange = latest.subscribe(catchUp);
-    const stopOnFocus = screen?.addListener('focus', catchUp);
-    return () => {
-      stopOnChange();
-      stopOnFocus?.();
-    };
-  }, [latest, screen]);
-
-  return revision;
+  return useStore(useInView(useApp().revision));
 }
 
 /**

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { TileFace } from '@/screens/app/today/components/TileFace';
 import { fillSample } from '../../dev/sample/sample';
-import { openApp, press, wait } from '../support/screens';
-import { createTestApp } from '../support/testApp';
+import { openApp, openTab, press, settle, wait } from '../support/screens';
+import { createTestApp, launch } from '../support/testApp';
 import { MINUTE } from '../support/time';
 
 async function sampleApp(days = 7) {
@@ -47,4 +47,42 @@ test('start-up reads no more rows after two years than after three months', asyn
   }
 
   expect(await rowsReadAtStart(730)).toBe(await rowsReadAtStart(90));
+});
+
+const activityReads = (spy) =>
+  spy.mock.calls.filter(([sql]) => sql.includes('AS todayCount')).length;
+
+test('start-up reads the items’ activity once', async () => {
+  const before = await sampleApp();
+  await openApp(before);
+  await wait(before, 1000);
+  screen.unmount();
+  const app = launch(before.device);
+  const query = jest.spyOn(app.db, 'getAllSync');
+
+  await openApp(app);
+
+  expect(activityReads(query)).toBe(1);
+});
+
+test('a tap and its follow-ups read the items’ activity once', async () => {
+  const app = await sampleApp();
+  await openApp(app);
+  const query = jest.spyOn(app.db, 'getAllSync');
+
+  await press(/^Coffee/);
+
+  expect(activityReads(query)).toBe(1);
+});
+
+test('the minute’s tick redraws no tile while Today is out of view', async () => {
+  const app = await sampleApp();
+  await openApp(app);
+  await openTab('History');
+  await settle();
+  const [before] = drawings();
+
+  await wait(app, 3 * MINUTE);
+
+  expect(drawings()[0]).toBe(before);
 });

@@ -67,7 +67,7 @@ export function stepsOn(
     const runBy = doneBy?.routineId ?? step.routineId;
     const doneIn =
       runBy === step.routineId ? null : plan.find(({ routineId }) => routineId === runBy);
-    return { ...step, doneBy, doneIn: doneIn?.routine.name ?? null };
+    return Object.assign({ doneBy, doneIn: doneIn?.routine.name ?? null }, step);
   });
 }
 

@@ -5,20 +5,20 @@ import { setDefaultOptions } from 'date-fns/setDefaultOptions';
 import type { Day } from '@/types/time.types';
 import { dateOf, dayOf } from './day';
 import { livedDay, offsetAt, toLocal } from './lived';
+import { twoDigits } from './timeOfDay';
 
 /** The clock time where `offsetMin` holds, with the zone if that is not the phone's. */
 export function formatClock(at: number, uses24h: boolean, offsetMin = offsetAt(at)): string {
   const local = new Date(toLocal(at, offsetMin));
-  const clock = format(
-    new Date(2000, 0, 1, local.getUTCHours(), local.getUTCMinutes()),
-    uses24h ? 'HH:mm' : 'h:mm a',
-  );
+  const [hour, minutes] = [local.getUTCHours(), twoDigits(local.getUTCMinutes())];
+  const clock = uses24h
+    ? `${twoDigits(hour)}:${minutes}`
+    : `${hour % 12 || 12}:${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
   return offsetMin === offsetAt(at) ? clock : `${clock} ${formatZone(offsetMin)}`;
 }
 
 /** "+05:30". */
 function formatOffset(offsetMin: number): string {
-  const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
   const minutes = Math.abs(offsetMin);
   return `${offsetMin < 0 ? '-' : '+'}${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}`;
 }

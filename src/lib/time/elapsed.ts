@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { latestTrueTime } from './lived';
+import { twoDigits } from './timeOfDay';
 
 const wholeMinutes = (ms: number) => Math.floor(ms / millisecondsInMinute);
 
@@ -26,6 +27,5 @@ export function formatGap(one: number, other: number): string {
 /** A running timer, such as "1:02:03". */
 export function formatTimer(since: number, now: number): string {
   const seconds = Math.max(0, Math.floor((now - since) / 1000));
-  const twoDigits = (value: number) => String(Math.floor(value) % 60).padStart(2, '0');
-  return `${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
+  return `${Math.floor(seconds / 3600)}:${twoDigits((seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
 }

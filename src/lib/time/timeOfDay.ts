@@ -1,5 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { FireAt } from '@/types/scheduler.types';
 import type { Day, LocalTime } from '@/types/time.types';
@@ -7,8 +5,11 @@ import { localHourOf } from './lived';
 
 // A time of day is stored as "HH:mm", which sorts as text, and follows the phone's zone.
 
+export const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+
 export function timeOfDayAt(at: number): string {
-  return lightFormat(at, 'HH:mm');
+  const time = new Date(at);
+  return `${twoDigits(time.getHours())}:${twoDigits(time.getMinutes())}`;
 }
 
 export function splitTimeOfDay(timeOfDay: string): { hour: number; minute: number } {
@@ -18,9 +19,8 @@ export function splitTimeOfDay(timeOfDay: string): { hour: number; minute: numbe
 /** For a daily time, the first moment after `after` when the clock reads it. */
 export function nextFireTime(fireAt: FireAt, after: number): number {
   if (typeof fireAt === 'number') return fireAt;
-  const daysLater = (days: number) =>
-    addDays(after, days).setHours(fireAt.hour, fireAt.minute, 0, 0);
-  return daysLater(0) > after ? daysLater(0) : daysLater(1);
+  const today = new Date(after).setHours(fireAt.hour, fireAt.minute, 0, 0);
+  return today > after ? today : new Date(after).setHours(24 + fireAt.hour, fireAt.minute, 0, 0);
 }
 
 export function nextTimeOfDay(timeOfDay: string, after: number): number {

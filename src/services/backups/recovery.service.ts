@@ -5,6 +5,7 @@ import { DATABASE_FILE } from '@/lib/backups/databaseFile';
 import { DamagedData, isStorageFailure, knownCause, messageOf } from '@/lib/errors/failure';
 import { Refusal } from '@/lib/errors/refusal';
 import { recordError } from '@/services/errors/errorLog.service';
+import { forgetSharedReads } from '@/services/sharedReads';
 import type { AppRuntime } from '@/types/app.types';
 import type { Database } from '@/types/database.types';
 import type { Device } from '@/types/device.types';
@@ -73,6 +74,7 @@ export async function setDataAside(app: AppRuntime): Promise<void> {
 function switchTo(app: AppRuntime, { db, openFailure }: ReturnType<typeof openData>): void {
   app.db.closeSync();
   app.db = db;
+  forgetSharedReads(app);
   app.status.setState({ openFailure });
 }
 

@@ -1,17 +1,20 @@
 import { selectLastTimeBefore, selectLogTimes } from '@/db/activity.queries';
-import { selectNeighbourPages, selectReadNumberAfter, selectReads } from '@/db/book.queries';
+import {
+  selectNeighbourPages,
+  selectPageMarks,
+  selectReadNumberAfter,
+  selectReads,
+} from '@/db/book.queries';
 import { hasPages, paceOf } from '@/lib/books/pace';
 import { pageRange, type PageRange } from '@/lib/books/pages';
-import { sum } from '@/lib/collections';
 import { Refusal } from '@/lib/errors/refusal';
-import { MAX_TOTAL_PAGES } from '@/lib/limits';
 import { daysUpTo } from '@/lib/time/day';
-import { latestTrueTime, toLocal } from '@/lib/time/lived';
+import { latestTrueTime } from '@/lib/time/lived';
 import { getItem } from '@/services/items/item.service';
 import { currentDay, dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
-import { listEntries } from '@/services/timeline/timeline.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Read, Reading } from '@/types/book.types';
+import type { Day } from '@/types/time.types';
 
 const DAYS_CHARTED = 14;
 
@@ -64,22 +67,22 @@ export function getReadingDetail(app: AppRuntime, itemId: string) {
   if (!reading) return null;
 
   const today = currentDay(app);
-  const entries = listEntries(app, { itemId, readNumber: reading.readNumber }, MAX_TOTAL_PAGES);
-  const gains = entries.map(({ localAt, page, previousPage }) => ({
-    day: dayLived(app, localAt),
-    pages: page !== null && previousPage !== null ? page - previousPage : 0,
-  }));
+  const marks = selectPageMarks(app.db, reading);
+  const lastDay = reading.end ? dayLived(app, reading.end.localAt) : today;
+
+  // The first entry has nothing to count from.
+  function pageBefore(day: Day): number {
+    const { from } = rangeOfDay(app, day);
+    return (marks.findLast(({ localAt }) => localAt < from) ?? marks[0])?.page ?? 0;
+  }
 
   return {
     reading,
+    marks,
     pace: paceOf(reading, today, dayStartHour(app)),
-    entries,
-    pagesByDay: daysUpTo(
-      dayLived(app, reading.end?.localAt ?? toLocal(app.now())),
-      DAYS_CHARTED,
-    ).map((day) => ({
+    pagesByDay: daysUpTo(lastDay, DAYS_CHARTED).map((day) => ({
       day,
-      count: sum(gains.filter((gain) => gain.day === day).map((gain) => gain.pages)),
+      count: pageBefore(day + 1) - pageBefore(day),
     })),
   };
 }

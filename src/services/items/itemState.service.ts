@@ -2,13 +2,14 @@ import { selectRecentDoses } from '@/db/amount.queries';
 import { selectPresentReads } from '@/db/book.queries';
 import { hasPages } from '@/lib/books/pace';
 import { latestTrueTime } from '@/lib/time/lived';
+import { sharedRead } from '@/services/sharedReads';
 import { currentDay, dayLived, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Dose, Item, ItemState } from '@/types/item.types';
 import type { Day } from '@/types/time.types';
 import { listActivity } from './item.service';
 
-export function listItemStates(app: AppRuntime): ItemState[] {
+export const listItemStates = sharedRead((app): ItemState[] => {
   const todayFrom = rangeOfDay(app, currentDay(app)).from;
   const reads = new Map(selectPresentReads(app.db, todayFrom).map((read) => [read.itemId, read]));
   return listActivity(app).map((activity) => {
@@ -19,7 +20,7 @@ export function listItemStates(app: AppRuntime): ItemState[] {
       recent: recentDoses(app, activity.item),
     });
   });
-}
+});
 
 function recentDoses(app: AppRuntime, item: Item): Dose[] {
   const hasLimit = item.maxLogs !== null || item.maxAmount !== null;

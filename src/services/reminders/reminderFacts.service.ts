@@ -4,43 +4,31 @@ import { byLatestLog, latest } from '@/lib/collections';
 import { allowedFrom } from '@/lib/logs/limit';
 import { PRO_REMINDERS } from '@/lib/pro/features';
 import { stepNames } from '@/lib/routines/routineText';
-import { isDone, type PlannedStep } from '@/lib/routines/steps';
+import { isDone } from '@/lib/routines/steps';
 import { recentSleep } from '@/lib/sleep/sessions';
 import { toLocal } from '@/lib/time/lived';
 import { listGroups } from '@/services/groups/group.service';
 import { listItemStates, logsInOneTap } from '@/services/items/itemState.service';
 import { isPro } from '@/services/pro/plan.service';
 import { findLastCompletion } from '@/services/routines/routineHistory.service';
-import { getPlan, getSteps } from '@/services/routines/step.service';
+import { getSteps } from '@/services/routines/step.service';
+import { sharedRead } from '@/services/sharedReads';
 import { currentDay, dayLived, endOfDay, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Group, Item, ItemActivity, ItemState } from '@/types/item.types';
+import type { Item, ItemActivity, ItemState } from '@/types/item.types';
 import type { Reminder, ReminderFacts, ReminderPause } from '@/types/reminder.types';
 
-/** A caller that has already read the items and groups hands them in. */
-export function listReminders(
-  app: AppRuntime,
-  items?: ItemState[],
-  groups?: Group[],
-): ReminderFacts[] {
-  const reminders = selectReminders(app.db);
-  return reminders.length > 0 ? withFacts(app, reminders, items, groups) : [];
-}
+export const listReminders = sharedRead((app) => withFacts(app, selectReminders(app.db)));
 
 export function findReminderFacts(app: AppRuntime, id: string): ReminderFacts | undefined {
   return listReminders(app).find((reminder) => reminder.id === id);
 }
 
-export function withFacts(
-  app: AppRuntime,
-  reminders: Reminder[],
-  items = listItemStates(app),
-  groups = listGroups(app),
-): ReminderFacts[] {
+export function withFacts(app: AppRuntime, reminders: Reminder[]): ReminderFacts[] {
+  const items = listItemStates(app);
+  const groups = listGroups(app);
   const sleep = recentSleep(app.status.getState().lastSleep, app.now());
   const states = new Map<string | null, ItemState>(items.map((state) => [state.item.id, state]));
-  const isOfRoutine = ({ itemId }: Reminder) => states.get(itemId)?.item.kind === 'routine';
-  const plan = reminders.some(isOfRoutine) ? getPlan(app, items) : [];
 
   return reminders.flatMap((reminder) => {
     const own = states.get(reminder.itemId);
@@ -66,8 +54,8 @@ export function withFacts(
       awakeSince: sleep?.end ?? null,
       steps: null,
     });
-    return own && isOfRoutine(reminder)
-      ? Object.assign(facts, factsOfRoutine(app, own.item, plan))
+    return own?.item.kind === 'routine'
+      ? Object.assign(facts, factsOfRoutine(app, own.item))
       : facts;
   });
 }
@@ -111,14 +99,10 @@ function findGoalMet(
 }
 
 /** Being complete is a routine's log and its goal, at which it always rests. */
-function factsOfRoutine(
-  app: AppRuntime,
-  routine: Item,
-  plan: PlannedStep[],
-): Partial<ReminderFacts> {
+function factsOfRoutine(app: AppRuntime, routine: Item): Partial<ReminderFacts> {
   const today = currentDay(app);
-  const steps = getSteps(app, routine.id, today, plan);
-  const last = findLastCompletion(app, routine, plan);
+  const steps = getSteps(app, routine.id);
+  const last = findLastCompletion(app, routine);
   return {
     ...(steps.length === 0 && { obstacle: 'noItems' }),
     lastAt: last && last.at,

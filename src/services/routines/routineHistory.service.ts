@@ -1,12 +1,6 @@
 import { selectLastLivedBefore } from '@/db/activity.queries';
 import { groupBy } from '@/lib/collections';
-import {
-  isComplete,
-  isDone,
-  type PlannedStep,
-  type RoutineStep,
-  stepsOn,
-} from '@/lib/routines/steps';
+import { isComplete, isDone, type RoutineStep, stepsOn } from '@/lib/routines/steps';
 import { daysFrom, weekStart } from '@/lib/time/day';
 import { findItem } from '@/services/items/item.service';
 import { currentDay, dayAt, dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
@@ -14,7 +8,7 @@ import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
 import type { StepLog } from '@/types/routine.types';
 import type { Day } from '@/types/time.types';
-import { getPlan, getSteps, listStepLogs, planAround } from './step.service';
+import { getSteps, listStepLogs, planAround } from './step.service';
 
 /** The search for the last complete day gives up after this many days that were not. */
 const MAX_DAYS_TRIED = 20;
@@ -26,7 +20,7 @@ export interface DayTally {
 
 /** This week and the three before it, and when the routine was last complete. */
 export function getRoutineHistory(app: AppRuntime, routineId: string) {
-  const plan = planAround(getPlan(app), routineId);
+  const plan = planAround(app, routineId);
   const today = currentDay(app);
   const firstShown = weekStart(today, app.status.getState().firstWeekday) - 21;
   const routine = findItem(app, routineId);
@@ -44,19 +38,15 @@ export function getRoutineHistory(app: AppRuntime, routineId: string) {
 
   return {
     days: new Map(daysFrom(firstShown, 28).map((day) => [day, tallyOf(day)])),
-    lastCompletedAt: (routine && findLastCompletion(app, routine, plan)?.at) ?? null,
+    lastCompletedAt: (routine && findLastCompletion(app, routine)?.at) ?? null,
   };
 }
 
 /** The log that last made the routine complete. */
-export function findLastCompletion(
-  app: AppRuntime,
-  routine: Item,
-  plan: PlannedStep[],
-): StepLog | null {
+export function findLastCompletion(app: AppRuntime, routine: Item): StepLog | null {
   let day = currentDay(app);
   for (let tried = 0; tried < MAX_DAYS_TRIED && day >= dayAt(app, routine.createdAt); tried++) {
-    const steps = getSteps(app, routine.id, day, plan);
+    const steps = getSteps(app, routine.id, day);
     if (isComplete(steps)) {
       return steps.flatMap(({ doneBy }) => doneBy ?? []).sort((a, b) => b.at - a.at)[0] ?? null;
     }

@@ -1,15 +1,17 @@
 import { selectStepLogs, selectStepRecords } from '@/db/routine.queries';
+import { groupBy } from '@/lib/collections';
 import { countsOn, type PlannedStep, type RoutineStep, stepsOn } from '@/lib/routines/steps';
 import { latestTrueTime } from '@/lib/time/lived';
 import { lastDayOnToday, listItemStates } from '@/services/items/itemState.service';
+import { sharedRead } from '@/services/sharedReads';
 import { currentDay, dayAt, dayStartHour, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { StepLog } from '@/types/routine.types';
 import type { Day } from '@/types/time.types';
 
 /** Every step that any routine has or has had. */
-export function getPlan(app: AppRuntime, items = listItemStates(app)): PlannedStep[] {
-  const states = new Map(items.map((state) => [state.item.id, state]));
+export const getPlan = sharedRead((app): PlannedStep[] => {
+  const states = new Map(listItemStates(app).map((state) => [state.item.id, state]));
 
   return selectStepRecords(app.db).flatMap((record) => {
     const state = states.get(record.itemId);
@@ -21,10 +23,11 @@ export function getPlan(app: AppRuntime, items = listItemStates(app)): PlannedSt
       lastDay: record.leftAt === null ? lastDayOnToday(app, state) : dayAt(app, record.leftAt) - 1,
     });
   });
-}
+});
 
 /** One routine's steps, and those of others that it has to share with. */
-export function planAround(plan: PlannedStep[], routineId: string): PlannedStep[] {
+export function planAround(app: AppRuntime, routineId: string): PlannedStep[] {
+  const plan = getPlan(app);
   const itemIds = new Set(
     plan.filter((step) => step.routineId === routineId).map((step) => step.itemId),
   );
@@ -46,24 +49,22 @@ export function listStepLogs(
   );
 }
 
-/** The steps of all the routines in the plan. */
-export function getAllSteps(
+function stepsByRoutine(
   app: AppRuntime,
   plan: PlannedStep[],
-  day = currentDay(app),
-): RoutineStep[] {
-  return stepsOn(plan, day, listStepLogs(app, plan, day), dayStartHour(app));
+  day: Day,
+): Map<string, RoutineStep[]> {
+  const steps = stepsOn(plan, day, listStepLogs(app, plan, day), dayStartHour(app));
+  return groupBy(steps, (step) => step.routineId);
 }
 
-export function getSteps(
-  app: AppRuntime,
-  routineId: string,
-  day = currentDay(app),
-  plan = getPlan(app),
-): RoutineStep[] {
-  return getAllSteps(app, planAround(plan, routineId), day).filter(
-    (step) => step.routineId === routineId,
-  );
+const getTodaysSteps = sharedRead((app) => stepsByRoutine(app, getPlan(app), currentDay(app)));
+
+/** By default today's. */
+export function getSteps(app: AppRuntime, routineId: string, day?: Day): RoutineStep[] {
+  const steps =
+    day === undefined ? getTodaysSteps(app) : stepsByRoutine(app, planAround(app, routineId), day);
+  return steps.get(routineId) ?? [];
 }
 
 /** The routine's steps that are hidden, or books that are no longer being read. */

@@ -3,6 +3,7 @@ import {
   hasNoteWith,
   selectEntries,
   selectLoggableNames,
+  selectSeqs,
   type TextMatch,
 } from '@/db/timeline.queries';
 import { search } from '@/lib/text/search';
@@ -20,13 +21,30 @@ export function listEntries(
   limit = PAGE_SIZE,
   after?: LogCursor,
 ): LogEntry[] {
+  return selectEntries(app.db, findSeqs(app, filter, limit, after));
+}
+
+function findSeqs(app: AppRuntime, filter: LogFilter, limit: number, after?: LogCursor): number[] {
   const typed = new Set(
     fold(filter.text ?? '')
       .split(' ')
       .filter(Boolean),
   );
   const words = [...typed].map((word) => matchText(app, word));
-  return selectEntries(app.db, { filter, words, after, limit });
+  return selectSeqs(app.db, { filter, words, after, limit });
+}
+
+/** For a list of any depth: which logs it has, and each one's entry, read with its page when first wanted. */
+export function openLogList(app: AppRuntime, filter: LogFilter, limit: number) {
+  const seqs = findSeqs(app, filter, limit);
+  const pages: LogEntry[][] = [];
+
+  function entryAt(index: number): LogEntry | undefined {
+    const page = Math.floor(index / PAGE_SIZE);
+    pages[page] ??= selectEntries(app.db, seqs.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE));
+    return pages[page].find(({ seq }) => seq === seqs[index]);
+  }
+  return { seqs, entryAt };
 }
 
 export function findEntry(app: AppRuntime, logId: string): LogEntry | undefined {

@@ -11,10 +11,10 @@ const MAX_SUGGESTIONS = 3;
  * What the user usually logs around now, best first: only things that have a tile and are not
  * running.
  */
-export function getSuggestions(app: AppRuntime, items = listItemStates(app)): ItemActivity[] {
+export function getSuggestions(app: AppRuntime): ItemActivity[] {
   const now = app.now();
   const today = currentDay(app);
-  const candidates = items.filter(
+  const candidates = listItemStates(app).filter(
     (state) => state.runningSince === null && lastDayOnToday(app, state) >= today,
   );
   const logs = selectLogsInRanges(app.db, scoringWindows(now));

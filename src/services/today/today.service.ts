@@ -5,7 +5,8 @@ import { listGroups } from '@/services/groups/group.service';
 import { findItemState, lastDayOnToday, listItemStates } from '@/services/items/itemState.service';
 import { getTotals } from '@/services/logs/amount.service';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
-import { getAllSteps, getPlan } from '@/services/routines/step.service';
+import { getSteps } from '@/services/routines/step.service';
+import { sharedRead } from '@/services/sharedReads';
 import { currentDay, dayStartHour } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Group, Item, ItemState } from '@/types/item.types';
@@ -35,21 +36,17 @@ export interface Today {
 const isRoutine = ({ item }: ItemState) => item.kind === 'routine';
 
 /** Routines come first. The order never depends on the logs, so logging moves no tile. */
-export function getToday(app: AppRuntime): Today {
+export const getToday = sharedRead((app): Today => {
   const today = currentDay(app);
   const items = listItemStates(app);
   const groups = listGroups(app);
   const totals = getTotals(app);
-  const steps = groupBy(getAllSteps(app, getPlan(app, items)), (step) => step.routineId);
-  const reminders = groupBy(
-    listReminders(app, items, groups),
-    ({ itemId, groupId }) => itemId ?? groupId,
-  );
+  const reminders = groupBy(listReminders(app), ({ itemId, groupId }) => itemId ?? groupId);
   const byGroup = groupBy(items, ({ item }) => item.groupId);
 
   function tileOf(state: ItemState, group: Group | null): Tile {
     const { id } = state.item;
-    return toTile(state, steps.get(id) ?? [], {
+    return toTile(state, isRoutine(state) ? getSteps(app, id) : [], {
       reminders: reminders.get(id) ?? [],
       totals: totals.get(id),
       color: group?.color,
@@ -85,7 +82,7 @@ export function getToday(app: AppRuntime): Today {
     ),
     hasItems: items.length > 0,
   };
-}
+});
 
 /** What an item's tile shows, or would show if it were on Today. */
 export function findTile(app: AppRuntime, itemId: string): Tile | null {

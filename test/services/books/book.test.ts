@@ -15,6 +15,7 @@ import { newLogDraft, saveLogDraft } from '@/services/logs/logDraft.service';
 import { moveLogs } from '@/services/logs/logging.service';
 import { removeLogs } from '@/services/logs/removal.service';
 import { currentDay } from '@/services/time/day.service';
+import { listEntries } from '@/services/timeline/timeline.service';
 import { getToday } from '@/services/today/today.service';
 import { readBook } from '../../support/books';
 import { addAudiobook, addPaperBook, editLog, logAt } from '../../support/fixtures';
@@ -57,7 +58,7 @@ describe('pace', () => {
 
     editLog(app, logs[2], { page: '70' });
 
-    expect(describeDetails(detail().entries[0])).toBe('Page 70 · +30');
+    expect(describeDetails(listEntries(app)[0])).toBe('Page 70 · +30');
     expect(detail().pace).toMatchObject({ pagesPerDay: 30, daysLeft: 8 });
   });
 
@@ -226,7 +227,7 @@ describe('the last page', () => {
 
     saveLogDraft(app, { ...newLogDraft(app, book.id, at('2027-03-05T12:00')), page: '60' });
 
-    expect([countRows(app, 'logs'), detail().entries.length]).toEqual([3, 0]);
+    expect([countRows(app, 'logs'), detail().marks.length]).toEqual([3, 0]);
   });
 
   test('can be undone', () => {

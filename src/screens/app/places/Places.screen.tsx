@@ -5,7 +5,8 @@ import { IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { SheetModal } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
-import { RowGroup, Section } from '@/components/Section';
+import { RowList } from '@/components/RowList';
+import { Section } from '@/components/Section';
 import { Page } from '@/layouts/Page.layout';
 import { countOf, joinParts } from '@/lib/text/text';
 import {
@@ -31,26 +32,34 @@ export function PlacesScreen() {
   );
 
   return (
-    <Page title="Places">
-      <AddressSearchField onPick={create} />
-      <Section>
-        <PinMap
-          className="h-64"
-          hint="Tap the map to drop a pin."
-          pins={pinned.map((place) => ({ ...place, label: place.name }))}
-          onPinPress={edit}
-          onDrop={create}
-        />
-      </Section>
-      <RowGroup caption="Pinned">{pinned.map(toRow)}</RowGroup>
-      <RowGroup caption="Not pinned">{places.filter((place) => !place.pinned).map(toRow)}</RowGroup>
-      {places.length === 0 && (
-        <EmptyState
-          icon="map-pin"
-          title="No places yet"
-          message="Add one here, or switch on “Also ask where” for an item."
-        />
-      )}
+    <Page title="Places" scrolls={false}>
+      <RowList
+        groups={[
+          { caption: 'Pinned', rows: pinned.map(toRow) },
+          { caption: 'Not pinned', rows: places.filter((place) => !place.pinned).map(toRow) },
+        ]}
+        header={
+          <>
+            <AddressSearchField onPick={create} />
+            <Section>
+              <PinMap
+                className="h-64"
+                hint="Tap the map to drop a pin."
+                pins={pinned.map((place) => ({ ...place, label: place.name }))}
+                onPinPress={edit}
+                onDrop={create}
+              />
+            </Section>
+            {places.length === 0 && (
+              <EmptyState
+                icon="map-pin"
+                title="No places yet"
+                message="Add one here, or switch on “Also ask where” for an item."
+              />
+            )}
+          </>
+        }
+      />
       {target && (
         <SheetModal hasMap close={() => setTarget(null)}>
           <PlaceSheet target={target} />

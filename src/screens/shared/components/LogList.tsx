@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { PageList } from '@/components/PageList';
 import { Text } from '@/components/Text';
 import { formatDay } from '@/lib/time/dateText';
 import { livedDay } from '@/lib/time/lived';
+import { openLogList, PAGE_SIZE } from '@/services/timeline/timeline.service';
 import { useSetting } from '@/stores/useApp';
 import { useCurrentDay } from '@/stores/useClock';
+import { useRead } from '@/stores/useRead';
 import type { LogEntry, LogFilter } from '@/types/log.types';
 import type { LocalTime } from '@/types/time.types';
-import { usePagedEntries } from '../hooks/usePagedEntries';
 import { LogRow } from './LogRow';
 
 interface LogListProps {
@@ -21,22 +22,30 @@ interface LogListProps {
 
 /** Logs, newest first: virtualized, and read a page at a time. */
 export function LogList({ filter, header, empty, hasDayHeadings = true, renderRow }: LogListProps) {
-  const { entries, loadMore } = usePagedEntries(filter);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { seqs, entryAt } = useRead(openLogList, filter, limit);
+
+  function renderItem({ index }: { index: number }) {
+    const entry = entryAt(index);
+    if (!entry) return null;
+    const above = index > 0 ? entryAt(index - 1) : undefined;
+    return (
+      <View className="pb-2">
+        {hasDayHeadings && <DayHeading at={entry.localAt} above={above?.localAt} />}
+        {renderRow ? renderRow(entry) : <LogRow entry={entry} />}
+      </View>
+    );
+  }
 
   return (
     <PageList
-      data={entries}
-      keyExtractor={(entry) => entry.id}
+      data={seqs}
+      keyExtractor={String}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      onEndReached={loadMore}
+      onEndReached={() => seqs.length === limit && setLimit(limit + PAGE_SIZE)}
       onEndReachedThreshold={2}
-      renderItem={({ item: entry, index }) => (
-        <View className="pb-2">
-          {hasDayHeadings && <DayHeading at={entry.localAt} above={entries[index - 1]?.localAt} />}
-          {renderRow ? renderRow(entry) : <LogRow entry={entry} />}
-        </View>
-      )}
+      renderItem={renderItem}
     />
   );
 }

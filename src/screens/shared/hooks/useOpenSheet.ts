@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { ProFeature } from '@/lib/pro/features';
+import type { ReminderTarget } from '@/services/reminders/reminder.service';
 
 /** The sheets that any screen can open, each with the ids that it is about. */
 export interface SheetParams {
@@ -15,6 +16,7 @@ export interface SheetParams {
   Earlier: { logIds: string[]; moves: 'at' | 'endAt' };
   Ask: { logId: string };
   Where: { logIds: string[] };
+  Reminder: ReminderTarget;
   Later: { reminderId: string };
   GroupLog: { reminderId: string };
 }

@@ -8,7 +8,7 @@ import { useSetting } from '@/stores/useApp';
 import { useCurrentDay } from '@/stores/useClock';
 import type { Day } from '@/types/time.types';
 
-export function BookCharts({ reading, pace, entries, pagesByDay }: ReadingDetail) {
+export function BookCharts({ reading, pace, marks, pagesByDay }: ReadingDetail) {
   const today = useCurrentDay();
   const startHour = useSetting('dayStartHour');
   const { first, latest, totalPages, end } = reading;
@@ -40,7 +40,7 @@ export function BookCharts({ reading, pace, entries, pagesByDay }: ReadingDetail
         axisLabels={[livedDay(first.localAt, startHour), lastDay].map((day) =>
           formatDate(day, today),
         )}
-        points={entries.map(({ localAt, page }) => ({ at: localAt, value: page ?? 0 })).reverse()}
+        points={marks.map(({ localAt, page }) => ({ at: localAt, value: page }))}
         describe={({ at, value }) => ({
           label: formatDate(livedDay(at, startHour), today),
           value: formatPosition(value, reading),

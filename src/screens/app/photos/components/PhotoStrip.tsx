@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { Image, Pressable, ScrollView, View } from 'react-native';
+import { FlatList, Image, Pressable, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 
@@ -14,9 +14,14 @@ export function PhotoStrip({ photos, onRemove }: PhotoStripProps) {
   if (photos.length === 0) return null;
 
   return (
-    <ScrollView horizontal className="grow-0" contentContainerClassName="gap-2">
-      {photos.map(({ uri, name, caption }, index) => (
-        <View key={index} className="items-center gap-1">
+    <FlatList
+      horizontal
+      data={photos}
+      windowSize={3}
+      className="grow-0"
+      contentContainerClassName="gap-2"
+      renderItem={({ item: { uri, name, caption }, index }) => (
+        <View className="items-center gap-1">
           <Pressable
             role="button"
             aria-label={`View ${name}`}
@@ -40,7 +45,7 @@ export function PhotoStrip({ photos, onRemove }: PhotoStripProps) {
             </View>
           )}
         </View>
-      ))}
-    </ScrollView>
+      )}
+    />
   );
 }

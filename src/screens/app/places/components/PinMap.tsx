@@ -6,7 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Hint, Text } from '@/components/Text';
-import { MAP_PAGE, type MapEvent, type MapPin } from '@/lib/places/mapPage';
+import { type MapEvent, type MapPin } from '@/lib/places/mapPage';
 import { MAP_OFFLINE } from '@/lib/places/places';
 import { useApp } from '@/stores/useApp';
 import { useTheme } from '@/stores/useTheme';
@@ -63,6 +63,9 @@ export function PinMap<Pin extends MapPin>({
   );
 }
 
+/** With Leaflet in it, so it is loaded when the first map is shown. */
+const loadMapPage = (): string => require('@/lib/places/mapPage').MAP_PAGE;
+
 function LiveMap({ pins, onEvent }: { pins: MapPin[]; onEvent: (event: MapEvent) => void }) {
   const { WebPage } = useApp().device;
   const { isDark } = useTheme();
@@ -76,5 +79,5 @@ function LiveMap({ pins, onEvent }: { pins: MapPin[]; onEvent: (event: MapEvent)
   }
 
   const message = isReady ? JSON.stringify({ pins, color, isDark }) : null;
-  return <WebPage html={MAP_PAGE} message={message} onMessage={receive} />;
+  return <WebPage html={loadMapPage()} message={message} onMessage={receive} />;
 }

@@ -1,26 +1,28 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { ChoiceSheet } from '@/components/overlays/Choice.sheet';
 import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { ItemPickerSheet } from '@/screens/shared/components/ItemPicker.sheet';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { listGroups } from '@/services/groups/group.service';
 import { useRead } from '@/stores/useRead';
 import type { ReminderOwner } from '@/types/reminder.types';
-import { ReminderSheet } from './Reminder.sheet';
 
 /** Asks whose reminder it is, and then for the reminder. */
 export function AddReminder() {
   const picker = useSheet();
   const groups = useRead(listGroups);
-  const [owner, setOwner] = useState<ReminderOwner | null>(null);
   const groupPicker = useSheet();
+  const openSheet = useOpenSheet();
+
+  const addFor = (owner: ReminderOwner) =>
+    void openSheet('Reminder', { ...owner, reminderId: null });
 
   function pickGroup(groupId: string) {
     picker.close();
-    setOwner({ itemId: null, groupId });
+    addFor({ itemId: null, groupId });
   }
 
   return (
@@ -30,7 +32,7 @@ export function AddReminder() {
         <ItemPickerSheet
           hasRoutines
           title="Remind me of"
-          onPick={({ id }) => setOwner({ itemId: id, groupId: null })}
+          onPick={({ id }) => addFor({ itemId: id, groupId: null })}
         >
           {groups.length > 0 && (
             <RowGroup>
@@ -51,11 +53,6 @@ export function AddReminder() {
           onChoose={pickGroup}
         />
       </SheetModal>
-      {owner && (
-        <SheetModal close={() => setOwner(null)}>
-          <ReminderSheet {...owner} reminderId={null} />
-        </SheetModal>
-      )}
     </>
   );
 }

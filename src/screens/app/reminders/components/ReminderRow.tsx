@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { Button } from '@/components/Button';
-import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { stateOf } from '@/lib/reminders/reminderState';
 import { describeRule, describeState } from '@/lib/reminders/reminderText';
@@ -9,7 +8,6 @@ import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { useStatus } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
 import type { ReminderFacts } from '@/types/reminder.types';
-import { ReminderSheet } from './Reminder.sheet';
 
 /** Away from its item or group, the row leads with that name. */
 export function ReminderRow({
@@ -19,7 +17,7 @@ export function ReminderRow({
   reminder: ReminderFacts;
   isNamed?: boolean;
 }) {
-  const editor = useSheet();
+  const { id: reminderId, itemId, groupId } = reminder;
   const openSheet = useOpenSheet();
   const uses24h = useStatus('uses24h');
   const now = useNow();
@@ -32,27 +30,18 @@ export function ReminderRow({
       variant="ghost"
       label="Later"
       spokenLabel={`Later: ${reminder.name}`}
-      onPress={() => openSheet('Later', { reminderId: reminder.id })}
+      onPress={() => openSheet('Later', { reminderId })}
     />
   );
 
   return (
-    <>
-      <Row
-        {...(isNamed
-          ? { chip: reminder.icon, title: reminder.name, detail: `${rule}\n${when}` }
-          : { icon: state.kind === 'paused' ? BellOff : Bell, title: rule, detail: when })}
-        detailTone={state.kind === 'overdue' ? 'warning' : 'muted'}
-        {...(canPutOff && { trailing: null, aside: later })}
-        onPress={editor.open}
-      />
-      <SheetModal {...editor}>
-        <ReminderSheet
-          reminderId={reminder.id}
-          itemId={reminder.itemId}
-          groupId={reminder.groupId}
-        />
-      </SheetModal>
-    </>
+    <Row
+      {...(isNamed
+        ? { chip: reminder.icon, title: reminder.name, detail: `${rule}\n${when}` }
+        : { icon: state.kind === 'paused' ? BellOff : Bell, title: rule, detail: when })}
+      detailTone={state.kind === 'overdue' ? 'warning' : 'muted'}
+      {...(canPutOff && { trailing: null, aside: later })}
+      onPress={() => openSheet('Reminder', { reminderId, itemId, groupId })}
+    />
   );
 }

@@ -1,17 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
 import { hasSameOwner } from '@/lib/reminders/reminderState';
 import { FollowUpBanner } from '@/screens/app/today/components/FollowUpBanner';
+import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { useRead } from '@/stores/useRead';
 import type { ReminderOwner } from '@/types/reminder.types';
-import { ReminderSheet } from './Reminder.sheet';
 import { ReminderRow } from './ReminderRow';
 
 export function RemindersSection(owner: ReminderOwner) {
-  const editor = useSheet();
+  const openSheet = useOpenSheet();
   const reminders = useRead(listReminders).filter((reminder) => hasSameOwner(reminder, owner));
 
   return (
@@ -21,11 +20,12 @@ export function RemindersSection(owner: ReminderOwner) {
         {reminders.map((reminder) => (
           <ReminderRow key={reminder.id} reminder={reminder} />
         ))}
-        <Row icon={Plus} title="Add a reminder" onPress={editor.open} />
+        <Row
+          icon={Plus}
+          title="Add a reminder"
+          onPress={() => openSheet('Reminder', { ...owner, reminderId: null })}
+        />
       </RowGroup>
-      <SheetModal {...editor}>
-        <ReminderSheet {...owner} reminderId={null} />
-      </SheetModal>
     </>
   );
 }

@@ -1,10 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
 import { registerHandlers } from '@/headless/handlers';
 import { recordError } from '@/services/errors/errorLog.service';
 import type { Device } from '@/types/device.types';
-import { App, BrokenApp } from './App';
+import type * as Screens from './App';
 import { createRuntime } from './runtime';
+
+/** Not before a screen is wanted, so that a press on a widget or an alert loads none of it. */
+const loadScreens = (): typeof Screens => require('./App');
 
 /** Runs at the top level of an entry, because the system can start the app with no screen. */
 export function startApp(device: Device): void {
@@ -12,9 +16,9 @@ export function startApp(device: Device): void {
   try {
     const app = createRuntime(device);
     registerHandlers(app);
-    registerRootComponent(() => <App app={app} />);
+    registerRootComponent(() => createElement(loadScreens().App, { app }));
   } catch (error) {
     recordError({ device }, 'Starting failed', error);
-    registerRootComponent(() => <BrokenApp error={error} />);
+    registerRootComponent(() => createElement(loadScreens().BrokenApp, { error }));
   }
 }

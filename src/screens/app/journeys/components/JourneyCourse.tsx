@@ -1,18 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { LineCard } from '@/components/charts/LineCard';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';
 import { average } from '@/lib/collections';
 import { PhotoStrip } from '@/screens/app/photos/components/PhotoStrip';
-import { listJourneyEntries } from '@/services/journeys/journey.service';
+import type { EntryDraft } from '@/services/journeys/journey.service';
 import { useMomentFormat } from '@/stores/useClock';
-import { useRead } from '@/stores/useRead';
 
-export function JourneyEntries({ journeyId }: { journeyId: string }) {
-  const navigation = useNavigation();
+export function JourneyCourse({ entries }: { entries: EntryDraft[] }) {
   const formatWhen = useMomentFormat();
-  const entries = useRead(listJourneyEntries, journeyId);
   const [first, last] = [entries[0], entries.at(-1)];
   if (!first || !last) return <Hint>Add the first entry, and the chart begins.</Hint>;
 
@@ -35,16 +29,6 @@ export function JourneyEntries({ journeyId }: { journeyId: string }) {
         reference={{ label: `the average, ${mean.toFixed(1)}`, value: mean }}
       />
       <PhotoStrip photos={photos} />
-      <RowGroup caption="Entries">
-        {[...entries].reverse().map(({ entryId, at, severity, note }) => (
-          <Row
-            key={entryId}
-            title={`${severity}/10 · ${formatWhen(at)}`}
-            detail={note}
-            onPress={() => navigation.navigate('JourneyEntry', { journeyId, entryId })}
-          />
-        ))}
-      </RowGroup>
     </>
   );
 }
