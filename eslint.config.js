@@ -77,7 +77,7 @@ module.exports = defineConfig([
   },
   {
     // These load code on first use, which in React Native takes `require`.
-    files: ['src/start.ts', 'src/navigation/screens.ts', '**/PinMap.tsx'],
+    files: ['src/start.tsx', 'src/navigation/screens.ts', '**/PinMap.tsx'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ]);

@@ -16,7 +16,7 @@ export interface Habit {
 
 export const MORNING_STEPS = ['Vitamins', 'Stretch', 'Make the bed'];
 
-/** About 27 logs a day, so that 100,000 take ten years. */
+/** About 28 logs a day, so that 100,000 take ten years. */
 export const HABITS: Habit[] = [
   {
     group: 'Drinks',
@@ -47,7 +47,14 @@ export const HABITS: Habit[] = [
     notes: ['Knee, after the stairs'],
   },
   { group: 'Medicine', item: { name: 'Vitamins' }, hours: [7.5], chance: 0.9 },
-  { group: 'Self-care', item: { name: 'Stretch' }, hours: [7.5], chance: 0.85 },
+  { group: 'Self-care', item: { name: 'Stretch' }, hours: [7.5, 21], chance: 0.85 },
+  {
+    group: 'Health',
+    item: { name: 'Headache', asks: 'scale' },
+    hours: [16],
+    chance: 0.2,
+    notes: ['After red wine'],
+  },
   {
     group: 'Self-care',
     item: { name: 'Brush teeth', goalPerDay: 2 },

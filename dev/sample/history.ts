@@ -48,6 +48,7 @@ export function writeHistory(app: AppRuntime, habits: CreatedHabit[], size: Hist
       maxAmount,
       amount: usualAmount,
       unit,
+      scale: habit.item.asks === 'scale' ? Math.ceil(random() * 8) : null,
       memberId: anyOf(habit.memberIds),
       note: random() < 0.3 ? anyOf(habit.notes) : undefined,
       ...anyOf(habit.whereabouts),

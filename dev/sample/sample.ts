@@ -163,6 +163,8 @@ function addReminders(app: AppRuntime): void {
   );
   saveReminder(app, pets, toReminderDraft({ type: 'groupSilence', minutes: 480, ...quiet }));
   saveReminder(app, of('Vitamins'), toReminderDraft({ type: 'dailyAt', text: 'With breakfast' }));
+  saveReminder(app, of('Water plants'), toReminderDraft({ type: 'afterLast', minutes: 24 * 60 }));
+  saveReminder(app, of('Evening'), toReminderDraft({ type: 'dailyAt', timeOfDay: '21:30' }));
   saveReminder(app, of('Brush teeth'), toReminderDraft({ type: 'awake', minutes: 960 }));
 }
 

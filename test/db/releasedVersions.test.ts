@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { BACKUP_TABLES } from '@/db/backup.queries';
+import { getShelf } from '@/services/books/shelf.service';
+import { exportCsv } from '@/services/exports/export.service';
 import { getItem } from '@/services/items/item.service';
 import { logItem } from '@/services/logs/logging.service';
 import { listReminders } from '@/services/reminders/reminderFacts.service';
 import { itemNamed } from '../../dev/sample/sample';
 import { restore } from '../support/backups';
-import { createTestApp, openTestDatabase } from '../support/testApp';
+import { createTestApp, createTestDatabases, openTestDatabase } from '../support/testApp';
 import { at } from '../support/time';
 
 // Both files were written by release 1.0.0, from the same data, with a row in every table.
@@ -58,6 +60,29 @@ describe('a database of version 1', () => {
   test('has reminders that keep asking', () => {
     expect(new Set(listReminders(upgradedApp()).map(({ keepsAsking }) => keepsAsking))).toEqual(
       new Set([true]),
+    );
+  });
+
+  test('keeps the earlier read of a book that was being read again', () => {
+    const released = createTestDatabases(readFixture('database-v1.db'));
+    released
+      .openDatabase()
+      .runSync(
+        'UPDATE books SET readNumber = readNumber + 1, totalPages = 50 WHERE totalPages = 120',
+      );
+
+    const app = createTestApp({ database: released.exportBytes() });
+
+    expect(getShelf(app).years).toMatchObject([{ year: 2027, pages: 120 }]);
+  });
+
+  test('exports a CSV whose columns keep their names and order', async () => {
+    const app = upgradedApp();
+
+    await exportCsv(app);
+
+    expect(Buffer.from(app.device.files.shared[0].bytes).toString()).toContain(
+      '\uFEFFtime,item,kind,group,member,mix,end,running,amount,unit,scale,page,read,early,note,place,latitude,longitude,photos,saved,id,',
     );
   });
 

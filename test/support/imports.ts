@@ -7,6 +7,10 @@ export const importFixture = (name) =>
 
 /** Takes a file's bytes or its text. Gives the plan with the result, or else the question. */
 export async function importAll(app, file, answers = {}) {
-  const plan = await planImport(app, typeof file === 'string' ? Buffer.from(file) : file, answers);
-  return plan.about ? plan : { ...plan, ...(await runImport(app, plan.items)) };
+  const { plan, question } = await planImport(
+    app,
+    typeof file === 'string' ? Buffer.from(file) : file,
+    answers,
+  );
+  return question ?? { ...plan, ...(await runImport(app, plan.items)) };
 }

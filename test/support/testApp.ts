@@ -10,9 +10,9 @@ beforeAll(async () => {
   sqlJs = await initSqlJs();
 });
 
-export function openTestDatabase(bytes?) {
-  return createSqlJsDatabases(sqlJs, bytes).openDatabase();
-}
+export const createTestDatabases = (bytes?) => createSqlJsDatabases(sqlJs, bytes);
+
+export const openTestDatabase = (bytes?) => createTestDatabases(bytes).openDatabase();
 
 /** The real runtime, services and SQLite, on a fake phone whose clock moves only when told to. */
 export function createTestApp({
@@ -22,7 +22,7 @@ export function createTestApp({
   database = undefined,
   platform = process.env.EXPO_OS ?? 'android',
 } = {}) {
-  const device = createFakeDevice(createSqlJsDatabases(sqlJs, database), at(now), platform);
+  const device = createFakeDevice(createTestDatabases(database), at(now), platform);
   device.billing.status = plan;
   const app = launch(device);
   app.settings.setState({ onboarded, isPro: plan === 'pro' });

@@ -38,13 +38,15 @@ export function isPutOff({ snoozedAt, lastSavedAt }: ReminderFacts): boolean {
 
 /** With the app shut, no new sleep is read, so an awake reminder assumes the same time each day. */
 export function turnOf({ type, minutes, timeOfDay }: ReminderSettings): Turn {
-  if (type === 'awake') return { everyMs: millisecondsInDay };
-  return minutes === null ? { timeOfDay: timeOfDay ?? MORNING } : turnOfInterval(minutes);
+  if (type === 'awake') return { by: 'interval', everyMs: millisecondsInDay };
+  return minutes === null
+    ? { by: 'clock', timeOfDay: timeOfDay ?? MORNING }
+    : turnOfInterval(minutes);
 }
 
 /** Whether Skip goes on to the next turn. Otherwise it starts the interval afresh. */
 export function keepsRhythm(reminder: ReminderSettings): boolean {
-  return reminder.type === 'dailyAt' || 'everyMs' in turnOf(reminder);
+  return reminder.type === 'dailyAt' || turnOf(reminder).by === 'interval';
 }
 
 function dueAt(reminder: ReminderFacts): number | null {

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import type { ReminderFacts, ReminderOwner, ReminderPause } from '@/types/reminder.types';
+import type { ItemActivity } from '@/types/item.types';
+import type { Reminder, ReminderFacts, ReminderOwner, ReminderPause } from '@/types/reminder.types';
 import { isPutOff, scheduleOf } from './dueTime';
 import { firstAlertAt } from './rounds';
 
@@ -54,4 +55,14 @@ export function dueNow(reminders: ReminderFacts[], now: number): ReminderFacts[]
 
 export function hasSameOwner(a: ReminderOwner, b: ReminderOwner): boolean {
   return a.itemId === b.itemId && a.groupId === b.groupId;
+}
+
+/** The items whose logs reset a group's reminder. */
+export function resettingItems<T extends ItemActivity>(
+  { groupId, resetBy }: Pick<Reminder, 'groupId' | 'resetBy'>,
+  items: T[],
+): T[] {
+  return items.filter(
+    ({ item }) => item.groupId === groupId && (resetBy?.includes(item.id) ?? true),
+  );
 }

@@ -56,7 +56,7 @@ export function describeRule(
 
 /** "Every 12 hours" or "Each day at 09:00". */
 export function describeTurn(turn: Turn, uses24h: boolean): string {
-  return 'timeOfDay' in turn
+  return turn.by === 'clock'
     ? `Each day at ${formatTimeOfDay(turn.timeOfDay, uses24h)}`
     : `Every ${formatInterval(turn.everyMs / millisecondsInMinute, 'hour')}`;
 }

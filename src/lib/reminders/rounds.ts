@@ -14,7 +14,7 @@ export const MAX_REPEATS = 3;
 const ABOUT_MORNING = hoursToMilliseconds(3);
 
 /** How often it comes back while it is unanswered. */
-export type Turn = { everyMs: number } | { timeOfDay: string };
+export type Turn = { by: 'interval'; everyMs: number } | { by: 'clock'; timeOfDay: string };
 
 export interface Schedule extends Partial<
   Pick<ReminderFacts, 'repeatMin' | 'quietFrom' | 'quietTo' | 'snoozedUntil' | 'pausedUntil'>
@@ -27,11 +27,13 @@ export interface Schedule extends Partial<
 /** An interval of 8 to 24 hours keeps its rhythm. Any other comes back each morning. */
 export function turnOfInterval(minutes: number): Turn {
   const hasRhythm = minutes >= 8 * MINUTES_IN.hour && minutes <= MINUTES_IN.day;
-  return hasRhythm ? { everyMs: minutesToMilliseconds(minutes) } : { timeOfDay: MORNING };
+  return hasRhythm
+    ? { by: 'interval', everyMs: minutesToMilliseconds(minutes) }
+    : { by: 'clock', timeOfDay: MORNING };
 }
 
 export function nextTurn({ due, turn }: Pick<Schedule, 'due' | 'turn'>, after: number): number {
-  if ('timeOfDay' in turn) return nextTimeOfDay(turn.timeOfDay, after);
+  if (turn.by === 'clock') return nextTimeOfDay(turn.timeOfDay, after);
   return due + (Math.floor((after - due) / turn.everyMs) + 1) * turn.everyMs;
 }
 

@@ -1,6 +1,6 @@
-import { formatLastLog } from '@/lib/items/itemText';
 import { joinParts } from '@/lib/text/text';
 import { formatClock } from '@/lib/time/dateText';
+import { formatAgo } from '@/lib/time/elapsed';
 import { describeCooldown } from '@/lib/today/tileText';
 import type { Item } from '@/types/item.types';
 import type { PlannedStep, RoutineRun, RoutineStep } from './steps';
@@ -25,7 +25,10 @@ export function describeStep(step: RoutineStep, now: number, uses24h: boolean) {
     doneBy &&
     joinParts([formatClock(doneBy.at, uses24h, doneBy.offsetMin), doneIn && `in ${doneIn}`], ', ');
   // A list's last log may be of another member.
-  const notDone = item.kind === 'list' ? 'Not yet today' : formatLastLog(lastAt, now);
+  const notDone = joinParts([
+    'Not yet',
+    item.kind !== 'list' && lastAt !== null && `last logged ${formatAgo(lastAt, now)}`,
+  ]);
   return {
     title: stepName(step),
     detail: joinParts([

@@ -8,6 +8,7 @@ import type { Day } from '@/types/time.types';
 /** A step, with the days on which it counts. */
 export interface PlannedStep extends StepRecord, ItemState {
   routine: Item;
+  /** Infinite where it has no beginning or no end. */
   firstDay: Day;
   lastDay: Day;
 }

@@ -56,13 +56,13 @@ export function planImport(
   app: AppRuntime,
   bytes: Uint8Array,
   answers: ImportAnswers = {},
-): Promise<ImportPlan | ImportQuestion> {
+): Promise<{ name: 'preview'; plan: ImportPlan } | { name: 'ask'; question: ImportQuestion }> {
   return runTransfer(app, 'import', async (stage) => {
     await stage('Reading the file')(0);
     try {
-      return planOf(app, readImportFile(bytes, answers));
+      return { name: 'preview', plan: planOf(app, readImportFile(bytes, answers)) };
     } catch (error) {
-      if (error instanceof NeedsAnswer) return error.question;
+      if (error instanceof NeedsAnswer) return { name: 'ask', question: error.question };
       throw error;
     }
   });

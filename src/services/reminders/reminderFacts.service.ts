@@ -3,6 +3,7 @@ import { selectReminders } from '@/db/reminder.queries';
 import { byLatestLog, latest } from '@/lib/collections';
 import { allowedFrom } from '@/lib/logs/limit';
 import { PRO_REMINDERS } from '@/lib/pro/features';
+import { resettingItems } from '@/lib/reminders/reminderState';
 import { stepNames } from '@/lib/routines/routineText';
 import { isDone } from '@/lib/routines/steps';
 import { recentSleep } from '@/lib/sleep/sessions';
@@ -15,7 +16,7 @@ import { getSteps } from '@/services/routines/step.service';
 import { sharedRead } from '@/services/sharedReads';
 import { currentDay, dayLived, endOfDay, rangeOfDay } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
-import type { Item, ItemActivity, ItemState } from '@/types/item.types';
+import type { Item, ItemState } from '@/types/item.types';
 import type { Reminder, ReminderFacts, ReminderPause } from '@/types/reminder.types';
 
 export const listReminders = sharedRead((app) => withFacts(app, selectReminders(app.db)));
@@ -58,16 +59,6 @@ export function withFacts(app: AppRuntime, reminders: Reminder[]): ReminderFacts
       ? Object.assign(facts, factsOfRoutine(app, own.item))
       : facts;
   });
-}
-
-/** The items whose logs reset a group's reminder. */
-export function resettingItems<T extends ItemActivity>(
-  { groupId, resetBy }: Pick<Reminder, 'groupId' | 'resetBy'>,
-  items: T[],
-): T[] {
-  return items.filter(
-    ({ item }) => item.groupId === groupId && (resetBy?.includes(item.id) ?? true),
-  );
 }
 
 function obstacleOfItem(

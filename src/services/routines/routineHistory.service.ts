@@ -61,9 +61,12 @@ export function findLastCompletion(app: AppRuntime, routine: Item): StepLog | nu
 
 /** A day can be complete only if each missing step had a log then, or was no step yet. */
 function lastDayWorthTrying(app: AppRuntime, missing: RoutineStep[], before: Day): Day {
-  const days = missing.map(({ itemId, firstDay }) => {
+  let day = before - 1;
+  for (const { itemId, firstDay } of missing) {
     const log = selectLastLivedBefore(app.db, itemId, rangeOfDay(app, before).from);
-    return Math.max(log ? dayLived(app, log.localAt) : -Infinity, firstDay - 1);
-  });
-  return Math.min(before - 1, ...days);
+    const loggedOn = log && dayLived(app, log.localAt);
+    const lastPossible = loggedOn !== null && loggedOn >= firstDay ? loggedOn : firstDay - 1;
+    day = Math.min(day, lastPossible);
+  }
+  return day;
 }

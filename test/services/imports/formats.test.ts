@@ -64,7 +64,7 @@ describe.each([
   test('adds nothing the second time', async () => {
     const { app } = await importing(name);
 
-    expect((await planImport(app, importFixture(name))).items).toEqual([]);
+    expect((await planImport(app, importFixture(name))).plan.items).toEqual([]);
   });
 });
 
@@ -127,6 +127,6 @@ describe('our own CSV', () => {
   test('adds nothing to the app that it came from', async () => {
     const { app, csv } = await exportSample();
 
-    expect(await planImport(app, csv)).toMatchObject({ items: [], problems: [] });
+    expect((await planImport(app, csv)).plan).toMatchObject({ items: [], problems: [] });
   });
 });

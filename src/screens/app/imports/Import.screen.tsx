@@ -34,12 +34,8 @@ export function ImportScreen() {
     });
 
   async function read(bytes: Uint8Array, answers: ImportAnswers) {
-    const outcome = await planImport(app, bytes, answers);
-    setStep(
-      'about' in outcome
-        ? { name: 'ask', question: outcome, bytes, answers }
-        : { name: 'preview', plan: outcome },
-    );
+    const next = await planImport(app, bytes, answers);
+    setStep(next.name === 'ask' ? { ...next, bytes, answers } : next);
   }
 
   async function choose() {

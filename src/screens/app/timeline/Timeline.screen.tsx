@@ -16,7 +16,7 @@ export function TimelineScreen() {
   const [filter, setFilter] = useState<LogFilter>({});
   // Typing stays ahead of a search through years of notes.
   const listFilter = useDeferredValue(filter);
-  const swiped = useState<string | null>(null);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
   const measure = useMeasure();
   const MeasureButton = useIsCramped() ? IconButton : Chip;
 
@@ -34,7 +34,8 @@ export function TimelineScreen() {
         renderRow={(entry) => (
           <SwipeableLogRow
             entry={entry}
-            swiped={swiped}
+            swipedId={swipedId}
+            setSwipedId={setSwipedId}
             isSelected={measure.selected.some(({ id }) => id === entry.id)}
             onPress={() => measure.select(entry.id)}
           />

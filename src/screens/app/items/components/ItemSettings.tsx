@@ -1,12 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { type ComponentType, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { Button } from '@/components/Button';
-import type { IconSource } from '@/components/Icon';
-import { Sheet } from '@/components/overlays/Sheet';
-import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
@@ -15,33 +9,17 @@ import { formatAmount } from '@/lib/logs/amountText';
 import { countOf, joinParts } from '@/lib/text/text';
 import { formatInterval } from '@/lib/time/interval';
 import { GroupPickerSheet } from '@/screens/app/groups/components/GroupPicker.sheet';
-import { useRoutineQuestions } from '@/screens/app/routines/hooks/useRoutineQuestions';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { useSubmit } from '@/screens/shared/hooks/useSubmit';
 import { findGroup } from '@/services/groups/group.service';
 import { moveToGroup } from '@/services/items/item.service';
-import { getItemDraft, saveItemDraft } from '@/services/items/itemDraft.service';
 import { listMembers } from '@/services/lists/list.service';
 import { useApp } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';
 import { AmountFields, EACH_TAP } from './AmountFields';
-import {
-  CooldownField,
-  COUNTS_FROM,
-  CountsFromField,
-  GoalField,
-  type ItemForm,
-  NameFields,
-} from './ItemFields';
+import { CooldownField, COUNTS_FROM, CountsFromField, GoalField, NameFields } from './ItemFields';
 import { MembersField } from './MembersField';
-
-interface Setting {
-  icon: IconSource;
-  title: string;
-  value: string;
-  Fields: ComponentType<ItemForm>;
-}
+import { type ItemSetting, SettingRow } from './SettingRow';
 
 function describeAmounts({ usualAmount, unit, asks, maxLogs, maxAmount }: Item): string {
   const most =
@@ -56,7 +34,7 @@ function describeAmounts({ usualAmount, unit, asks, maxLogs, maxAmount }: Item):
 export function ItemSettings({ item }: { item: Item }) {
   const { id, kind, name, icon, goalPerDay, cooldownMin, countsFrom } = item;
   const members = useRead(listMembers, id);
-  const row = (setting: Setting) => <SettingRow itemId={id} {...setting} />;
+  const row = (setting: ItemSetting) => <SettingRow itemId={id} {...setting} />;
   const isBook = kind === 'book';
 
   return (
@@ -104,44 +82,6 @@ export function ItemSettings({ item }: { item: Item }) {
       })}
       <GroupRow item={item} />
     </RowGroup>
-  );
-}
-
-function SettingRow({ icon, value, ...sheet }: Setting & { itemId: string }) {
-  const editor = useSheet();
-  return (
-    <>
-      <Row icon={icon} title={sheet.title} detail={value} onPress={editor.open} />
-      <SheetModal {...editor}>
-        <SettingSheet {...sheet} />
-      </SheetModal>
-    </>
-  );
-}
-
-function SettingSheet({
-  itemId,
-  title,
-  Fields,
-}: Pick<Setting, 'title' | 'Fields'> & { itemId: string }) {
-  const app = useApp();
-  const close = useCloseSheet();
-  const { askMembers } = useRoutineQuestions();
-  const [defaultValues] = useState(() => getItemDraft(app, itemId));
-  const form = useForm({ defaultValues });
-  const { isDirty } = form.formState;
-
-  const save = useSubmit(form, (draft) => {
-    saveItemDraft(app, draft);
-    close();
-    return askMembers(itemId);
-  });
-
-  return (
-    <Sheet title={title} detail={defaultValues.name} hasChanges={isDirty}>
-      <Fields control={form.control} />
-      <Button label="Save" onPress={save} />
-    </Sheet>
   );
 }
 

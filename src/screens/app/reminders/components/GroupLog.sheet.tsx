@@ -3,12 +3,13 @@ import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { RowGroup } from '@/components/Section';
+import { resettingItems } from '@/lib/reminders/reminderState';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { DeletedSheet } from '@/screens/shared/components/Deleted';
 import { ItemRow } from '@/screens/shared/components/ItemRow';
 import type { SheetParams } from '@/screens/shared/hooks/useOpenSheet';
 import { listActivity } from '@/services/items/item.service';
-import { findReminderFacts, resettingItems } from '@/services/reminders/reminderFacts.service';
+import { findReminderFacts } from '@/services/reminders/reminderFacts.service';
 import { useRead } from '@/stores/useRead';
 import type { Item } from '@/types/item.types';
 

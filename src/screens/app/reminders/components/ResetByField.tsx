@@ -5,8 +5,8 @@ import { RowGroup } from '@/components/Section';
 import { Hint } from '@/components/Text';
 import { toggle } from '@/lib/collections';
 import type { ReminderDraft } from '@/lib/reminders/reminderDraft';
+import { resettingItems } from '@/lib/reminders/reminderState';
 import { listActivity } from '@/services/items/item.service';
-import { resettingItems } from '@/services/reminders/reminderFacts.service';
 import { useRead } from '@/stores/useRead';
 import type { Reminder } from '@/types/reminder.types';
 

@@ -13,13 +13,19 @@ interface SwipeableLogRowProps {
   isSelected: boolean;
   onPress: () => void;
   /** The log whose row is swiped open. */
-  swiped: [string | null, Dispatch<SetStateAction<string | null>>];
+  swipedId: string | null;
+  setSwipedId: Dispatch<SetStateAction<string | null>>;
 }
 
-export function SwipeableLogRow({ entry, isSelected, onPress, swiped }: SwipeableLogRowProps) {
+export function SwipeableLogRow({
+  entry,
+  isSelected,
+  onPress,
+  swipedId,
+  setSwipedId,
+}: SwipeableLogRowProps) {
   const { edit, remove } = useLogActions();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [swipedId, setSwipedId] = swiped;
   const isSwiped = swipedId === entry.id;
 
   // Another row has opened, or the list has reused this one for another log.

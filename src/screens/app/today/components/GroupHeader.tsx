@@ -33,7 +33,7 @@ export function GroupHeader({ section: { name, group, reminders } }: { section: 
         group ? navigation.navigate('Group', { groupId: group.id }) : navigation.navigate('MyItems')
       }
     >
-      <Text variant="heading" numberOfLines={1} className="min-w-20 flex-1">
+      <Text variant="heading" numberOfLines={1} className="min-w-14 flex-1">
         {name}
       </Text>
       <Text

@@ -34,7 +34,7 @@ export function RowFace(props: FaceProps) {
       </View>
       <View className="w-29 items-end">
         <Elapsed text={props.text.elapsed} className="text-xl" />
-        <SmallLine text={props.text.tally} />
+        {props.text.tally !== null && <SmallLine text={props.text.tally} />}
       </View>
     </View>
   );

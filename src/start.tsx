@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { createElement } from 'react';
 import { registerHandlers } from '@/headless/handlers';
 import { recordError } from '@/services/errors/errorLog.service';
 import type { Device } from '@/types/device.types';
@@ -16,9 +15,15 @@ export function startApp(device: Device): void {
   try {
     const app = createRuntime(device);
     registerHandlers(app);
-    registerRootComponent(() => createElement(loadScreens().App, { app }));
+    registerRootComponent(function Root() {
+      const { App } = loadScreens();
+      return <App app={app} />;
+    });
   } catch (error) {
     recordError({ device }, 'Starting failed', error);
-    registerRootComponent(() => createElement(loadScreens().BrokenApp, { error }));
+    registerRootComponent(function Root() {
+      const { BrokenApp } = loadScreens();
+      return <BrokenApp error={error} />;
+    });
   }
 }
