@@ -52,3 +52,12 @@ test('a double tap on a row’s bin leaves the question open', async ({ page }) 
 
   await expect(control(page, 'Delete log')).toBeVisible();
 });
+
+test('a hold is no tap, and the next tap is', async ({ page }) => {
+  await openSample(page, 'month');
+  await control(page, /^Ibuprofen/).click({ delay: 900 });
+
+  await tap(page, 'Back', /^Ibuprofen/);
+
+  await expect(control(page, /^Ibuprofen/)).toHaveAccessibleName(/just now, 1 today/);
+});

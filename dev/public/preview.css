@@ -26,6 +26,11 @@ textarea:focus {
   pointer-events: auto;
 }
 
+/* In a browser, Reanimated pins the toast where it came in. */
+.pointer-events-box-none [class*='bottom'] {
+  top: auto !important;
+}
+
 .date-picker {
   padding: 12px 16px;
   border: 2px solid var(--accent);

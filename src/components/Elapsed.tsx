@@ -12,7 +12,7 @@ export function Elapsed({ text, className }: { text: string; className?: string 
     >
       {time}
       {time !== text && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" className="tracking-normal">
           {' '}
           ago
         </Text>

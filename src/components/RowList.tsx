@@ -25,7 +25,12 @@ export function RowList({ header, groups, footer }: RowListProps) {
   return (
     <PageList
       data={cells}
-      ListHeaderComponent={<View className="gap-4 py-4">{header}</View>}
+      ListHeaderComponent={
+        <View className="gap-4 pt-4">
+          {header}
+          <View />
+        </View>
+      }
       ListFooterComponent={<View className="gap-4">{footer}</View>}
       renderItem={({ item: { row, caption, isFirst, isLast } }) => (
         <Section caption={isFirst ? caption : undefined}>

@@ -9,6 +9,10 @@ import { getNumbers } from './sql';
 export const amountOf = (log: string) =>
   `coalesce(${log}.amount, (SELECT sum(amount) FROM mixParts WHERE logId = ${log}.id))`;
 
+/** What a log counts for towards a limit in `unit`. One with no amount is taken for the usual one. */
+export const doseOf = (log: string, unit: string) =>
+  `coalesce(${amountOf(log)} * (${log}.unit IS ${unit}), (SELECT usualAmount FROM items WHERE id = ${log}.itemId), 0)`;
+
 /** By item id. An item with nothing to add up in the range is left out. */
 export function selectTotals(
   db: Database,
@@ -47,10 +51,10 @@ export function selectTotals(
   return totals;
 }
 
-/** The logs of the 24 hours up to an item's latest, oldest first. Other units count as nothing. */
+/** The logs of the 24 hours up to an item's latest, oldest first. */
 export function selectRecentDoses(db: Database, { id, unit }: Item, upTo: number): Dose[] {
   return db.getAllSync(
-    `SELECT at, iif(unit IS ?2, coalesce(${amountOf('logs')}, 0), 0) AS amount FROM logs
+    `SELECT at, ${doseOf('logs', '?2')} AS amount FROM logs
      WHERE itemId = ?1 AND at <= ?3
        AND at > (SELECT max(at) FROM logs WHERE itemId = ?1 AND at <= ?3) - ${millisecondsInDay}
      ORDER BY at`,

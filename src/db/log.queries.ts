@@ -3,7 +3,7 @@ import { isEarly } from '@/lib/logs/cooldown';
 import { fold } from '@/lib/text/text';
 import type { Database } from '@/types/database.types';
 import type { Log, LogChanges, LogRecord } from '@/types/log.types';
-import { amountOf } from './amount.queries';
+import { doseOf } from './amount.queries';
 import { getNumber, insertRow, JSON_LIST, updateRow } from './sql';
 
 export type LogRow = Omit<Log, 'early' | 'overLimit'> & {
@@ -26,7 +26,7 @@ export const LOG_COLUMNS = `logs.*,
   CASE
     WHEN logs.maxLogs NOT NULL THEN logs.maxLogs < (SELECT count(*) FROM ${DAY_UP_TO_LOG})
     WHEN logs.maxAmount NOT NULL THEN logs.maxAmount < (
-      SELECT round(total(${amountOf('recent')}), 6) FROM ${DAY_UP_TO_LOG} AND recent.unit IS logs.unit)
+      SELECT round(total(${doseOf('recent', 'logs.unit')}), 6) FROM ${DAY_UP_TO_LOG})
   END AS isOver`;
 
 export function toLog<T extends LogRow>(row: T): T & Log {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addEntry, addJourney } from '../support/fixtures';
 import { pressLastAlert, runUntil } from '../support/reminders';
-import { button, fill, heading, openApp, openFromMenu, press } from '../support/screens';
+import { button, fill, heading, openApp, openFromMenu, press, text } from '../support/screens';
 import { countRows, createTestApp } from '../support/testApp';
 
 test('a new journey takes an entry with severity, note and photo', async () => {
@@ -19,6 +19,17 @@ test('a new journey takes an entry with severity, note and photo', async () => {
 
   expect(button('7/10 · Mon 08:00, Itchy')).toBeOnTheScreen();
   expect(button('View photo of Mon 08:00')).toBeOnTheScreen();
+});
+
+test('the chart’s axis has the entry’s own time', async () => {
+  const app = createTestApp({ now: '2027-03-01T08:00', plan: 'pro' });
+  addEntry(app, addJourney(app, 'Rash'));
+  await openApp(app);
+  await openFromMenu('Journeys');
+
+  await press(/^Rash/);
+
+  expect(text('Mon 08:00')).toBeOnTheScreen();
 });
 
 test('an entry can be deleted', async () => {

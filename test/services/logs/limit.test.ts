@@ -69,3 +69,12 @@ test('0.1 and 0.2 fit into a limit of 0.3', () => {
 
   expect(logItem(app, drops.id, { amount: 0.2 }).overLimit).toBe(false);
 });
+
+test('a log from before the usual amount was set counts as one usual dose', () => {
+  const { app, pill } = afterThreeDoses({ usualAmount: null });
+
+  changeItem(app, pill.id, { usualAmount: 400, maxAmount: 1200 });
+
+  expect(tileText(app, 'Ibuprofen').tally).toBe('1200/1200 mg');
+  expect(logItem(app, pill.id).overLimit).toBe(true);
+});

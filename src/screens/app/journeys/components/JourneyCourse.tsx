@@ -23,7 +23,7 @@ export function JourneyCourse({ entries }: { entries: EntryDraft[] }) {
         detail="From 1 to 10"
         figure={{ label: 'Latest', value: `${last.severity}/10` }}
         describe={({ at, value }) => ({ label: formatWhen(at), value: `${value}/10` })}
-        axisLabels={[...new Set([first.at, last.at])].map(formatWhen)}
+        axisLabels={[...new Set([first.at, last.at])].map((at) => formatWhen(at))}
         points={entries.map(({ at, severity }) => ({ at, value: severity }))}
         max={10}
         reference={{ label: `the average, ${mean.toFixed(1)}`, value: mean }}

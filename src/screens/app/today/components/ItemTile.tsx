@@ -2,13 +2,14 @@ import { dequal } from 'dequal';
 import { cn } from 'heroui-native/utils';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Tint } from '@/components/Tint';
 import type { Tile } from '@/lib/today/tile';
 import { describeTile } from '@/lib/today/tileText';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useStatus } from '@/stores/useApp';
 import { useClock } from '@/stores/useClock';
+import { useHold } from '../hooks/useHold';
 import { RoutineFace } from './RoutineFace';
 import { RowFace, SuggestionFace, TileFace } from './TileFace';
 
@@ -29,19 +30,17 @@ export const ItemTile = memo(function ItemTile({ tile, face }: ItemTileProps) {
   const label = face === 'suggestion' ? `${text.label}, suggested` : text.label;
   const Face = FACES[face];
   const hold = () => actions.hold(tile.item);
-  const holding = Gesture.LongPress().runOnJS(true).onStart(hold).withTestId(label);
+  const { gesture, wasHold } = useHold(hold, label);
 
   return (
-    <GestureDetector gesture={holding}>
+    <GestureDetector gesture={gesture}>
       <Pressable
         role="button"
         aria-label={label}
         accessibilityActions={[{ name: 'longpress', label: 'More' }]}
         onAccessibilityAction={hold}
         className="grow"
-        onPress={() => actions.tap(tile.item)}
-        // With a handler here, the end of a hold is not also a tap.
-        onLongPress={() => {}}
+        onPress={() => !wasHold() && actions.tap(tile.item)}
       >
         {({ pressed }) => (
           <Tint color={tile.color}>
