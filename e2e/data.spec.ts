@@ -20,16 +20,7 @@ test('an exported backup restores on a fresh install, photos included', async ({
     tap(page, 'Restore a backup'),
   ]);
   await chooser.setFiles(await download.path());
-  await tap(
-    page,
-    'Restore backup',
-    'Not now',
-    'Menu',
-    /^Journeys/,
-    /^Get Pro/,
-    /^Journeys/,
-    /^Bruised knee/,
-  );
+  await tap(page, 'Restore backup', 'Not now', 'Menu', /^Journeys/, /^Get Pro/, /^Bruised knee/);
 
   await expect(control(page, /^View photo/).locator('img')).toHaveJSProperty('naturalWidth', 400);
 });

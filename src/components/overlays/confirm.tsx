@@ -48,7 +48,8 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
       {children}
       {asked && (
         <Dialog isOpen animation="disable-all" onOpenChange={() => answer(false)}>
-          <Dialog.Portal>
+          {/* In a window of its own, it would show above the lock. */}
+          <Dialog.Portal disableFullWindowOverlay>
             <Dialog.Overlay />
             <Dialog.Content isSwipeable={false} className="gap-2 border border-border">
               <Dialog.Title className="font-bold text-xl">{asked.title}</Dialog.Title>

@@ -62,7 +62,7 @@ function readZip(bytes: Uint8Array): FileContents | null {
 
 function decode(bytes: Uint8Array): string {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n');
   } catch {
     throw new Refusal(
       'This file’s text isn’t UTF-8. In your spreadsheet, choose Save As and “CSV UTF-8”.',

@@ -26,8 +26,7 @@ export class NeedsAnswer extends Error {
 }
 
 /** The rows that have anything in them. */
-export function parseRows(saved: string): TableRow[] {
-  const text = saved.replace(/\r\n?/g, '\n');
+export function parseRows(text: string): TableRow[] {
   const { delimiter } = parse(text, {
     preview: 20,
     skipEmptyLines: 'greedy',

@@ -130,3 +130,12 @@ describe('our own CSV', () => {
     expect((await planImport(app, csv)).plan).toMatchObject({ items: [], problems: [] });
   });
 });
+
+test('a Better Counter line whose time a spreadsheet has rounded is reported', async () => {
+  const file = 'Tea,1768433400123\r\nSheets,1.78082E+12\n';
+
+  expect(await importAll(createTestApp(), file)).toMatchObject({
+    added: 1,
+    problems: [{ row: 2 }],
+  });
+});
