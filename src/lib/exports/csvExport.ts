@@ -8,7 +8,7 @@ type Cell = string | number | boolean | null;
 
 /** At home, the clocks may have changed since the log's own time. */
 const formatLater = (entry: LogEntry, at: number) =>
-  formatIso(at, awayOffset(entry) ?? offsetAt(at));
+  formatIso(at, at === entry.at ? entry.offsetMin : (awayOffset(entry) ?? offsetAt(at)));
 
 const COLUMNS: Record<string, (entry: LogEntry) => Cell> = {
   time: (entry) => formatIso(entry.at, entry.offsetMin),

@@ -81,14 +81,12 @@ function reminderAsker(
   reminder: ReminderFacts,
   { isPro, isFastLog, uses24h }: AlertInput,
 ): Asker | null {
-  const { type, timeOfDay, lastAt, lastOffsetMin, steps } = reminder;
+  const { type, timeOfDay, steps } = reminder;
   const schedule = scheduleOf(reminder);
   if (!schedule || pauseOf(reminder)) return null;
 
-  const lastLog =
-    lastAt === null || lastOffsetMin === null
-      ? 'Not logged yet'
-      : `Last logged ${formatForTray(lastAt, schedule, uses24h, lastOffsetMin)}`;
+  // Worded once, and only for a reminder that gets a place.
+  let lastLog: string | undefined;
   // The system would go on repeating today's words.
   const canRepeat = type === 'dailyAt' && steps?.left === steps?.all;
 
@@ -99,12 +97,23 @@ function reminderAsker(
     dailyAt: canRepeat && timeOfDay ? timeOfDay : undefined,
     answeredAt: reminder.lastSavedAt,
     textAt(at) {
-      const news = steps ? `Left: ${at < steps.dayEndsAt ? steps.left : steps.all}` : lastLog;
+      const news = steps
+        ? `Left: ${at < steps.dayEndsAt ? steps.left : steps.all}`
+        : (lastLog ??= describeLastLog(reminder, schedule, uses24h));
       return { title: reminder.name, body: joinParts([isPro && reminder.text, news], '\n') };
     },
     actions: actionsOf(reminder, isFastLog),
     urgency: reminder.isImportant ? 'important' : 'normal',
   };
+}
+
+function describeLastLog(
+  { lastAt, lastOffsetMin }: ReminderFacts,
+  schedule: Schedule,
+  uses24h: boolean,
+): string {
+  if (lastAt === null || lastOffsetMin === null) return 'Not logged yet';
+  return `Last logged ${formatForTray(lastAt, schedule, uses24h, lastOffsetMin)}`;
 }
 
 function actionsOf(

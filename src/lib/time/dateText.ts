@@ -30,7 +30,10 @@ export function formatZone(offsetMin: number): string {
 
 /** "2027-02-09T07:30:00+01:00". */
 export function formatIso(at: number, offsetMin: number): string {
-  return new Date(toLocal(at, offsetMin)).toISOString().replace(/\.\d+Z/, formatOffset(offsetMin));
+  return (
+    new Date(toLocal(at, offsetMin)).toISOString().slice(0, -'.000Z'.length) +
+    formatOffset(offsetMin)
+  );
 }
 
 export function formatHour(hour: number, uses24h: boolean): string {
@@ -43,9 +46,9 @@ export function setDateOrder(isDayFirst: boolean): void {
 }
 
 /** "Mar 9" or "9 Mar", with the year when it is not this one. */
-export function formatDate(day: Day, today: Day): string {
+export function formatDate(day: Day, today: Day, pattern = 'PP'): string {
   const date = dateOf(day);
-  const withYear = format(date, 'PP');
+  const withYear = format(date, pattern);
   return date.getFullYear() === dateOf(today).getFullYear()
     ? withYear.replace(/,? \d+$/, '')
     : withYear;
@@ -59,7 +62,7 @@ export function formatDay(day: Day, today: Day): string {
 }
 
 export function formatWeekdayDate(day: Day, today: Day): string {
-  return `${format(dateOf(day), 'EEE')}, ${formatDate(day, today)}`;
+  return formatDate(day, today, 'EEE, PP');
 }
 
 /** "Tue 14:05" within a week of `now`, and "Mar 9, 14:05" beyond. */

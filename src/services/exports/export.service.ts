@@ -19,7 +19,7 @@ import type { FilePath } from '@/types/files.types';
 import type { LogEntry } from '@/types/log.types';
 import type { TimeRange } from '@/types/time.types';
 
-const PAGE_ROWS = 100;
+const PAGE_ROWS = 200;
 const MIME_TYPES = { zip: 'application/zip', csv: 'text/csv', md: 'text/markdown' };
 
 /** On iOS this is the only way for a backup to outlive the app, so there it is free. */
