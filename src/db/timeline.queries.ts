@@ -13,7 +13,7 @@ export interface TextMatch {
 }
 
 type Condition = [sql: string, ...params: SqlValue[]];
-type EntryRow = LogRow & Omit<LogEntry, keyof Log | 'mix'> & { mixJson: string | null };
+type EntryRow = LogRow & Omit<LogEntry, keyof Log>;
 
 const NEWEST_FIRST = 'ORDER BY logs.at DESC, logs.seq DESC';
 
@@ -36,10 +36,20 @@ const SELECT_ENTRIES = `
         json_object('memberId', member.id, 'name', member.name, 'amount', mixParts.amount)
         ORDER BY member.sortOrder)
       FROM mixParts JOIN listMembers AS member ON member.id = mixParts.memberId
-      WHERE logId = logs.id), NULL) AS mixJson
+      WHERE logId = logs.id), '[]') AS mix
   FROM logs
   JOIN items ON items.id = logs.itemId
   LEFT JOIN listMembers ON listMembers.id = logs.memberId`;
+
+const ENTRY_FIELDS: (keyof EntryRow)[][] = [
+  ['id', 'seq', 'itemId', 'memberId', 'routineId', 'placeId', 'state', 'lat', 'lng'],
+  ['at', 'offsetMin', 'localAt', 'endAt', 'keptAt', 'createdAt', 'previousAt', 'previousEndAt'],
+  ['amount', 'unit', 'scale', 'note', 'page', 'pageUnit', 'previousPage', 'readNumber'],
+  ['cooldownMin', 'countsFrom', 'maxLogs', 'maxAmount', 'isOver'],
+  ['itemName', 'kind', 'icon', 'color', 'groupName', 'memberName', 'placeName', 'photoCount'],
+];
+
+const ENTRY_AS_JSON = `json_object(${ENTRY_FIELDS.flat().map((name) => `'${name}', ${name}`)}, 'mix', json(mix))`;
 
 function filterConditions(filter: LogFilter, cursor: LogCursor | undefined): Condition[] {
   const { ids, itemId, readNumber, groupId, placeId, spot, range, after, upTo } = filter;
@@ -114,16 +124,14 @@ export function selectSeqs(
   );
 }
 
-/** Newest first. */
+/** Newest first. They come as one JSON text, which is read faster than rows this wide. */
 export function selectEntries(db: Database, seqs: number[]): LogEntry[] {
-  const rows = db.getAllSync<EntryRow>(
-    `${SELECT_ENTRIES} WHERE logs.seq IN ${JSON_LIST} ${NEWEST_FIRST}`,
+  const page = db.getFirstSync<{ json: string }>(
+    `SELECT json_group_array(${ENTRY_AS_JSON} ORDER BY at DESC, seq DESC) AS json
+     FROM (${SELECT_ENTRIES} WHERE logs.seq IN ${JSON_LIST})`,
     JSON.stringify(seqs),
   );
-  return rows.map((row) => {
-    const mix = row.mixJson === null ? [] : (JSON.parse(row.mixJson) as LogEntry['mix']);
-    return Object.assign(toLog(row), { mix });
-  });
+  return (JSON.parse(page?.json ?? '[]') as EntryRow[]).map(toLog);
 }
 
 export function hasNoteWith(db: Database, foldedText: string): boolean {
