@@ -11,11 +11,11 @@ import { ItemRow } from './ItemRow';
 
 interface ItemPickerProps extends PropsWithChildren {
   title: string;
+  /** By default they are left out, as they have no logs of their own. */
   hasRoutines?: boolean;
   onPick: (item: Item) => void;
 }
 
-/** Offers every item that can have logs, which a routine cannot. */
 export function ItemPickerSheet({ title, hasRoutines, onPick, children }: ItemPickerProps) {
   const close = useCloseSheet();
   const [text, setText] = useState('');

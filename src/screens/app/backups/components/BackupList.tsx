@@ -16,7 +16,7 @@ import { useCurrentDay } from '@/stores/useClock';
 const KINDS = {
   daily: { icon: CalendarDays, title: 'Daily' },
   manual: { icon: Archive, title: 'Made by you' },
-  safety: { icon: Undo, title: 'Before a restore' },
+  safety: { icon: Undo, title: 'Before a restore or import' },
 };
 
 export function BackupList({ onPick }: { onPick: (backup: StoredBackup) => void }) {
