@@ -5,7 +5,7 @@ import { describeItemsDay } from '@/lib/logs/logText';
 import { alphabet } from '@/lib/text/text';
 import { daysOfMonth } from '@/lib/time/month';
 import { getTotals } from '@/services/logs/amount.service';
-import { dayLived, rangeOfDay } from '@/services/time/day.service';
+import { dayLived, rangeOfDay, rangeOfDays } from '@/services/time/day.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { LogFilter } from '@/types/log.types';
@@ -35,7 +35,7 @@ export function summarizeDays(
   first: Day,
   last: Day,
 ): DaySummary[] {
-  const range = { from: rangeOfDay(app, first).from, to: rangeOfDay(app, last).to };
+  const range = rangeOfDays(app, first, last);
   const entries = listEntries(app, { ...filter, range }, MAX_LOGS_SUMMED).reverse();
 
   return [...groupBy(entries, ({ localAt }) => dayLived(app, localAt))].map(([day, ofDay]) => {

@@ -4,7 +4,7 @@ import { countsOn, type PlannedStep, type RoutineStep, stepsOn } from '@/lib/rou
 import { latestTrueTime } from '@/lib/time/lived';
 import { lastDayOnToday, listItemStates } from '@/services/items/itemState.service';
 import { sharedRead } from '@/services/sharedReads';
-import { currentDay, dayAt, dayStartHour, rangeOfDay } from '@/services/time/day.service';
+import { currentDay, dayAt, dayStartHour, rangeOfDays } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { StepLog } from '@/types/routine.types';
 import type { Day } from '@/types/time.types';
@@ -40,7 +40,7 @@ export function listStepLogs(
   firstDay: Day,
   lastDay = firstDay,
 ): StepLog[] {
-  const range = { from: rangeOfDay(app, firstDay).from, to: rangeOfDay(app, lastDay).to };
+  const range = rangeOfDays(app, firstDay, lastDay);
   return selectStepLogs(
     app.db,
     plan.map(({ itemId }) => itemId),
@@ -60,10 +60,11 @@ function stepsByRoutine(
 
 const getTodaysSteps = sharedRead((app) => stepsByRoutine(app, getPlan(app), currentDay(app)));
 
-/** By default today's. */
-export function getSteps(app: AppRuntime, routineId: string, day?: Day): RoutineStep[] {
+export function getSteps(app: AppRuntime, routineId: string, day = currentDay(app)): RoutineStep[] {
   const steps =
-    day === undefined ? getTodaysSteps(app) : stepsByRoutine(app, planAround(app, routineId), day);
+    day === currentDay(app)
+      ? getTodaysSteps(app)
+      : stepsByRoutine(app, planAround(app, routineId), day);
   return steps.get(routineId) ?? [];
 }
 

@@ -6,7 +6,13 @@ import { averageGapMinutes, countByHour, streakDays } from '@/lib/stats/stats';
 import { weekStart } from '@/lib/time/day';
 import { MINUTES_IN } from '@/lib/time/interval';
 import { latestTrueTime } from '@/lib/time/lived';
-import { currentDay, dayLived, dayStartHour, rangeOfDay } from '@/services/time/day.service';
+import {
+  currentDay,
+  dayLived,
+  dayStartHour,
+  rangeOfDay,
+  rangeOfDays,
+} from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
 import type { Reminder } from '@/types/reminder.types';
@@ -55,10 +61,7 @@ export function getCharts(app: AppRuntime, item: Item, measure: Measure) {
   const today = currentDay(app);
   const firstDay = dayLived(app, firstLog);
   const firstWeek = weekStart(today, app.status.getState().firstWeekday) - 7 * (WEEKS_SHOWN - 1);
-  const rangeOf = (day: Day, days: number) => ({
-    from: rangeOfDay(app, day).from,
-    to: rangeOfDay(app, day + days).from,
-  });
+  const rangeOf = (day: Day, days: number) => rangeOfDays(app, day, day + days - 1);
   const logs = selectMeasuredLogs(
     app.db,
     item,

@@ -21,6 +21,11 @@ export function rangeOfDay(app: AppRuntime, day: Day): LocalRange {
   return livedRange(day, dayStartHour(app));
 }
 
+/** Both days included. */
+export function rangeOfDays(app: AppRuntime, first: Day, last: Day): LocalRange {
+  return { from: rangeOfDay(app, first).from, to: rangeOfDay(app, last).to };
+}
+
 export function dayLived(app: AppRuntime, localAt: LocalTime): Day {
   return livedDay(localAt, dayStartHour(app));
 }

@@ -4,15 +4,13 @@ import { Button } from '@/components/Button';
 import { ActionChips } from '@/components/Chip';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
-import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { Text } from '@/components/Text';
 import { earlierMoments, JUST_BEFORE } from '@/lib/logs/backdating';
 import { checkNotInFuture } from '@/lib/logs/logTimes';
-import { formatClock } from '@/lib/time/dateText';
 import { DateTimeField } from '@/screens/shared/components/DateTimeField';
+import { MomentRow } from '@/screens/shared/components/MomentRow';
 import { useSubmit } from '@/screens/shared/hooks/useSubmit';
-import { useApp, useSetting, useStatus } from '@/stores/useApp';
+import { useApp, useSetting } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
 
 interface EarlierSheetProps {
@@ -26,7 +24,6 @@ interface EarlierSheetProps {
 export function EarlierSheet({ onPick, ...heading }: EarlierSheetProps) {
   const app = useApp();
   const close = useCloseSheet();
-  const uses24h = useStatus('uses24h');
   const moments = earlierMoments(useNow(), useSetting('dayStartHour'));
   const [defaultValues] = useState(() => ({ at: app.now() }));
   const form = useForm({ defaultValues });
@@ -52,13 +49,8 @@ export function EarlierSheet({ onPick, ...heading }: EarlierSheetProps) {
         }))}
       />
       <RowGroup>
-        {moments.map(({ label, at }) => (
-          <Row
-            key={label}
-            title={label}
-            trailing={<Text tone="muted">{formatClock(at, uses24h)}</Text>}
-            onPress={() => saveAs(at)}
-          />
+        {moments.map((moment) => (
+          <MomentRow key={moment.label} {...moment} onPick={saveAs} />
         ))}
       </RowGroup>
       <DateTimeField control={form.control} name="at" label="When" />

@@ -6,17 +6,17 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useCloseSheet } from '@/components/overlays/sheetContext';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { Hint, Text } from '@/components/Text';
+import { Hint } from '@/components/Text';
 import { Refusal } from '@/lib/errors/refusal';
 import { isPutOff } from '@/lib/reminders/dueTime';
 import { earliestLater, laterMoments, skipOf } from '@/lib/reminders/later';
 import { stateOf } from '@/lib/reminders/reminderState';
 import { describeState } from '@/lib/reminders/reminderText';
 import { MORNING } from '@/lib/reminders/rounds';
-import { formatClock } from '@/lib/time/dateText';
 import { nextTimeOfDay } from '@/lib/time/timeOfDay';
 import { DateTimeField } from '@/screens/shared/components/DateTimeField';
 import { DeletedSheet } from '@/screens/shared/components/Deleted';
+import { MomentRow } from '@/screens/shared/components/MomentRow';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
 import type { SheetParams } from '@/screens/shared/hooks/useOpenSheet';
 import { useSubmit } from '@/screens/shared/hooks/useSubmit';
@@ -53,13 +53,8 @@ function LaterChoices({ reminder }: { reminder: ReminderFacts }) {
   return (
     <Sheet title="Later" detail={reminder.name}>
       <RowGroup>
-        {moments.map(({ label, at }) => (
-          <Row
-            key={label}
-            title={label}
-            trailing={<Text tone="muted">{formatClock(at, uses24h)}</Text>}
-            onPress={() => putOff(at)}
-          />
+        {moments.map((moment) => (
+          <MomentRow key={moment.label} {...moment} onPick={putOff} />
         ))}
         {!isPicking && <Row title="On a date" onPress={() => setIsPicking(true)} />}
       </RowGroup>
