@@ -34,7 +34,6 @@ test('a routine’s steps can be dragged into another order', async ({ page }) =
 });
 
 test('scrolling far down a decade loses and repeats no row', async ({ page }) => {
-  await page.clock.setFixedTime('2027-02-20T12:00Z');
   await openSample(page, 'decade');
   await control(page, 'Timeline', 'tab').click();
 
@@ -50,33 +49,25 @@ test('scrolling far down a decade loses and repeats no row', async ({ page }) =>
   expect(broken).toEqual([]);
 });
 
-/** The timeline's labels from the top. A row counts as often as it was ever on screen at once. */
+/** The timeline's labels from the top. It waits for each row, however slowly the list draws. */
 async function scrollThroughRows(page, count) {
   const rows = page.getByRole('button', { name: /since previous/ });
-  const list = await rows.first().evaluateHandle((row) => {
-    while (getComputedStyle(row).overflowY !== 'auto') row = row.parentElement;
-    return row;
-  });
-
-  const offsets = new Map();
-  while (offsets.size < count) {
-    const inView = await list.evaluate(async (scroller) => {
-      await new Promise((resolve) => setTimeout(resolve, 30));
-      const shown = [...scroller.querySelectorAll('[aria-label*="since previous"]')]
-        .map((row) => ({ label: row.ariaLabel, top: row.getBoundingClientRect().top }))
-        .filter(({ top }) => top > 0 && top < 900)
-        .map(({ label, top }) => ({ label, top, offset: top + scroller.scrollTop }));
-      // Moves on only once the list has drawn down to the bottom of the screen.
-      if (shown.some(({ top }) => top > 600)) scroller.scrollTop += 280;
-      return shown;
-    });
-    for (const { label } of inView) {
-      const copies = inView.filter((row) => row.label === label);
-      if (copies.length >= (offsets.get(label)?.length ?? 0)) offsets.set(label, copies);
-    }
+  const labels = [];
+  let row = await rows.first().elementHandle();
+  while (labels.length < count) {
+    labels.push(await row.getAttribute('aria-label'));
+    await row.scrollIntoViewIfNeeded();
+    row = await page.waitForFunction(findRowBelow, row);
   }
-  return [...offsets.values()]
-    .flat()
-    .sort((a, b) => a.offset - b.offset)
-    .map(({ label }) => label);
+  return labels;
+}
+
+/** A day's heading fits between two neighbours, but a row that is not drawn yet does not. */
+function findRowBelow(row) {
+  const widestGap = 60;
+  const { bottom } = row.getBoundingClientRect();
+  return [...document.querySelectorAll('[aria-selected][aria-label*=" ago"]')].find((other) => {
+    const gap = other.getBoundingClientRect().top - bottom;
+    return gap >= 0 && gap < widestGap;
+  });
 }
