@@ -4,14 +4,19 @@ import type { SqlValue, Database } from '@/types/database.types';
 /** A device's databases, and the main one's bytes. Closing the main one leaves an empty one. */
 export function createSqlJsDatabases(sqlJs: SqlJsStatic, saved?: Uint8Array) {
   let main = new sqlJs.Database(saved);
-  const db = { ...wrapSqlJs(() => main), closeSync: () => void (main = new sqlJs.Database()) };
+  const db = { ...wrapSqlJs(() => main), closeSync: () => replaceMain() };
+
+  function replaceMain(bytes?: Uint8Array) {
+    main.close();
+    main = new sqlJs.Database(bytes);
+  }
 
   function open(bytes?: Uint8Array) {
     const sqlite = new sqlJs.Database(bytes);
     return {
       ...wrapSqlJs(() => sqlite),
       async copyToMain() {
-        main = new sqlJs.Database(sqlite.export());
+        replaceMain(sqlite.export());
         main.exec('PRAGMA foreign_keys = ON');
       },
     };

@@ -107,6 +107,7 @@ test('after any damage and eight days, a backup is left, and every one that was 
       Object.assign(fresh.device, { giveWay: async () => {} }).files.picked = zip;
       await restoreBackup(fresh, 'pickFile', async (summary) => summary.unreadablePhotos === 0);
       expect(countRows(fresh, 'logs')).toBe(before.logs.length);
+      fresh.db.closeSync();
     }
   });
 
