@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Database } from '@/types/database.types';
 import type { Log } from '@/types/log.types';
 import type { LocalRange, LocalTime } from '@/types/time.types';
@@ -40,15 +41,36 @@ export function selectLastLivedBefore(db: Database, itemId: string, before: Loca
   );
 }
 
-/** The instants or the local times of an item's logs up to an instant, oldest first. */
-export function selectLogTimes(
-  db: Database,
-  column: 'at' | 'localAt',
-  itemId: string,
-  upTo: number,
-): number[] {
-  const sql = `SELECT ${column} AS value FROM logs WHERE itemId = ? AND at <= ? ORDER BY ${column}`;
+/** The local times of an item's logs up to an instant. */
+export function selectLocalTimes(db: Database, itemId: string, upTo: number): LocalTime[] {
+  const sql = 'SELECT localAt AS value FROM logs WHERE itemId = ? AND at <= ? ORDER BY localAt';
   return getNumbers(db, sql, itemId, upTo);
+}
+
+/** How many logs an item has up to an instant, and the time from the first to the last. */
+export function selectSpan(db: Database, itemId: string, upTo: number) {
+  const select = (value: string) =>
+    getNumber(db, `SELECT ${value} FROM logs WHERE itemId = ? AND at <= ?`, itemId, upTo) ?? 0;
+  return { count: select('count(*)'), ms: select('max(at)') - select('min(at)') };
+}
+
+/** How many days in a row, back from the one that ends at `end`, have a log of the item. */
+export function countDaysInARow(
+  db: Database,
+  itemId: string,
+  end: LocalTime,
+  upTo: number,
+): number {
+  const sql = `
+    WITH RECURSIVE days (dayEnd) AS (
+      SELECT ?2
+      UNION ALL
+      SELECT dayEnd - ${millisecondsInDay} FROM days WHERE EXISTS (
+        SELECT 1 FROM logs INDEXED BY logsByItemAndLocalTime
+        WHERE itemId = ?1 AND localAt >= dayEnd - ${millisecondsInDay} AND localAt < dayEnd
+          AND at <= ?3))
+    SELECT count(*) - 1 FROM days`;
+  return getNumber(db, sql, itemId, end, upTo) ?? 0;
 }
 
 /** The instants of an item's logs within a range, oldest first. */
@@ -64,4 +86,10 @@ export function countLogsAfter(db: Database, at: number): number {
 
 export function selectFirstLived(db: Database, itemId: string): LocalTime | null {
   return getNumber(db, 'SELECT min(localAt) FROM logs WHERE itemId = ?', itemId);
+}
+
+export function selectLastLived(db: Database, upTo: number): LocalTime | null {
+  const sql = `SELECT localAt FROM logs INDEXED BY logsByLocalTime
+               WHERE at <= ? ORDER BY localAt DESC LIMIT 1`;
+  return getNumber(db, sql, upTo);
 }

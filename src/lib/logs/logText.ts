@@ -63,11 +63,18 @@ export function describeDetails(entry: LogEntry): string {
   ]);
 }
 
-/** One item's logs of a day: "Bottle 6 · 540 ml" or "Migraine 2 · worst 8/10". */
-export function describeItemsDay(entries: LogEntry[], totals: Totals | undefined): string {
+/**
+ * One item's day: "Bottle 6 · 540 ml", "Migraine 2 · worst 8/10", or "Nap · 1h 30m" for one that
+ * began the day before.
+ */
+export function describeItemsDay(
+  name: string,
+  entries: LogEntry[],
+  totals: Totals | undefined,
+): string {
   const scores = entries.flatMap(({ scale }) => scale ?? []);
   return joinParts([
-    `${entries[0]?.itemName} ${entries.length}`,
+    entries.length > 0 ? `${name} ${entries.length}` : name,
     totals && describeTotals(totals),
     scores.length > 0 && `${scores.length > 1 ? 'worst ' : ''}${Math.max(...scores)}/10`,
   ]);

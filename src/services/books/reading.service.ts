@@ -1,4 +1,4 @@
-import { selectLastTimeBefore, selectLogTimes } from '@/db/activity.queries';
+import { selectLastTimeBefore, selectLocalTimes } from '@/db/activity.queries';
 import {
   selectNeighbourPages,
   selectPageMarks,
@@ -91,6 +91,6 @@ export type ReadingDetail = NonNullable<ReturnType<typeof getReadingDetail>>;
 
 export function getListening(app: AppRuntime, itemId: string) {
   const upTo = latestTrueTime(app.now());
-  const days = selectLogTimes(app.db, 'localAt', itemId, upTo).map((time) => dayLived(app, time));
+  const days = selectLocalTimes(app.db, itemId, upTo).map((time) => dayLived(app, time));
   return { lastAt: selectLastTimeBefore(app.db, itemId, upTo), days: new Set(days).size };
 }

@@ -1,11 +1,14 @@
-import { countLogsPerRange } from '@/db/activity.queries';
+import { countLogsPerRange, selectLastLived } from '@/db/activity.queries';
+import { selectItems } from '@/db/item.queries';
 import { groupBy } from '@/lib/collections';
-import { hasFilter } from '@/lib/logs/filter';
+import { hasFilter, isInScope } from '@/lib/logs/filter';
 import { describeItemsDay } from '@/lib/logs/logText';
 import { alphabet } from '@/lib/text/text';
+import { daysFrom } from '@/lib/time/day';
+import { latestTrueTime } from '@/lib/time/lived';
 import { daysOfMonth } from '@/lib/time/month';
 import { getTotals } from '@/services/logs/amount.service';
-import { dayLived, rangeOfDay, rangeOfDays } from '@/services/time/day.service';
+import { currentDay, dayLived, rangeOfDay, rangeOfDays } from '@/services/time/day.service';
 import { listEntries } from '@/services/timeline/timeline.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { LogFilter } from '@/types/log.types';
@@ -21,6 +24,13 @@ export function getMonthCounts(app: AppRuntime, dayInMonth: Day): Map<Day, numbe
   return new Map(days.map((day, index) => [day, counts[index] ?? 0]));
 }
 
+/** Today, unless a flight west has left logs on a date that has not begun here. */
+export function getLastDay(app: AppRuntime): Day {
+  const lastLived = selectLastLived(app.db, latestTrueTime(app.now()));
+  const today = currentDay(app);
+  return lastLived === null ? today : Math.max(today, dayLived(app, lastLived));
+}
+
 export interface DaySummary {
   day: Day;
   count: number;
@@ -28,7 +38,7 @@ export interface DaySummary {
   lines: string[];
 }
 
-/** The days from `first` to `last` that have logs, oldest first. */
+/** The days from `first` to `last` that have logs, or a duration's time. Oldest first. */
 export function summarizeDays(
   app: AppRuntime,
   filter: LogFilter,
@@ -36,20 +46,24 @@ export function summarizeDays(
   last: Day,
 ): DaySummary[] {
   const range = rangeOfDays(app, first, last);
-  const entries = listEntries(app, { ...filter, range }, MAX_LOGS_SUMMED).reverse();
+  const entries = listEntries(app, { ...filter, range }, MAX_LOGS_SUMMED);
+  const entriesByDay = groupBy(entries, ({ localAt }) => dayLived(app, localAt));
+  const items = selectItems(app.db).filter((item) => isInScope(item, filter));
 
-  return [...groupBy(entries, ({ localAt }) => dayLived(app, localAt))].map(([day, ofDay]) => {
+  function summarize(day: Day): DaySummary {
+    const ofDay = entriesByDay.get(day) ?? [];
+    const logs = groupBy(ofDay, ({ itemId }) => itemId);
     // A day's totals are of all its logs, and a search finds only some.
     const totals = filter.text ? undefined : getTotals(app, day);
-    const byItem = [...groupBy(ofDay, ({ itemId }) => itemId)];
-    return {
-      day,
-      count: ofDay.length,
-      lines: byItem
-        .map(([id, logs]) => describeItemsDay(logs, totals?.get(id)))
-        .sort(alphabet.compare),
-    };
-  });
+    const lines = items
+      .filter(({ id }) => logs.has(id) || totals?.has(id))
+      .map(({ id, name }) => describeItemsDay(name, logs.get(id) ?? [], totals?.get(id)));
+    return { day, count: ofDay.length, lines: lines.sort(alphabet.compare) };
+  }
+
+  return daysFrom(first, last - first + 1)
+    .map(summarize)
+    .filter(({ lines }) => lines.length > 0);
 }
 
 /** The month's count for each day, and with a filter its summary too. */

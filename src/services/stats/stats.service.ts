@@ -1,22 +1,22 @@
-import { selectFirstLived, selectLogTimes } from '@/db/activity.queries';
+import { millisecondsInMinute } from 'date-fns/constants';
+import {
+  countDaysInARow,
+  selectFirstLived,
+  selectLocalTimes,
+  selectSpan,
+} from '@/db/activity.queries';
 import { selectMeasuredLogs } from '@/db/amount.queries';
 import { selectReminders } from '@/db/reminder.queries';
 import { type Measure, MEASURES } from '@/lib/stats/measures';
-import { averageGapMinutes, countByHour, streakDays } from '@/lib/stats/stats';
+import { countByHour } from '@/lib/stats/stats';
 import { weekStart } from '@/lib/time/day';
 import { MINUTES_IN } from '@/lib/time/interval';
 import { latestTrueTime } from '@/lib/time/lived';
-import {
-  currentDay,
-  dayLived,
-  dayStartHour,
-  rangeOfDay,
-  rangeOfDays,
-} from '@/services/time/day.service';
+import { currentDay, dayLived, rangeOfDay, rangeOfDays } from '@/services/time/day.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { Item } from '@/types/item.types';
 import type { Reminder } from '@/types/reminder.types';
-import type { Day } from '@/types/time.types';
+import type { Day, LocalTime } from '@/types/time.types';
 
 const DAYS_SHOWN = 14;
 const WEEKS_SHOWN = 12;
@@ -29,16 +29,16 @@ export interface Chart {
   average: number;
 }
 
-function timesOf(app: AppRuntime, column: 'at' | 'localAt', itemId: string): number[] {
-  return selectLogTimes(app.db, column, itemId, latestTrueTime(app.now()));
-}
-
 export function getSummary(app: AppRuntime, itemId: string) {
-  const times = timesOf(app, 'at', itemId);
+  const upTo = latestTrueTime(app.now());
+  const today = rangeOfDay(app, currentDay(app));
+  const { count, ms } = selectSpan(app.db, itemId, upTo);
+  const streakUntil = (end: LocalTime) => countDaysInARow(app.db, itemId, end, upTo);
   return {
-    total: times.length,
-    averageGapMin: averageGapMinutes(times),
-    streak: streakDays(timesOf(app, 'localAt', itemId), currentDay(app), dayStartHour(app)),
+    total: count,
+    averageGapMin: count < 2 ? null : Math.round(ms / (count - 1) / millisecondsInMinute),
+    // A today with no log yet does not break it.
+    streak: streakUntil(today.to) || streakUntil(today.from),
   };
 }
 
@@ -50,7 +50,7 @@ export function isDailyHabit(app: AppRuntime, item: Item): boolean {
 }
 
 export function getCountsByHour(app: AppRuntime, itemId: string): number[] {
-  return countByHour(timesOf(app, 'localAt', itemId));
+  return countByHour(selectLocalTimes(app.db, itemId, latestTrueTime(app.now())));
 }
 
 /** Null before the first log. */

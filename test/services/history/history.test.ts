@@ -4,6 +4,7 @@ import { logItem } from '@/services/logs/logging.service';
 import { currentDay } from '@/services/time/day.service';
 import { logAt } from '../../support/fixtures';
 import { createTestApp } from '../../support/testApp';
+import { at } from '../../support/time';
 
 test('with a filter, a month is one line a day', () => {
   const app = createTestApp({ now: '2027-03-10T12:00' });
@@ -30,4 +31,31 @@ test('a day has its totals by item', () => {
     'Bottle 2 · 180 ml',
     'Nappy 1',
   ]);
+});
+
+describe('a nap from 23:00 to 01:30', () => {
+  function napOverMidnight() {
+    const app = createTestApp({ now: '2027-03-10T12:00' });
+    const nap = addItem(app, { name: 'Nap', kind: 'duration' });
+    logAt(app, nap, '2027-03-09T23:00', { endAt: at('2027-03-10T01:30') });
+    return { app, nap };
+  }
+
+  test('has its time on both days, and its count on the first', () => {
+    const { app, nap } = napOverMidnight();
+
+    const { summaries } = getMonth(app, { itemId: nap.id }, currentDay(app));
+
+    expect(summaries).toMatchObject([
+      { count: 1, lines: ['Nap 1 · 1h 0m'] },
+      { count: 0, lines: ['Nap · 1h 30m'] },
+    ]);
+  });
+
+  test('is not in another item’s month', () => {
+    const { app } = napOverMidnight();
+    const tea = addItem(app, { name: 'Tea' });
+
+    expect(getMonth(app, { itemId: tea.id }, currentDay(app)).summaries).toEqual([]);
+  });
 });

@@ -7,7 +7,7 @@ import { hasFilter } from '@/lib/logs/filter';
 import { livedRange } from '@/lib/time/lived';
 import { FindBar } from '@/screens/app/timeline/components/FindBar';
 import { LogList } from '@/screens/shared/components/LogList';
-import { summarizeDays } from '@/services/history/history.service';
+import { getLastDay, summarizeDays } from '@/services/history/history.service';
 import { useSetting } from '@/stores/useApp';
 import { useCurrentDay } from '@/stores/useClock';
 import { useRead } from '@/stores/useRead';
@@ -22,7 +22,8 @@ export function HistoryScreen() {
   const [picked, setPicked] = useState<Day | null>(null);
   const [typedFilter, setFilter] = useState<LogFilter>({});
   const filter = useDeferredValue(typedFilter);
-  const day = Math.min(picked ?? today, today);
+  const lastDay = useRead(getLastDay);
+  const day = Math.min(picked ?? today, lastDay);
 
   return (
     <Page title="History" scrolls={false}>
@@ -32,7 +33,13 @@ export function HistoryScreen() {
         hasDayHeadings={false}
         header={
           <View className="gap-4 pt-3 pb-2">
-            <Month filter={filter} selected={day} today={today} onSelect={setPicked} />
+            <Month
+              filter={filter}
+              selected={day}
+              today={today}
+              lastDay={lastDay}
+              onSelect={setPicked}
+            />
             <DayBar day={day} today={today} />
             <DayTotals filter={filter} day={day} />
           </View>

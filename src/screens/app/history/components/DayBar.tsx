@@ -38,7 +38,7 @@ export function DayBar({ day, today }: { day: Day; today: Day }) {
       <Text role="heading" variant="heading" className="flex-1">
         {formatDay(day, today)}
       </Text>
-      <Chip icon={Plus} label="Add a log" onPress={picker.open} />
+      {day <= today && <Chip icon={Plus} label="Add a log" onPress={picker.open} />}
       <SheetModal {...picker}>
         <ItemPickerSheet hasRoutines title="Add a log" onPick={addLog} />
       </SheetModal>

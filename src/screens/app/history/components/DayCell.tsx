@@ -15,17 +15,26 @@ interface DayCellProps {
   /** The month's highest count. */
   busiest: number;
   isSelected: boolean;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
-export function DayCell({ day, today, count, busiest, isSelected, onPress }: DayCellProps) {
+export function DayCell({
+  day,
+  today,
+  count,
+  busiest,
+  isSelected,
+  isDisabled,
+  onPress,
+}: DayCellProps) {
   const date = dateOf(day);
   return (
     <Pressable
       role="button"
       aria-label={`${format(date, 'EEEE, MMMM d')}, ${countOf(count, 'log')}`}
       aria-selected={isSelected}
-      disabled={day > today}
+      disabled={isDisabled}
       className={cn(
         'min-h-13 items-center rounded-2xl border-2 py-1 active:bg-default',
         SHADES[Math.ceil((count / (busiest || 1)) * (SHADES.length - 1))],
@@ -34,7 +43,7 @@ export function DayCell({ day, today, count, busiest, isSelected, onPress }: Day
       onPress={onPress}
     >
       <Text
-        tone={day > today ? 'muted' : 'foreground'}
+        tone={isDisabled ? 'muted' : 'foreground'}
         maxFontSizeMultiplier={1.3}
         className={cn(day === today && 'font-bold')}
       >

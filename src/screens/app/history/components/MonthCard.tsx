@@ -16,10 +16,12 @@ export interface MonthCardProps {
   counts: Map<Day, number>;
   selected: Day;
   today: Day;
+  /** The last day that can be selected. */
+  lastDay: Day;
   onSelect: (day: Day) => void;
 }
 
-export function MonthCard({ counts, selected, today, onSelect }: MonthCardProps) {
+export function MonthCard({ counts, selected, today, lastDay, onSelect }: MonthCardProps) {
   const month = firstOfMonth(selected);
   const isThisMonth = month === firstOfMonth(today);
   const busiest = Math.max(...counts.values());
@@ -37,7 +39,7 @@ export function MonthCard({ counts, selected, today, onSelect }: MonthCardProps)
           isPlain
           icon={ChevronRight}
           label="Next month"
-          isDisabled={isThisMonth}
+          isDisabled={month === firstOfMonth(lastDay)}
           onPress={() => turn(1)}
         />
       </Repeatable>
@@ -51,6 +53,7 @@ export function MonthCard({ counts, selected, today, onSelect }: MonthCardProps)
               count={counts.get(day) ?? 0}
               busiest={busiest}
               isSelected={day === selected}
+              isDisabled={day > lastDay}
               onPress={() => onSelect(day)}
             />
           )
