@@ -1,8 +1,8 @@
 import { addItem } from '@/services/items/item.service';
 import { listEntries } from '@/services/timeline/timeline.service';
-import { button, fill, hold, openApp, pick, press, wait } from '../support/screens';
+import { button, fill, hold, openApp, pick, press, text, wait } from '../support/screens';
 import { createTestApp } from '../support/testApp';
-import { localTime, MINUTE } from '../support/time';
+import { at, localTime, MINUTE } from '../support/time';
 
 const times = (app) => listEntries(app).map((entry) => localTime(entry.at));
 
@@ -71,4 +71,31 @@ test('Last done enters September’s dentist visit, and logs none today', async 
   await press('Use this time');
 
   expect(times(app)).toEqual(['2026-09-14T09:00']);
+});
+
+describe('a duration entered with Last done', () => {
+  async function enterNap() {
+    const app = createTestApp({ now: '2027-03-02T15:00' });
+    await openApp(app);
+    await press('Quick Log');
+    await press('Last done: Nap');
+    await press('2h ago');
+    return app;
+  }
+
+  test('is not said to have started', async () => {
+    await enterNap();
+
+    expect(text('Logged Nap')).toBeOnTheScreen();
+  });
+
+  test('gains no length when Earlier moves it', async () => {
+    const app = await enterNap();
+
+    await press('Earlier');
+    await press('Noon');
+
+    const noon = at('2027-03-02T12:00');
+    expect(listEntries(app)).toMatchObject([{ at: noon, endAt: noon }]);
+  });
 });

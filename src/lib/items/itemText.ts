@@ -1,6 +1,7 @@
 import { joinParts } from '@/lib/text/text';
 import { formatAgo } from '@/lib/time/elapsed';
 import type { Item, ItemActivity } from '@/types/item.types';
+import type { Log } from '@/types/log.types';
 import { ITEM_KINDS } from './itemKinds';
 
 /** An item in a line, such as "List · 2h 15m ago · Hidden". */
@@ -18,7 +19,7 @@ export function formatLastLog(lastAt: number | null, now: number): string {
 }
 
 /** What the toast calls a log made in one tap. */
-export function describeLogged({ name, kind }: Pick<Item, 'name' | 'kind'>) {
+export function describeLogged({ name, kind }: Pick<Item, 'name' | 'kind'>, { state }: Log) {
   if (kind === 'book') return { name, title: `Listened to ${name}` };
-  return { name, title: kind === 'duration' ? `Started ${name}` : `Logged ${name}` };
+  return { name, title: state === 'running' ? `Started ${name}` : `Logged ${name}` };
 }

@@ -106,11 +106,17 @@ export function finishSaving(
   return log;
 }
 
+/** Moves the logs whole, so that a finished duration keeps its length, or moves only their ends. */
 export function moveLogs(
   app: AppRuntime,
   ids: string[],
   to: number,
   moves: 'at' | 'endAt' = 'at',
 ): Log[] {
-  return commit(app, () => ids.map((id) => changeLog(app, id, { [moves]: to })));
+  function move(id: string): Log {
+    if (moves === 'endAt') return changeLog(app, id, { endAt: to });
+    const { at, endAt } = getLog(app, id);
+    return changeLog(app, id, { at: to, endAt: endAt === null ? null : to + endAt - at });
+  }
+  return commit(app, () => ids.map(move));
 }

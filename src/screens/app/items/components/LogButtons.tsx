@@ -22,8 +22,11 @@ export function LogButtons({ item }: { item: Item }) {
 
   // A list needs its member, a duration its end and a book its page, which the editor asks for.
   function logAt(at: number) {
-    if (item.kind === 'item') announce([logItem(app, item.id, { at })], describeLogged(item));
-    else navigation.navigate('LogEditor', { kind: 'new', itemId: item.id, at });
+    if (item.kind !== 'item') {
+      return navigation.navigate('LogEditor', { kind: 'new', itemId: item.id, at });
+    }
+    const log = logItem(app, item.id, { at });
+    announce([log], describeLogged(item, log));
   }
 
   return (

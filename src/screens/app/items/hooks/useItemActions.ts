@@ -1,4 +1,5 @@
 import { describeLogged } from '@/lib/items/itemText';
+import { joinParts } from '@/lib/text/text';
 import { formatGap } from '@/lib/time/elapsed';
 import { useAnnounceLogs } from '@/screens/app/logs/hooks/useAnnounceLogs';
 import { useRunRoutine } from '@/screens/app/routines/hooks/useRunRoutine';
@@ -20,13 +21,15 @@ export function useItemActions() {
   const openItem = useOpenItem();
   const routines = useRunRoutine();
 
-  function log(item: Item) {
-    announce([logItem(app, item.id)], describeLogged(item));
+  function logNow(item: Item, member?: ListMember) {
+    const log = logItem(app, item.id, { memberId: member?.id });
+    const name = joinParts([item.name, member?.name], ': ');
+    announce([log], describeLogged({ ...item, name }, log));
   }
 
   function startOrStop(item: Item) {
     const running = findRunningLog(app, item.id);
-    if (!running) return log(item);
+    if (!running) return logNow(item);
     announce([stopDuration(app, running)], {
       title: `Stopped ${item.name}`,
       name: `the stop of ${item.name}`,
@@ -39,13 +42,13 @@ export function useItemActions() {
   function tapBook(book: Item) {
     const { reading, end } = findItemState(app, book.id) ?? {};
     if (end) return openItem(book);
-    return reading ? openSheet('Page', { bookId: book.id }) : log(book);
+    return reading ? openSheet('Page', { bookId: book.id }) : logNow(book);
   }
 
   function tap(item: Item) {
     switch (item.kind) {
       case 'item':
-        return log(item);
+        return logNow(item);
       case 'duration':
         return startOrStop(item);
       case 'list':
@@ -64,14 +67,9 @@ export function useItemActions() {
     else openItem(item);
   }
 
-  function logMember(list: Item, member: ListMember) {
-    const name = `${list.name}: ${member.name}`;
-    announce([logItem(app, list.id, { memberId: member.id })], describeLogged({ ...list, name }));
-  }
-
   return {
     tap: (item: Item) => attempt(() => tap(item)),
-    logMember: (list: Item, member: ListMember) => attempt(() => logMember(list, member)),
+    logMember: (list: Item, member: ListMember) => attempt(() => logNow(list, member)),
     hold,
   };
 }

@@ -25,7 +25,7 @@ export function MixSheet({ listId }: SheetParams['Mix']) {
   const save = useSubmit(form, ({ mix }) => {
     const log = logMix(app, listId, mix);
     close();
-    announce([log], describeLogged({ kind: 'list', name: `${list?.name} mix` }));
+    announce([log], describeLogged({ kind: 'list', name: `${list?.name} mix` }, log));
   });
 
   if (!list) return <DeletedSheet />;

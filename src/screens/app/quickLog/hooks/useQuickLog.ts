@@ -27,7 +27,7 @@ export function useQuickLog() {
     const first = addAndLog(app, entry, lastDoneAt);
     goToToday();
     announce([first.log], {
-      ...describeLogged(entry),
+      ...describeLogged(entry, first.log),
       undo: () => undoAddAndLog(app, first),
     });
   }

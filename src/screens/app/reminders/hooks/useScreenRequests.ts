@@ -41,7 +41,7 @@ export function useScreenRequests(): void {
         return navigation.navigate('Journey', { journeyId: request.id });
       case 'announceLog': {
         const log = getLog(app, request.id);
-        return announce([log], describeLogged(getItem(app, log.itemId)));
+        return announce([log], describeLogged(getItem(app, log.itemId), log));
       }
     }
   }
