@@ -85,6 +85,17 @@ describe('Due', () => {
 
     expect(text(/^Pick a time after now/)).toBeOnTheScreen();
   });
+
+  test('asks before it drops a date that was picked', async () => {
+    await openWithReminders(['Pill']);
+    await press('Later: Pill');
+    await press('On a date');
+    await pick(/^Ask again date/, '2027-03-20T00:00');
+
+    await press('Close');
+
+    expect(text('Discard your changes?')).toBeOnTheScreen();
+  });
 });
 
 test('a pause of all reminders shows on Today', async () => {

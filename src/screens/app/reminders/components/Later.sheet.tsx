@@ -41,6 +41,11 @@ function LaterChoices({ reminder }: { reminder: ReminderFacts }) {
   const uses24h = useStatus('uses24h');
   const moments = laterMoments(reminder, now, useSetting('dayStartHour'));
   const [isPicking, setIsPicking] = useState(false);
+  const earliest = earliestLater(reminder, now);
+  const form = useForm({
+    defaultValues: { at: nextTimeOfDay(MORNING, earliest + millisecondsInDay) },
+  });
+  const { isDirty } = form.formState;
   const afterSkip = stateOf({ ...reminder, ...skipOf(reminder, now) }, now);
 
   const answer = (action: () => void) =>
@@ -50,15 +55,25 @@ function LaterChoices({ reminder }: { reminder: ReminderFacts }) {
     });
   const putOff = (until: number | null) => answer(() => putOffReminder(app, reminder.id, until));
 
+  const saveDate = useSubmit(form, ({ at }) => {
+    if (at <= earliest) throw new Refusal('Pick a time after now, and after it is due.', 'at');
+    return putOff(at);
+  });
+
   return (
-    <Sheet title="Later" detail={reminder.name}>
+    <Sheet title="Later" detail={reminder.name} hasChanges={isDirty}>
       <RowGroup>
         {moments.map((moment) => (
           <MomentRow key={moment.label} {...moment} onPick={putOff} />
         ))}
         {!isPicking && <Row title="On a date" onPress={() => setIsPicking(true)} />}
       </RowGroup>
-      {isPicking && <DateForm after={earliestLater(reminder, now)} onPick={putOff} />}
+      {isPicking && (
+        <>
+          <DateTimeField control={form.control} name="at" label="Ask again" />
+          <Button label="Use this time" onPress={saveDate} />
+        </>
+      )}
       {reminder.quietFrom !== null && (
         <Hint>A time that you choose here rings even in quiet hours.</Hint>
       )}
@@ -84,22 +99,5 @@ function LaterChoices({ reminder }: { reminder: ReminderFacts }) {
         )}
       </RowGroup>
     </Sheet>
-  );
-}
-
-function DateForm({ after, onPick }: { after: number; onPick: (at: number) => void }) {
-  const form = useForm({
-    defaultValues: { at: nextTimeOfDay(MORNING, after + millisecondsInDay) },
-  });
-  const save = useSubmit(form, ({ at }) => {
-    if (at <= after) throw new Refusal('Pick a time after now, and after it is due.', 'at');
-    onPick(at);
-  });
-
-  return (
-    <>
-      <DateTimeField control={form.control} name="at" label="Ask again" />
-      <Button label="Use this time" onPress={save} />
-    </>
   );
 }
