@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { addItem, searchItems } from '@/services/items/item.service';
+import { addItem, changeItem, searchItems } from '@/services/items/item.service';
 import { setMembers } from '@/services/lists/list.service';
 import { logItem } from '@/services/logs/logging.service';
 import { runRoutine } from '@/services/routines/routine.service';
@@ -220,4 +220,17 @@ describe('a starter', () => {
     const steps = getSteps(app, searchItems(app, 'Morning')[0].item.id);
     expect(steps.map(({ item }) => item.name)).toEqual(['Water', 'Coffee', 'Brush teeth']);
   });
+});
+
+test('a routine whose only step is hidden is not all done', async () => {
+  const app = createTestApp();
+  const pill = addItem(app, { name: 'Pill' });
+  addRoutine(app, 'Morning', [pill]);
+  changeItem(app, pill.id, { hidden: true });
+  await openApp(app);
+
+  await hold(/^Morning/);
+  await press('Routine details');
+
+  expect(heading('No steps today')).toBeOnTheScreen();
 });

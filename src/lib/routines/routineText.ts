@@ -3,7 +3,7 @@ import { formatClock } from '@/lib/time/dateText';
 import { formatAgo } from '@/lib/time/elapsed';
 import { describeCooldown } from '@/lib/today/tileText';
 import type { Item } from '@/types/item.types';
-import type { PlannedStep, RoutineRun, RoutineStep } from './steps';
+import { isComplete, isDone, type PlannedStep, type RoutineRun, type RoutineStep } from './steps';
 
 export const stepName = ({ item, memberName }: PlannedStep) =>
   joinParts([item.name, memberName], ': ');
@@ -16,6 +16,12 @@ export function describeRun({ skipped, early }: RoutineRun): string {
     skipped.length > 0 && `Skipped ${stepNames(skipped)}`,
     early.length > 0 && `Early: ${stepNames(early)}`,
   ]);
+}
+
+export function describeProgress(steps: RoutineStep[]): string {
+  if (steps.length === 0) return 'No steps today';
+  if (isComplete(steps)) return 'All done today';
+  return `Today: ${steps.filter(isDone).length} of ${steps.length}`;
 }
 
 export function describeStep(step: RoutineStep, now: number, uses24h: boolean) {

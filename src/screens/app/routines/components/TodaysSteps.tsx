@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/Section';
-import { describeLeftOut, describeStep } from '@/lib/routines/routineText';
+import { describeLeftOut, describeProgress, describeStep } from '@/lib/routines/routineText';
 import { isDone } from '@/lib/routines/steps';
 import { getLeftOutSteps, getSteps } from '@/services/routines/step.service';
 import { useStatus } from '@/stores/useApp';
@@ -16,14 +16,9 @@ export function TodaysSteps({ routine }: { routine: Item }) {
   const uses24h = useStatus('uses24h');
   const leftOut = useRead(getLeftOutSteps, routine.id);
   const steps = useRead(getSteps, routine.id);
-  const doneCount = steps.filter(isDone).length;
 
   return (
-    <RowGroup
-      caption={
-        doneCount === steps.length ? 'All done today' : `Today: ${doneCount} of ${steps.length}`
-      }
-    >
+    <RowGroup caption={describeProgress(steps)}>
       {steps.map((step) => (
         <Row
           key={step.item.id}

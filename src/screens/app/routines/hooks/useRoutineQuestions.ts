@@ -15,9 +15,9 @@ export function useRoutineQuestions() {
 
   /** Left unanswered, a shared step stays once a day. */
   async function askSharing(routineId: string) {
-    if (!getSharing(app, routineId).isUndecided) return;
-    await openSheet('Sharing', { routineId });
-    saveSharing(app, routineId);
+    const isUndecided = () => getSharing(app, routineId).isUndecided;
+    if (isUndecided()) await openSheet('Sharing', { routineId });
+    if (isUndecided()) saveSharing(app, routineId);
   }
 
   async function askMembers(routineOrListId: string) {
