@@ -1,7 +1,8 @@
 import { ListGroup } from 'heroui-native/list-group';
 import { cn } from 'heroui-native/utils';
-import { Children, type PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
+import { Button } from './Button';
 import { Divided } from './Divided';
 import { useIsInSheet } from './overlays/sheetContext';
 import { Text } from './Text';
@@ -23,15 +24,31 @@ export function Section({ caption, children }: SectionProps) {
   );
 }
 
-/** Rows in one rounded card. With no rows it shows nothing, not even its caption. */
+const ROWS_AT_A_TIME = 30;
+
+/**
+ * Rows in one rounded card, of which a long one mounts only the first until more are asked for.
+ * With no rows it shows nothing, not even its caption.
+ */
 export function RowGroup({ caption, children }: SectionProps) {
   const isInSheet = useIsInSheet();
-  if (Children.toArray(children).length === 0) return null;
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const rows = Children.toArray(children);
+  const more = Math.min(rows.length - shown, ROWS_AT_A_TIME);
+  if (rows.length === 0) return null;
+
   return (
     <Section caption={caption}>
       <ListGroup className={cn('p-0', isInSheet && 'border border-border')}>
-        <Divided>{children}</Divided>
+        <Divided>{rows.slice(0, shown)}</Divided>
       </ListGroup>
+      {more > 0 && (
+        <Button
+          variant="ghost"
+          label={`Show ${more} more`}
+          onPress={() => setShown(shown + more)}
+        />
+      )}
     </Section>
   );
 }
