@@ -68,6 +68,7 @@ export function closeJourney(app: AppRuntime, id: string): void {
 }
 
 export function reopenJourney(app: AppRuntime, id: string): void {
+  requirePro(app, 'journeys');
   commit(app, () => updateJourney(app.db, id, { status: 'active', openedAt: app.now() }));
 }
 
@@ -81,7 +82,7 @@ export function listJourneyEntries(app: AppRuntime, journeyId: string): EntryDra
     ...entry,
     entryId: id,
     note: note ?? '',
-    photos: listPhotos(app, { kind: 'journeyEntry', id: id }),
+    photos: listPhotos(app, { kind: 'journeyEntry', id }),
   }));
 }
 

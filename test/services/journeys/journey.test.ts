@@ -76,6 +76,14 @@ test('a reopened journey checks in again', async () => {
   expect(await nextAlert(app)).toBe('2027-03-06T12:00');
 });
 
+test('reopening a journey needs Pro', async () => {
+  const { app, rash } = await startJourney();
+  closeJourney(app, rash);
+  app.settings.setState({ isPro: false });
+
+  expect(() => reopenJourney(app, rash)).toThrow(ProRequired);
+});
+
 test('deleting a journey deletes its photos’ files', async () => {
   const { app, rash } = await startJourney();
   addEntry(app, rash, { photos: [newPhoto()] });
