@@ -33,6 +33,7 @@ test('a screen that fails leaves the rest of the app reachable', async () => {
   const app = createTestApp();
   addItem(app, { name: 'Coffee' });
   await openApp(app);
+  jest.mocked(console.error).mockImplementationOnce(() => {});
   app.db.execSync('ALTER TABLE places RENAME COLUMN name TO lost');
   await openTab('Timeline');
   expect(text('This couldn’t be shown')).toBeOnTheScreen();

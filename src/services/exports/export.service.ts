@@ -22,7 +22,7 @@ import type { TimeRange } from '@/types/time.types';
 const PAGE_ROWS = 200;
 const MIME_TYPES = { zip: 'application/zip', csv: 'text/csv', md: 'text/markdown' };
 
-/** On iOS this is the only way for a backup to outlive the app, so there it is free. */
+/** On iOS, backups go with the app unless they have a folder, so there it is free. */
 export const isBackupExportFree = (app: AppRuntime) => app.device.platform === 'ios';
 
 export async function exportBackup(app: AppRuntime): Promise<void> {

@@ -3,7 +3,7 @@ import { livedDay, livedRange } from '@/lib/time/lived';
 import type { AppRuntime } from '@/types/app.types';
 import type { Day, LocalRange, LocalTime } from '@/types/time.types';
 
-// lib/day, with the user's "My day starts at" filled in.
+// lib/time, with the user's "My day starts at" filled in.
 
 export function dayStartHour(app: AppRuntime): number {
   return app.settings.getState().dayStartHour;
