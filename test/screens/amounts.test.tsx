@@ -69,3 +69,16 @@ test('a usual amount and a limit are set on the item', async () => {
 
   expect(text('Limit: 400/1200 mg')).toBeOnTheScreen();
 });
+
+test('a limit of 60 is not taken for 60 logs without asking', async () => {
+  const app = createTestApp();
+  addItem(app, { name: 'Stimulant', unit: 'mg', usualAmount: 10 });
+  await openApp(app);
+  await hold(/^Stimulant/);
+  await press(/^Amount and limit/);
+
+  await fill('Most in 24 hours', '60');
+  await press('Save');
+
+  expect(text(/^Is that a number of logs, or an amount/)).toBeOnTheScreen();
+});

@@ -2,7 +2,7 @@ import { Refusal } from '@/lib/errors/refusal';
 import { MAX_GOAL, MAX_UNIT_LENGTH } from '@/lib/limits';
 import { decimalToText, parseDecimal, parseWholeNumber } from '@/lib/text/numbers';
 import { parseOptionalText } from '@/lib/text/text';
-import type { Item } from '@/types/item.types';
+import type { Item, Limit } from '@/types/item.types';
 
 export type EachTap = 'justLogs' | 'usualAmount' | 'amount' | 'scale';
 
@@ -12,7 +12,8 @@ export interface AmountDraft {
   eachTap: EachTap;
   usualAmount: string;
   limit: string;
-  limitIn: 'logs' | 'amount';
+  /** Null until it is chosen, since 60 logs in place of 60 mg would be no limit at all. */
+  limitIn: 'logs' | 'amount' | null;
 }
 
 type AmountSettings = Pick<Item, 'unit' | 'usualAmount' | 'asks' | 'maxLogs' | 'maxAmount'>;
@@ -22,7 +23,7 @@ export const NO_AMOUNTS: AmountDraft = {
   eachTap: 'justLogs',
   usualAmount: '',
   limit: '',
-  limitIn: 'logs',
+  limitIn: null,
 };
 
 export function toAmountDraft({
@@ -37,8 +38,13 @@ export function toAmountDraft({
     eachTap: usualAmount === null ? (asks ?? 'justLogs') : 'usualAmount',
     usualAmount: decimalToText(usualAmount),
     limit: decimalToText(maxLogs ?? maxAmount),
-    limitIn: maxAmount === null ? 'logs' : 'amount',
+    limitIn: limitInOf({ maxLogs, maxAmount }),
   };
+}
+
+function limitInOf({ maxLogs, maxAmount }: Limit): AmountDraft['limitIn'] {
+  if (maxLogs !== null) return 'logs';
+  return maxAmount === null ? null : 'amount';
 }
 
 export function parseAmountDraft({
@@ -48,6 +54,9 @@ export function parseAmountDraft({
   ...draft
 }: AmountDraft): AmountSettings {
   const hasLimit = limit.trim() !== '';
+  if (hasLimit && limitIn === null) {
+    throw new Refusal('Is that a number of logs, or an amount? Choose below.', 'limit');
+  }
   const usualAmount =
     eachTap === 'usualAmount' ? parseAboveZero(draft.usualAmount, 'usualAmount') : null;
   const maxAmount = hasLimit && limitIn === 'amount' ? parseAboveZero(limit, 'limit') : null;

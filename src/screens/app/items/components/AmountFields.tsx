@@ -50,7 +50,10 @@ function LimitFields({ control }: ItemForm) {
         <ChoiceChips
           control={control}
           name="limitIn"
-          choices={{ logs: `${limit} logs`, amount: `${limit} ${unit || 'in amount'}` }}
+          choices={{
+            logs: limit === '1' ? '1 log' : `${limit} logs`,
+            amount: `${limit} ${unit || 'in amount'}`,
+          }}
         />
       )}
     </>
