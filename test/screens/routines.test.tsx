@@ -40,7 +40,7 @@ test('the toast says how many steps were logged, and names what was skipped', as
   await press(/^Morning/);
 
   expect(text('Morning: logged 2 steps')).toBeOnTheScreen();
-  expect(text('Skipped Pill')).toBeOnTheScreen();
+  expect(text('Already done: Pill')).toBeOnTheScreen();
 });
 
 test('with no step left, a tap says "All done today"', async () => {

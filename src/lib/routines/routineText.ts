@@ -10,11 +10,15 @@ export const stepName = ({ item, memberName }: PlannedStep) =>
 
 export const stepNames = (steps: PlannedStep[]) => steps.map(stepName).join(', ');
 
-/** What a run did besides logging, such as "Skipped Vitamins · Early: Ibuprofen". */
+/** What a run did besides logging, such as "Already done: Vitamins · Early: Ibuprofen". */
 export function describeRun({ skipped, early }: RoutineRun): string {
+  const list = (label: string, steps: RoutineStep[]) =>
+    steps.length > 0 && `${label}: ${stepNames(steps)}`;
+  const leftOut = skipped.filter((step) => !isDone(step));
   return joinParts([
-    skipped.length > 0 && `Skipped ${stepNames(skipped)}`,
-    early.length > 0 && `Early: ${stepNames(early)}`,
+    list('Already done', skipped.filter(isDone)),
+    list('Left out', leftOut),
+    list('Early', early),
   ]);
 }
 

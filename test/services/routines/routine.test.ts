@@ -117,7 +117,7 @@ describe('a step', () => {
 
     const run = runRoutine(app, addRoutine(app, 'Evening', [fast]), [fast.id]);
 
-    expect([describeRun(run), getLog(app, log.id).state]).toEqual(['Skipped Fast', 'running']);
+    expect([describeRun(run), getLog(app, log.id).state]).toEqual(['Left out: Fast', 'running']);
   });
 
   test('that has been running since yesterday is not started again by a tap', () => {
