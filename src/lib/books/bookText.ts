@@ -59,8 +59,9 @@ export function describeTarget(reading: Reading, today: Day, startHour: number) 
   const { finishBy, end } = reading;
   if (finishBy === null || end) return null;
   const target = targetOf(reading, today);
-  const title = `Finish by ${formatDate(finishBy, today)}`;
-  if (!target) return { title, today: 'That date has passed', outlook: null, isBehind: true };
+  const date = formatDate(finishBy, today);
+  const title = `Finish by ${date}`;
+  if (!target) return { title, today: `${date} has passed`, outlook: null, isBehind: true };
 
   const pace = paceOf(reading, today, startHour);
   const isBehind =

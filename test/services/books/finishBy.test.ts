@@ -46,7 +46,7 @@ test('a date that has passed says so, with no pace', () => {
 
   app.advanceTo('2027-02-20T08:00');
 
-  expect(target()).toMatchObject({ today: 'That date has passed', outlook: null });
+  expect(target()).toMatchObject({ today: 'Feb 19 has passed', outlook: null });
 });
 
 test('a book added today at page 80 counts from there', () => {
