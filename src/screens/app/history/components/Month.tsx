@@ -31,7 +31,7 @@ export function Month({
                 {formatWeekdayDate(day, day)}
               </Text>
               <Text variant="detail" className="flex-1">
-                {lines.join('; ')}
+                {lines.join('\n')}
               </Text>
             </View>
           ))}
