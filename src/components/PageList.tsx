@@ -1,11 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { type RefAttributes, useImperativeHandle, useRef } from 'react';
+
+export interface PageListHandle {
+  scrollToTop(): void;
+}
 
 /** A page's long list, of which only the rows in view are mounted. Its end scrolls clear of a toast. */
-export function PageList<Row>(props: FlashListProps<Row>) {
+export function PageList<Row>({
+  ref,
+  ...props
+}: FlashListProps<Row> & RefAttributes<PageListHandle>) {
   const list = useRef<FlashListRef<Row>>(null);
   useScrollToTop(list);
+  useImperativeHandle(ref, () => ({ scrollToTop: () => list.current?.scrollToTop() }));
 
   return (
     <FlashList

@@ -1,3 +1,4 @@
+import { ScrollView } from 'react-native';
 import { addItem } from '@/services/items/item.service';
 import { logAt } from '../support/fixtures';
 import { addReminder } from '../support/reminders';
@@ -44,6 +45,18 @@ describe('Due', () => {
     await press('Undo');
 
     expect(button('Log Pill')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['is scrolled into view when the user comes back', 240, 1],
+    ['leaves Today where it was when it has nothing', 600, 0],
+  ])('%s', async (_, minutes, scrolls) => {
+    await openWithReminders(['Pill'], { minutes });
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await returnToApp();
+
+    expect(scrollTo).toHaveBeenCalledTimes(scrolls);
   });
 
   test('has what is due within the hour', async () => {

@@ -3,7 +3,7 @@ import { selectReminders } from '@/db/reminder.queries';
 import { byLatestLog, latest } from '@/lib/collections';
 import { allowedFrom } from '@/lib/logs/limit';
 import { PRO_REMINDERS } from '@/lib/pro/features';
-import { resettingItems } from '@/lib/reminders/reminderState';
+import { dueNow, resettingItems } from '@/lib/reminders/reminderState';
 import { stepNames } from '@/lib/routines/routineText';
 import { isDone } from '@/lib/routines/steps';
 import { recentSleep } from '@/lib/sleep/sessions';
@@ -20,6 +20,8 @@ import type { Item, ItemState } from '@/types/item.types';
 import type { Reminder, ReminderFacts, ReminderPause } from '@/types/reminder.types';
 
 export const listReminders = sharedRead((app) => withFacts(app, selectReminders(app.db)));
+
+export const listDue = (app: AppRuntime) => dueNow(listReminders(app), app.now());
 
 export function findReminderFacts(app: AppRuntime, id: string): ReminderFacts | undefined {
   return listReminders(app).find((reminder) => reminder.id === id);

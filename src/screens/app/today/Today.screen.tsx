@@ -22,6 +22,7 @@ import { LockLapsedBanner } from './components/LockLapsedBanner';
 import { NoTiles } from './components/NoTiles';
 import { NowCard } from './components/NowCard';
 import { RunningDock } from './components/RunningDock';
+import { useShowDueOnResume } from './hooks/useShowDueOnResume';
 
 type TodayRow =
   { type: 'header'; section: TodaySection } | { type: 'routine' | 'row' | 'tile'; tiles: Tile[] };
@@ -42,12 +43,14 @@ export function TodayScreen() {
   const { sections, running, hasItems } = useRead(getToday);
   const columns = useIsCramped() ? 2 : 3;
   const [dockHeight, setDockHeight] = useState(0);
+  const list = useShowDueOnResume();
   const tiles = sections.flatMap((section) => section.tiles);
 
   return (
     <>
       <Page title="Today" scrolls={false}>
         <PageList
+          ref={list}
           data={sections.flatMap((section) => rowsOf(section, columns))}
           getItemType={(row) => row.type}
           renderItem={({ item: row }) =>

@@ -11,17 +11,14 @@ import { describeDue, describeState } from '@/lib/reminders/reminderText';
 import { useItemActions } from '@/screens/app/items/hooks/useItemActions';
 import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { getItem } from '@/services/items/item.service';
-import { listReminders } from '@/services/reminders/reminderFacts.service';
+import { listDue } from '@/services/reminders/reminderFacts.service';
 import type { TodaySection } from '@/services/today/today.service';
 import { useApp, useStatus } from '@/stores/useApp';
 import { useNow } from '@/stores/useClock';
-import type { AppRuntime } from '@/types/app.types';
 import type { ReminderFacts } from '@/types/reminder.types';
 import { useReadOnOpening } from '../hooks/useReadOnOpening';
 
 const MAX_SHOWN = 3;
-
-const listDue = (app: AppRuntime) => dueNow(listReminders(app), app.now());
 
 /** A row that has been answered stays in its place, and says so. */
 export function DueCard({ sections }: { sections: TodaySection[] }) {
