@@ -14,7 +14,7 @@ export function PhoneWebPage({ html, message, onMessage }: WebPageProps) {
       ref={view}
       source={{ html }}
       // OpenStreetMap's tile policy asks an app to name itself.
-      userAgent="Awhile/1.0 (app.awhile)"
+      userAgent="Awhile (app.awhile)"
       // A URL outside this list would open in the browser without reaching the check below.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
