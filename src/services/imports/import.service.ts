@@ -2,7 +2,6 @@ import { inLongTransaction, inSavepoint } from '@/db/transactions';
 import { nameBackup } from '@/lib/backups/backupNames';
 import { sum } from '@/lib/collections';
 import { causeOfRefusal } from '@/lib/errors/refusal';
-import { FREE_SLOTS } from '@/lib/pro/slots';
 import { restoreBackup } from '@/services/backups/restore.service';
 import {
   pruneAfter,
@@ -11,7 +10,7 @@ import {
 } from '@/services/backups/storedBackups.service';
 import { runTransfer } from '@/services/backups/transfer.service';
 import { markChanged } from '@/services/commit';
-import { countUsedSlots, requirePro } from '@/services/pro/plan.service';
+import { countFreeSlots, requirePro } from '@/services/pro/plan.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { ImportProblem } from '@/types/import.types';
 import { createItem, saveImportedLog } from './importedLog.service';
@@ -27,8 +26,7 @@ export interface ImportResult {
 
 /** Keeps a safety copy, then adds the items' logs in one transaction, each as a tap would. */
 export function runImport(app: AppRuntime, items: PlannedItem[]): Promise<ImportResult> {
-  if (items.some(takesSlot) && countUsedSlots(app) + items.filter(takesSlot).length > FREE_SLOTS)
-    requirePro(app, 'slots');
+  if (items.filter(takesSlot).length > countFreeSlots(app)) requirePro(app, 'slots');
   const total = sum(items.map(({ logs }) => logs.length));
 
   return runTransfer(app, 'import', async (stage) => {

@@ -22,6 +22,10 @@ export function countUsedSlots(app: AppRuntime): number {
   return selectItems(app.db).filter((item) => usesSlot(item.kind)).length;
 }
 
+export function countFreeSlots(app: AppRuntime): number {
+  return isPro(app) ? Infinity : Math.max(0, FREE_SLOTS - countUsedSlots(app));
+}
+
 export function requireRoomFor(app: AppRuntime, kind: ItemKind): void {
-  if (usesSlot(kind) && countUsedSlots(app) >= FREE_SLOTS) requirePro(app, 'slots');
+  if (usesSlot(kind) && countFreeSlots(app) === 0) requirePro(app, 'slots');
 }

@@ -7,7 +7,6 @@ import { CheckRow, Row } from '@/components/Row';
 import { RowList } from '@/components/RowList';
 import { Page } from '@/layouts/Page.layout';
 import { sum } from '@/lib/collections';
-import { FREE_SLOTS } from '@/lib/pro/slots';
 import { countOf, joinParts } from '@/lib/text/text';
 import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import {
@@ -15,8 +14,7 @@ import {
   type PlannedItem,
   takesSlot,
 } from '@/services/imports/importPlan.service';
-import { countUsedSlots } from '@/services/pro/plan.service';
-import { useSetting } from '@/stores/useApp';
+import { countFreeSlots } from '@/services/pro/plan.service';
 import { useRead } from '@/stores/useRead';
 import type { ImportProblem } from '@/types/import.types';
 
@@ -28,8 +26,7 @@ interface ImportPreviewProps {
 /** On the free plan, the busiest new items start with the free slots. */
 export function ImportPreview({ plan, onConfirm }: ImportPreviewProps) {
   const openSheet = useOpenSheet();
-  const usedSlots = useRead(countUsedSlots);
-  const freeSlots = useSetting('isPro') ? Infinity : Math.max(0, FREE_SLOTS - usedSlots);
+  const freeSlots = useRead(countFreeSlots);
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
 
   const items = [...plan.items].sort((a, b) => b.logs.length - a.logs.length);

@@ -7,7 +7,7 @@ import { SheetModal, useSheet } from '@/components/overlays/SheetModal';
 import { Hint } from '@/components/Text';
 import { FREE_SLOTS } from '@/lib/pro/slots';
 import { countOf } from '@/lib/text/text';
-import { countUsedSlots } from '@/services/pro/plan.service';
+import { countFreeSlots } from '@/services/pro/plan.service';
 import type { RoutineDraft } from '@/services/routines/routineDraft.service';
 import { useSetting } from '@/stores/useApp';
 import { useRead } from '@/stores/useRead';
@@ -18,7 +18,7 @@ export function AddStep({ control }: { control: Control<RoutineDraft> }) {
   const { value: steps, onChange } = field;
   const picker = useSheet();
   const isPro = useSetting('isPro');
-  const freeSlots = Math.max(0, FREE_SLOTS - useRead(countUsedSlots));
+  const freeSlots = useRead(countFreeSlots);
   const newItemCount = steps.filter(({ source }) => source === 'catalog').length;
 
   return (
