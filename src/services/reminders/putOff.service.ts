@@ -6,7 +6,7 @@ import { commit } from '@/services/commit';
 import type { AppRuntime } from '@/types/app.types';
 import type { Reminder } from '@/types/reminder.types';
 import { findReminder } from './reminder.service';
-import { findReminderFacts } from './reminderFacts.service';
+import { withFacts } from './reminderFacts.service';
 
 // The answers to a reminder that make no log. One that has been deleted meanwhile needs none.
 
@@ -20,7 +20,8 @@ export function cancelPutOff(app: AppRuntime, id: string): void {
 }
 
 export function skipReminder(app: AppRuntime, id: string): void {
-  const reminder = findReminderFacts(app, id);
+  const saved = findReminder(app, id);
+  const reminder = saved && withFacts(app, [saved])[0];
   if (reminder) answer(app, id, skipOf(reminder, app.now()));
 }
 
