@@ -7,6 +7,7 @@ import {
 } from '@/db/backup.queries';
 import { migrate, MIGRATIONS } from '@/db/migrate';
 import { checkValues } from '@/db/soundness.queries';
+import { inLongTransaction } from '@/db/transactions';
 import { pageEntry } from '@/lib/backups/backupFormat';
 import type { Manifest } from '@/lib/backups/manifest';
 import { chunk, sum } from '@/lib/collections';
@@ -38,16 +39,16 @@ export async function loadRecords(
   const totalRows = sum(tables.map((table) => table.rows));
   let rowsDone = 0;
 
-  staging.execSync('BEGIN');
-  for (const { name, columns, rows, pages, readPage } of tables) {
-    for (let page = 1; page <= pages; page++) {
-      insertPage(staging, name, columns, await readPage(page));
-      await progress((rowsDone + (rows * page) / pages) / totalRows);
+  await inLongTransaction(staging, async () => {
+    for (const { name, columns, rows, pages, readPage } of tables) {
+      for (let page = 1; page <= pages; page++) {
+        insertPage(staging, name, columns, await readPage(page));
+        await progress((rowsDone + (rows * page) / pages) / totalRows);
+      }
+      if (countRecords(staging, name) !== rows) throw new Error(`Rows of ${name} are missing.`);
+      rowsDone += rows;
     }
-    if (countRecords(staging, name) !== rows) throw new Error(`Rows of ${name} are missing.`);
-    rowsDone += rows;
-  }
-  staging.execSync('COMMIT');
+  });
 
   await progress(1);
   migrate(staging);

@@ -8,7 +8,7 @@ import { readAgain } from '@/services/books/ending.service';
 import { findReading } from '@/services/books/reading.service';
 import { groupIdOf } from '@/services/groups/group.service';
 import { addItem } from '@/services/items/item.service';
-import { listMembers, setMembers } from '@/services/lists/list.service';
+import { listMemberDrafts, setMembers } from '@/services/lists/list.service';
 import { logItem } from '@/services/logs/logging.service';
 import { listPlaces, savePlace, toPlaceDraft } from '@/services/places/place.service';
 import type { AppRuntime } from '@/types/app.types';
@@ -80,10 +80,7 @@ export function saveImportedLog(app: AppRuntime, item: Item, log: ImportedLog): 
 function memberNamed(app: AppRuntime, list: Item, name: string): string {
   const known = findByName(selectMembers(app.db, list.id), name);
   if (known) return known.id;
-  const members = listMembers(app, list.id).map((member) => ({
-    memberId: member.id,
-    name: member.name,
-  }));
+  const members = listMemberDrafts(app, list.id);
   setMembers(app, list.id, [...members, { memberId: null, name: parseName(name) }]);
   return memberNamed(app, list, name);
 }

@@ -14,7 +14,7 @@ import { changeAuthor, changeTotalPages } from '@/services/books/book.service';
 import { listReads } from '@/services/books/reading.service';
 import { commit } from '@/services/commit';
 import { findGroup, groupIdOf } from '@/services/groups/group.service';
-import { listMembers, type MemberDraft, setMembers } from '@/services/lists/list.service';
+import { listMemberDrafts, type MemberDraft, setMembers } from '@/services/lists/list.service';
 import { logAsDone } from '@/services/logs/logging.service';
 import type { AppRuntime } from '@/types/app.types';
 import type { GroupLook, Item, ItemKind } from '@/types/item.types';
@@ -73,7 +73,7 @@ export function getItemDraft(app: AppRuntime, itemId: string): ItemDraft {
     cooldown: toIntervalDraft(cooldownMin),
     totalPages: hasPages(read) && !read.isPercent ? String(read.totalPages) : null,
     author: read?.author ?? '',
-    members: listMembers(app, itemId).map((member) => ({ memberId: member.id, name: member.name })),
+    members: listMemberDrafts(app, itemId),
   };
 }
 

@@ -33,6 +33,10 @@ export function listMembers(
   );
 }
 
+export function listMemberDrafts(app: AppRuntime, listId: string): MemberDraft[] {
+  return listMembers(app, listId).map(({ id, name }) => ({ memberId: id, name }));
+}
+
 /** The present names of the members that have logs, and that the drafts would rename. */
 export function listRenamedMembers(
   app: AppRuntime,

@@ -3,6 +3,7 @@ import { formatHour } from '@/lib/time/dateText';
 import { useOpenSheet } from '@/screens/shared/hooks/useOpenSheet';
 import { listStepsWithoutMember } from '@/services/routines/lineup.service';
 import { getSharing, saveSharing } from '@/services/routines/sharing.service';
+import { setDayStart } from '@/services/settings/settings.service';
 import { useApp } from '@/stores/useApp';
 
 const LATE_DAY_START_HOUR = 4;
@@ -41,7 +42,7 @@ export function useRoutineQuestions() {
       cancelLabel: 'No, it’s today',
       isHarmless: true,
     });
-    if (isWanted) app.settings.setState({ dayStartHour: LATE_DAY_START_HOUR });
+    if (isWanted) setDayStart(app, LATE_DAY_START_HOUR);
   }
 
   return { askSharing, askMembers, offerLateDay };
