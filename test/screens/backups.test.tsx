@@ -6,18 +6,13 @@ import {
   heading,
   openApp,
   openFromMenu,
+  openSettings,
   press,
   returnToApp,
   text,
 } from '../support/screens';
 import { countRows, createTestApp, launch } from '../support/testApp';
 import { DAY } from '../support/time';
-
-async function openSettings(app = createTestApp()) {
-  await openApp(app);
-  await openFromMenu('Settings');
-  return app;
-}
 
 test('a restore shows the backup’s date and counts before it asks', async () => {
   await openSettings(appWithLogs(3, { now: '2027-02-14T09:30' }));

@@ -6,18 +6,13 @@ import {
   heading,
   openApp,
   openFromMenu,
+  openSettings,
   openTab,
   press,
   returnToApp,
   text,
 } from '../support/screens';
 import { createTestApp } from '../support/testApp';
-
-async function openSettings(app = createTestApp()) {
-  await openApp(app);
-  await openFromMenu('Settings');
-  return app;
-}
 
 test.each([
   ['bakup', 'Back up now'],

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, userEvent } from '@testing-library/reac
 import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '@/App';
+import { createTestApp } from './testApp';
 import { at } from './time';
 
 // What a user does, in the words that a test would use for it.
@@ -65,6 +66,12 @@ export const openTab = (name) => press(name, 'tab');
 export async function openFromMenu(name) {
   await press('Menu');
   await press(new RegExp(`^${name}`));
+}
+
+export async function openSettings(app = createTestApp()) {
+  await openApp(app);
+  await openFromMenu('Settings');
+  return app;
 }
 
 export async function fill(label, text) {
